@@ -1,0 +1,41 @@
+import pytest
+from django.core.cache import cache
+
+from accounts.models import Role
+from core.tests.factories import MemberFactory, OrganizationFactory, create_client
+
+
+@pytest.fixture(autouse=True)
+def isolate_cache(settings):
+    settings.CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
+    cache.clear()
+
+
+@pytest.fixture(autouse=True)
+def isolate_media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path
+
+
+@pytest.fixture
+def organization(db):
+    return OrganizationFactory()
+
+
+@pytest.fixture
+def manager(organization):
+    return MemberFactory(organization=organization, role=Role.MANAGER)
+
+
+@pytest.fixture
+def driver(organization):
+    return MemberFactory(organization=organization, role=Role.DRIVER)
+
+
+@pytest.fixture
+def manager_client(manager):
+    return create_client(manager.user)
+
+
+@pytest.fixture
+def driver_client(driver):
+    return create_client(driver.user)

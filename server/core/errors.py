@@ -1,0 +1,36 @@
+"""The API's error shape: {type, errors: [{code, detail, attr}]}."""
+
+from typing import get_args
+
+from django.http import HttpRequest, JsonResponse
+from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
+from drf_standardized_errors.formatter import ExceptionFormatter
+from drf_standardized_errors.types import Error, ErrorType
+from rest_framework import exceptions, status
+
+ERROR_TYPES = list(get_args(ErrorType))
+
+
+class ConflictError(exceptions.APIException):
+    """The request is valid but contradicts stored data. Pass a detail and a stable code."""
+
+    status_code = status.HTTP_409_CONFLICT
+    default_code = "conflict"
+
+
+class CamelCaseExceptionFormatter(ExceptionFormatter):
+    """Spell each error's attr like the JSON key that it refers to."""
+
+    def get_errors(self) -> list[Error]:
+        errors = super().get_errors()
+        for error in errors:
+            if error.attr:
+                error.attr = camelize_re.sub(underscore_to_camel, error.attr)
+        return errors
+
+
+def handle_unknown_path(request: HttpRequest, exception: Exception) -> JsonResponse:
+    error = {"code": "not_found", "detail": "No endpoint matches the path.", "attr": None}
+    return JsonResponse(
+        {"type": "client_error", "errors": [error]}, status=status.HTTP_404_NOT_FOUND
+    )

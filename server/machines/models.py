@@ -1,0 +1,90 @@
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+from django.db.models.functions import Lower
+
+from catalog.models import Product, Warehouse
+from core.models import NAME_MAX_LENGTH, OrganizationModel, SyncedModel
+
+MAX_SERVICE_INTERVAL_DAYS = 60
+MAX_CAPACITY = 99
+
+
+class Machine(SyncedModel):
+    name = models.CharField(max_length=NAME_MAX_LENGTH)
+    location_text = models.CharField(max_length=300, blank=True)
+    access_notes = models.CharField(max_length=1000, blank=True)
+    lat = models.FloatField(null=True, validators=[MinValueValidator(-90), MaxValueValidator(90)])
+    lng = models.FloatField(null=True, validators=[MinValueValidator(-180), MaxValueValidator(180)])
+    warehouse = models.ForeignKey(Warehouse, on_delete=models.RESTRICT, related_name="machines")
+    service_interval_days = models.PositiveSmallIntegerField(
+        validators=[MinValueValidator(1), MaxValueValidator(MAX_SERVICE_INTERVAL_DAYS)]
+    )
+    last_visit_at = models.DateTimeField(null=True)
+    archived = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="machine_service_interval_in_range",
+                condition=models.Q(service_interval_days__range=(1, MAX_SERVICE_INTERVAL_DAYS)),
+            )
+        ]
+        indexes = [models.Index(fields=["organization", "sync_version"])]
+
+
+class Slot(OrganizationModel):
+    """A machine's coil or column.
+
+    product, level, level_at and avg_daily_units result from applying the slot's visit lines to its
+    opening state.
+    """
+
+    machine = models.ForeignKey(Machine, on_delete=models.CASCADE, related_name="slots")
+    code = models.CharField(max_length=8)
+    capacity = models.PositiveSmallIntegerField(
+        validators=[MinValueValidator(1), MaxValueValidator(MAX_CAPACITY)]
+    )
+    par = models.PositiveSmallIntegerField()
+    archived = models.BooleanField(default=False)
+    # The product that a manager wants the driver to swap in at the next visit.
+    planned_product = models.ForeignKey(
+        Product, null=True, on_delete=models.RESTRICT, related_name="+"
+    )
+    planned_at = models.DateTimeField(null=True)
+
+    opening_product = models.ForeignKey(
+        Product, null=True, on_delete=models.RESTRICT, related_name="+"
+    )
+    opening_level = models.PositiveSmallIntegerField()
+    opening_level_at = models.DateTimeField()
+
+    product = models.ForeignKey(Product, null=True, on_delete=models.RESTRICT, related_name="slots")
+    level = models.PositiveSmallIntegerField()
+    level_at = models.DateTimeField()
+    avg_daily_units = models.FloatField(default=0)
+    # False until the slot has a line of a service visit.
+    is_rate_measured = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                "machine",
+                Lower("code"),
+                name="slot_code_unique_in_machine",
+                condition=models.Q(archived=False),
+            ),
+            models.CheckConstraint(
+                name="slot_capacity_in_range", condition=models.Q(capacity__range=(1, MAX_CAPACITY))
+            ),
+            models.CheckConstraint(
+                name="slot_par_at_most_capacity", condition=models.Q(par__lte=models.F("capacity"))
+            ),
+        ]
+
+
+class CapacityChange(models.Model):
+    """A visit completed before changed_at is checked against previous_capacity."""
+
+    slot = models.ForeignKey(Slot, on_delete=models.CASCADE, related_name="capacity_changes")
+    previous_capacity = models.PositiveSmallIntegerField()
+    changed_at = models.DateTimeField()
