@@ -1,0 +1,15 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  // Only the entry point reads .env.
+  overrides: [
+    {
+      test: fileName => fileName === require.resolve('./index.js'),
+      plugins: [['module:react-native-dotenv', {quiet: true}]],
+    },
+  ],
+};

@@ -1,0 +1,19 @@
+import {createDeviceControls, type DeviceControls} from '../standIns/deviceControls';
+
+export const SETTINGS_KEY = 'deviceSettings';
+
+declare global {
+  interface Window {
+    /** Used by the dev panel and the browser tests. */
+    deviceControls: DeviceControls;
+  }
+}
+
+/** Returns controls whose settings survive a reload, so the app can start in airplane mode. */
+export function createPreviewControls(): DeviceControls {
+  const controls = createDeviceControls(JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? '{}'));
+  controls.settingsChanges.subscribe(settings =>
+    localStorage.setItem(SETTINGS_KEY, JSON.stringify(settings)),
+  );
+  return controls;
+}

@@ -1,0 +1,42 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import type {Tone} from '../theme/colors';
+import {spacing} from '../theme/metrics';
+import {AppText} from './AppText';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Column} from './Stack';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  /** The buttons for the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyState({icon, title, message, tone, children}: EmptyStateProps): ReactElement {
+  return (
+    <Column gap="xl" style={styles.container}>
+      <Column style={styles.illustration}>
+        <IconTile icon={icon} tone={tone} size={104} />
+      </Column>
+      <Column gap="sm">
+        <AppText role="heading" variant="subtitle" align="center">
+          {title}
+        </AppText>
+        <AppText color="textMuted" align="center">
+          {message}
+        </AppText>
+      </Column>
+      {children ? <Column gap="sm">{children}</Column> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1, justifyContent: 'center', padding: spacing.lg},
+  illustration: {alignItems: 'center'},
+});

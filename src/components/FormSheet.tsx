@@ -1,0 +1,49 @@
+import {type ReactElement, type ReactNode, useState} from 'react';
+
+import {Button, type ButtonProps} from './Button';
+import {DiscardSheet} from './DiscardSheet';
+import {Notice} from './Notice';
+import {Sheet} from './Sheet';
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  /** Whether closing must be confirmed because it would discard input. */
+  isDirty: boolean;
+  /** An error that belongs to no field. */
+  error?: string;
+  submit: ButtonProps;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormSheet({
+  title,
+  subtitle,
+  isDirty,
+  error,
+  submit,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      onClose={requestClose}
+      footer={
+        <>
+          <Button label="Cancel" variant="neutral" isFlexible onPress={requestClose} />
+          <Button isFlexible {...submit} />
+        </>
+      }>
+      {error ? <Notice tone="danger" message={error} /> : null}
+      {children}
+      {isConfirmingDiscard && (
+        <DiscardSheet onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import {TextField, type TextFieldProps} from './TextField';
+
+type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+};
+
+/** A TextField bound to a string of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

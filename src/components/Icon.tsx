@@ -1,0 +1,18 @@
+import {Ionicons, type IoniconsIconName} from '@react-native-vector-icons/ionicons/static';
+import type {ReactElement} from 'react';
+
+import type {ColorName} from '../theme/colors';
+import {useTheme} from '../theme/useTheme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({name, size = 20, color = 'text'}: IconProps): ReactElement {
+  const {colors} = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,67 @@
+import {type ComponentRef, type ReactElement, type ReactNode, type Ref, useState} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+
+import {spacing} from '../theme/metrics';
+import {fonts, MAX_FONT_SCALE} from '../theme/typography';
+import {createStylesHook, useTheme} from '../theme/useTheme';
+import {useFieldBoxStyles} from './Field';
+import {Icon, type IconName} from './Icon';
+import {Row} from './Stack';
+
+export interface InputBoxProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  icon?: IconName;
+  /** A button beside the box, such as the barcode scanner's. */
+  accessory?: ReactNode;
+  isInvalid?: boolean;
+  onBlur?: () => void;
+}
+
+export function InputBox({
+  icon,
+  accessory,
+  isInvalid,
+  onBlur,
+  style,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Row>
+      <Row
+        isFlexible
+        style={[boxStyles.box, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid]}>
+        {icon && <Icon name={icon} color="textMuted" />}
+        <TextInput
+          placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+          {...inputProps}
+        />
+      </Row>
+      {accessory}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    color: colors.text,
+  },
+  multiline: {minHeight: 96, textAlignVertical: 'top'},
+}));

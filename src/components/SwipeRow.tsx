@@ -1,0 +1,42 @@
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import {spacing} from '../theme/metrics';
+import {Button, type ButtonProps} from './Button';
+
+interface SwipeRowProps {
+  /** Revealed by a swipe to the left. The row's editor must offer the same action by tap. */
+  action: ButtonProps;
+  children: ReactNode;
+}
+
+export function SwipeRow({action, children}: SwipeRowProps): ReactElement {
+  const [isRevealed, setIsRevealed] = useState(false);
+  return (
+    <Swipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      renderRightActions={(_progress, _translation, swipeable) => (
+        <View style={styles.action}>
+          {isRevealed && (
+            <Button
+              isFlexible
+              {...action}
+              onPress={() => {
+                swipeable.close();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      )}>
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {flexDirection: 'row', width: 112, paddingLeft: spacing.sm},
+});

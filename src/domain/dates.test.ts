@@ -1,0 +1,24 @@
+import {addLocalDays, getDaysSince, getLocalDate, getWeekday} from './dates';
+
+test.each([
+  ['America/New_York', '2027-01-10'],
+  ['Asia/Kolkata', '2027-01-11'],
+])('the local date of a timestamp follows the time zone %s', (timeZone, expected) => {
+  expect(getLocalDate('2027-01-11T02:30:00Z', timeZone)).toBe(expected);
+});
+
+test('days since counts calendar days across a clock change', () => {
+  expect(getDaysSince('2027-03-13', '2027-03-15')).toBe(2);
+});
+
+test('days since a future date is 0', () => {
+  expect(getDaysSince('2027-01-12', '2027-01-11')).toBe(0);
+});
+
+test('adding negative days crosses the start of a year', () => {
+  expect(addLocalDays('2027-01-03', -6)).toBe('2026-12-28');
+});
+
+test('Sunday is weekday 7', () => {
+  expect(getWeekday('2027-01-10')).toBe(7);
+});

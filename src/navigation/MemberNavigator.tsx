@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+
+import {accountScreens} from './flows/accountFlow';
+import {alertScreens} from './flows/alertFlow';
+import {machineScreens} from './flows/machineFlow';
+import {routeScreens} from './flows/routeFlow';
+import {salesScreens} from './flows/salesFlow';
+import {setupScreens} from './flows/setupFlow';
+import {uploadScreens} from './flows/uploadFlow';
+import {visitScreens} from './flows/visitFlow';
+import {RootStack} from './rootStack';
+import {TabNavigator} from './TabNavigator';
+
+export function MemberNavigator(): ReactElement {
+  return (
+    <RootStack.Navigator screenOptions={{headerShown: false}}>
+      <RootStack.Screen name="Tabs" component={TabNavigator} />
+      {accountScreens}
+      {alertScreens}
+      {machineScreens}
+      {routeScreens}
+      {salesScreens}
+      {setupScreens}
+      {uploadScreens}
+      {visitScreens}
+    </RootStack.Navigator>
+  );
+}

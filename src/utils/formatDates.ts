@@ -1,0 +1,25 @@
+import {tz} from '@date-fns/tz';
+import {format, parseISO} from 'date-fns';
+
+import type {LocalDate} from '../domain/dates';
+
+const PATTERNS = {
+  time: 'h:mm a',
+  weekday: 'EEE',
+  month: 'MMM',
+  day: 'MMM d',
+  dayWithYear: 'MMM d, yyyy',
+  dayWithWeekday: 'EEE, MMM d',
+  dayWithTime: 'MMM d, h:mm a',
+  longDay: 'EEEE, MMMM d',
+} as const;
+
+type DateStyle = keyof typeof PATTERNS;
+
+export function formatLocalDate(date: LocalDate, style: DateStyle): string {
+  return format(parseISO(date), PATTERNS[style]);
+}
+
+export function formatTimestamp(timestamp: string, style: DateStyle, timeZone: string): string {
+  return format(timestamp, PATTERNS[style], {in: tz(timeZone)});
+}
