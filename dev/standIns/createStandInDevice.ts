@@ -45,6 +45,7 @@ export function createStandInDevice({
     photoFiles: createPhotoFiles(disk, fileHost, settings),
     pushGateway: createPushGateway(disk, controls),
     sharing: createSharing(fileHost, controls),
+    systemLocale: {languageTag: 'en-US', timeZone: 'America/New_York'},
     tokenStorage: createTokenStorage(disk),
     SafeAreaProvider: FixedSafeAreaProvider,
   };

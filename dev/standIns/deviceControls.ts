@@ -1,5 +1,5 @@
 import type {PushMessage} from '../../src/device/DeviceServices';
-import {createEmitter, type Emitter} from './emitter';
+import {createEmitter, type Emitter} from '../../src/device/emitter';
 
 export const DEFAULT_SETTINGS = {
   isAirplaneMode: false,

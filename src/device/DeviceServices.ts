@@ -8,6 +8,14 @@ export interface Clock {
   getTime(): number;
 }
 
+/** The phone's own settings. Intl cannot report them, because its polyfills answer "en" and UTC. */
+export interface SystemLocale {
+  /** Such as "en-GB". */
+  languageTag: string;
+  /** An IANA name, such as "Europe/London". */
+  timeZone: string;
+}
+
 export interface TokenStorage {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
@@ -164,6 +172,7 @@ export interface DeviceServices {
   photoFiles: PhotoFiles;
   pushGateway: PushGateway;
   sharing: Sharing;
+  systemLocale: SystemLocale;
   tokenStorage: TokenStorage;
   SafeAreaProvider: ComponentType<{children: ReactNode}>;
 }

@@ -1,4 +1,4 @@
-import type {Unsubscribe} from '../../src/device/DeviceServices';
+import type {Unsubscribe} from './DeviceServices';
 
 export interface Emitter<Value> {
   emit(value: Value): void;
