@@ -17,6 +17,227 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /machines/{id}/prices:
+    get:
+      operationId: getMachinePrices
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - machines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MachinePrices'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: setMachinePrices
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - machines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MachinePricesInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /products:
+    get:
+      operationId: listProducts
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: barcode
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+        description: Leading zeros are ignored
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createProduct
+      tags:
+      - products
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /products/{id}:
+    get:
+      operationId: getProduct
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateProduct
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProductInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /products/{id}/price-overrides:
+    get:
+      operationId: listPriceOverrides
+      description: The machines that have their own price for the product.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPriceOverrideList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sync:
     get:
       operationId: getChanges
@@ -37,6 +258,128 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SyncChanges'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /warehouses:
+    get:
+      operationId: listWarehouses
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          default: false
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - warehouses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWarehouseSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createWarehouse
+      tags:
+      - warehouses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WarehouseInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Warehouse'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /warehouses/{id}:
+    get:
+      operationId: getWarehouse
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - warehouses
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Warehouse'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateWarehouse
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - warehouses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWarehouseInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Warehouse'
           description: ''
         4XX:
           description: The request was refused
@@ -178,6 +521,65 @@ components:
       - serviceIntervalDays
       - slots
       - warehouseId
+    MachinePrice:
+      type: object
+      description: A product loaded with catalog.prices.list_machine_prices.
+      properties:
+        productId:
+          type: string
+          format: uuid
+        productName:
+          type: string
+        productPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+          description: Null where productPrice applies
+      required:
+      - price
+      - productId
+      - productName
+      - productPrice
+    MachinePriceInputRequest:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+          description: Null returns to the product's price
+      required:
+      - price
+      - productId
+    MachinePrices:
+      type: object
+      properties:
+        prices:
+          type: array
+          items:
+            $ref: '#/components/schemas/MachinePrice'
+      required:
+      - prices
+    MachinePricesInputRequest:
+      type: object
+      properties:
+        prices:
+          type: array
+          items:
+            $ref: '#/components/schemas/MachinePriceInputRequest'
+          description: A product that is not listed keeps its price
+          maxItems: 1000
+      required:
+      - prices
     Member:
       type: object
       properties:
@@ -255,6 +657,97 @@ components:
       - name
       - restockThresholdPct
       - timeZone
+    PaginatedPriceOverrideList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceOverride'
+        next:
+          type: string
+          nullable: true
+    PaginatedProductList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        next:
+          type: string
+          nullable: true
+    PaginatedWarehouseSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WarehouseSummary'
+        next:
+          type: string
+          nullable: true
+    PatchedProductInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        barcode:
+          type: string
+          nullable: true
+          maxLength: 64
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        caseSize:
+          type: integer
+          maximum: 999
+          minimum: 1
+          nullable: true
+        archived:
+          type: boolean
+    PatchedWarehouseInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        archived:
+          type: boolean
+    PriceOverride:
+      type: object
+      properties:
+        machineId:
+          type: string
+          format: uuid
+        machineName:
+          type: string
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+      required:
+      - machineId
+      - machineName
+      - price
     Product:
       type: object
       properties:
@@ -296,6 +789,36 @@ components:
       - id
       - name
       - orgId
+      - price
+    ProductInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        barcode:
+          type: string
+          nullable: true
+          maxLength: 64
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        caseSize:
+          type: integer
+          maximum: 999
+          minimum: 1
+          nullable: true
+        archived:
+          type: boolean
+      required:
+      - name
       - price
     Role:
       enum:
@@ -462,6 +985,41 @@ components:
       required:
       - archived
       - id
+      - name
+      - orgId
+    WarehouseInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        archived:
+          type: boolean
+      required:
+      - name
+    WarehouseSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          readOnly: true
+        archived:
+          type: boolean
+          readOnly: true
+        machineCount:
+          type: integer
+      required:
+      - archived
+      - id
+      - machineCount
       - name
       - orgId
     ErrorDetail:

@@ -1,11 +1,15 @@
 from django.db import models
 
+from catalog.barcodes import BARCODE_MAX_LENGTH, PADDED_BARCODE
 from core.models import NAME_MAX_LENGTH, SyncedModel, create_money_field
+
+MAX_CASE_SIZE = 999
+BARCODE_CONSTRAINT_NAME = "product_barcode_unique"
 
 
 class Product(SyncedModel):
     name = models.CharField(max_length=NAME_MAX_LENGTH)
-    barcode = models.CharField(max_length=64, null=True)  # noqa: DJ001 (null in the API)
+    barcode = models.CharField(max_length=BARCODE_MAX_LENGTH, null=True)  # noqa: DJ001 (null in the API)
     price = create_money_field()
     cost = create_money_field(null=True)
     case_size = models.PositiveSmallIntegerField(null=True)
@@ -18,6 +22,16 @@ class Product(SyncedModel):
             ),
             models.CheckConstraint(
                 name="product_cost_not_negative", condition=models.Q(cost__gte=0)
+            ),
+            models.CheckConstraint(
+                name="product_case_size_in_range",
+                condition=models.Q(case_size__range=(1, MAX_CASE_SIZE)),
+            ),
+            models.UniqueConstraint(
+                "organization",
+                PADDED_BARCODE,
+                name=BARCODE_CONSTRAINT_NAME,
+                condition=models.Q(archived=False),
             ),
         ]
         indexes = [models.Index(fields=["organization", "sync_version"])]
@@ -45,6 +59,7 @@ class PriceRecord(models.Model):
                 condition=models.Q(machine__isnull=False) | models.Q(price__isnull=False),
             )
         ]
+        indexes = [models.Index(fields=["machine", "product", "effective_at"])]
 
 
 class Warehouse(SyncedModel):

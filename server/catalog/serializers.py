@@ -3,8 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.permissions import get_member
-from catalog.models import Product, Warehouse
+from catalog.barcodes import BARCODE_MAX_LENGTH
+from catalog.models import MAX_CASE_SIZE, PriceRecord, Product, Warehouse
+from core.models import NAME_MAX_LENGTH
 from core.serializers import MoneyField
+
+MAX_PRICES_PER_REQUEST = 1000
 
 
 class ProductSerializer(serializers.ModelSerializer[Product]):
@@ -31,3 +35,76 @@ class WarehouseSerializer(serializers.ModelSerializer[Warehouse]):
         model = Warehouse
         fields = ["id", "org_id", "name", "archived"]
         read_only_fields = fields
+
+
+class WarehouseSummarySerializer(WarehouseSerializer):
+    machine_count = serializers.IntegerField()
+
+    class Meta(WarehouseSerializer.Meta):
+        fields = [*WarehouseSerializer.Meta.fields, "machine_count"]
+
+
+class CatalogQuerySerializer(serializers.Serializer[None]):
+    search = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, default="")
+    archived = serializers.BooleanField(default=False)
+
+
+class ProductQuerySerializer(CatalogQuerySerializer):
+    barcode = serializers.CharField(
+        max_length=BARCODE_MAX_LENGTH, required=False, help_text="Leading zeros are ignored"
+    )
+
+
+class ProductInputSerializer(serializers.Serializer[None]):
+    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    barcode = serializers.CharField(
+        max_length=BARCODE_MAX_LENGTH, allow_blank=True, allow_null=True, required=False
+    )
+    price = MoneyField()
+    cost = MoneyField(allow_null=True, required=False)
+    case_size = serializers.IntegerField(
+        min_value=1, max_value=MAX_CASE_SIZE, allow_null=True, required=False
+    )
+    archived = serializers.BooleanField(required=False)
+
+    def validate_barcode(self, barcode: str | None) -> str | None:
+        return barcode or None
+
+
+class WarehouseInputSerializer(serializers.Serializer[None]):
+    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    archived = serializers.BooleanField(required=False)
+
+
+class MachinePriceSerializer(serializers.Serializer[Product]):
+    """A product loaded with catalog.prices.list_machine_prices."""
+
+    product_id = serializers.UUIDField(source="id")
+    product_name = serializers.CharField(source="name")
+    product_price = MoneyField(source="price")
+    price = MoneyField(
+        source="machine_price", allow_null=True, help_text="Null where productPrice applies"
+    )
+
+
+class MachinePricesSerializer(serializers.Serializer[dict[str, Any]]):
+    prices = MachinePriceSerializer(many=True)
+
+
+class MachinePriceInputSerializer(serializers.Serializer[None]):
+    product_id = serializers.UUIDField()
+    price = MoneyField(allow_null=True, help_text="Null returns to the product's price")
+
+
+class MachinePricesInputSerializer(serializers.Serializer[None]):
+    prices = serializers.ListField(
+        child=MachinePriceInputSerializer(),
+        max_length=MAX_PRICES_PER_REQUEST,
+        help_text="A product that is not listed keeps its price",
+    )
+
+
+class PriceOverrideSerializer(serializers.Serializer[PriceRecord]):
+    machine_id = serializers.UUIDField()
+    machine_name = serializers.CharField(source="machine.name")
+    price = MoneyField()

@@ -1,34 +1,204 @@
-import {baseApi as api} from './baseApi';
-export const addTagTypes = ['health', 'sync'] as const;
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "health",
+  "machines",
+  "products",
+  "sync",
+  "warehouses",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-        query: () => ({url: `/health`}),
-        providesTags: ['health'],
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+      getMachinePrices: build.query<
+        GetMachinePricesApiResponse,
+        GetMachinePricesApiArg
+      >({
+        query: (queryArg) => ({ url: `/machines/${queryArg.id}/prices` }),
+        providesTags: ["machines"],
+      }),
+      setMachinePrices: build.mutation<
+        SetMachinePricesApiResponse,
+        SetMachinePricesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/machines/${queryArg.id}/prices`,
+          method: "POST",
+          body: queryArg.machinePricesInputRequest,
+        }),
+        invalidatesTags: ["machines"],
+      }),
+      listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+        query: (queryArg) => ({
+          url: `/products`,
+          params: {
+            archived: queryArg.archived,
+            barcode: queryArg.barcode,
+            page: queryArg.page,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["products"],
+      }),
+      createProduct: build.mutation<
+        CreateProductApiResponse,
+        CreateProductApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products`,
+          method: "POST",
+          body: queryArg.productInputRequest,
+        }),
+        invalidatesTags: ["products"],
+      }),
+      getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+        query: (queryArg) => ({ url: `/products/${queryArg.id}` }),
+        providesTags: ["products"],
+      }),
+      updateProduct: build.mutation<
+        UpdateProductApiResponse,
+        UpdateProductApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedProductInputRequest,
+        }),
+        invalidatesTags: ["products"],
+      }),
+      listPriceOverrides: build.query<
+        ListPriceOverridesApiResponse,
+        ListPriceOverridesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products/${queryArg.id}/price-overrides`,
+          params: {
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["products"],
       }),
       getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/sync`,
           params: {
             since: queryArg.since,
           },
         }),
-        providesTags: ['sync'],
+        providesTags: ["sync"],
+      }),
+      listWarehouses: build.query<
+        ListWarehousesApiResponse,
+        ListWarehousesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/warehouses`,
+          params: {
+            archived: queryArg.archived,
+            page: queryArg.page,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["warehouses"],
+      }),
+      createWarehouse: build.mutation<
+        CreateWarehouseApiResponse,
+        CreateWarehouseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/warehouses`,
+          method: "POST",
+          body: queryArg.warehouseInputRequest,
+        }),
+        invalidatesTags: ["warehouses"],
+      }),
+      getWarehouse: build.query<GetWarehouseApiResponse, GetWarehouseApiArg>({
+        query: (queryArg) => ({ url: `/warehouses/${queryArg.id}` }),
+        providesTags: ["warehouses"],
+      }),
+      updateWarehouse: build.mutation<
+        UpdateWarehouseApiResponse,
+        UpdateWarehouseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/warehouses/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedWarehouseInputRequest,
+        }),
+        invalidatesTags: ["warehouses"],
       }),
     }),
     overrideExisting: false,
   });
-export {injectedRtkApi as api};
+export { injectedRtkApi as api };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type GetMachinePricesApiResponse = /** status 200  */ MachinePrices;
+export type GetMachinePricesApiArg = {
+  id: string;
+};
+export type SetMachinePricesApiResponse = unknown;
+export type SetMachinePricesApiArg = {
+  id: string;
+  machinePricesInputRequest: MachinePricesInputRequest;
+};
+export type ListProductsApiResponse = /** status 200  */ PaginatedProductList;
+export type ListProductsApiArg = {
+  archived?: boolean;
+  /** Leading zeros are ignored */
+  barcode?: string;
+  page?: number;
+  search?: string;
+};
+export type CreateProductApiResponse = /** status 201  */ Product;
+export type CreateProductApiArg = {
+  productInputRequest: ProductInputRequest;
+};
+export type GetProductApiResponse = /** status 200  */ Product;
+export type GetProductApiArg = {
+  id: string;
+};
+export type UpdateProductApiResponse = /** status 200  */ Product;
+export type UpdateProductApiArg = {
+  id: string;
+  patchedProductInputRequest: PatchedProductInputRequest;
+};
+export type ListPriceOverridesApiResponse =
+  /** status 200  */ PaginatedPriceOverrideList;
+export type ListPriceOverridesApiArg = {
+  id: string;
+  page?: number;
+};
 export type GetChangesApiResponse = /** status 200  */ SyncChanges;
 export type GetChangesApiArg = {
   /** The last cursor */
   since?: number;
+};
+export type ListWarehousesApiResponse =
+  /** status 200  */ PaginatedWarehouseSummaryList;
+export type ListWarehousesApiArg = {
+  archived?: boolean;
+  page?: number;
+  search?: string;
+};
+export type CreateWarehouseApiResponse = /** status 201  */ Warehouse;
+export type CreateWarehouseApiArg = {
+  warehouseInputRequest: WarehouseInputRequest;
+};
+export type GetWarehouseApiResponse = /** status 200  */ Warehouse;
+export type GetWarehouseApiArg = {
+  id: string;
+};
+export type UpdateWarehouseApiResponse = /** status 200  */ Warehouse;
+export type UpdateWarehouseApiArg = {
+  id: string;
+  patchedWarehouseInputRequest: PatchedWarehouseInputRequest;
 };
 export type ErrorDetail = {
   code: string;
@@ -37,8 +207,67 @@ export type ErrorDetail = {
   attr: string | null;
 };
 export type ErrorResponse = {
-  type: 'validation_error' | 'client_error' | 'server_error';
+  type: "validation_error" | "client_error" | "server_error";
   errors: ErrorDetail[];
+};
+export type MachinePrice = {
+  productId: string;
+  productName: string;
+  productPrice: string;
+  /** Null where productPrice applies */
+  price: string | null;
+};
+export type MachinePrices = {
+  prices: MachinePrice[];
+};
+export type MachinePriceInputRequest = {
+  productId: string;
+  /** Null returns to the product's price */
+  price: string | null;
+};
+export type MachinePricesInputRequest = {
+  /** A product that is not listed keeps its price */
+  prices: MachinePriceInputRequest[];
+};
+export type Product = {
+  id: string;
+  orgId: string;
+  name: string;
+  barcode: string | null;
+  price: string;
+  /** Absent for drivers */
+  cost?: string | null;
+  caseSize: number | null;
+  archived: boolean;
+};
+export type PaginatedProductList = {
+  results: Product[];
+  next: string | null;
+};
+export type ProductInputRequest = {
+  name: string;
+  barcode?: string | null;
+  price: string;
+  cost?: string | null;
+  caseSize?: number | null;
+  archived?: boolean;
+};
+export type PatchedProductInputRequest = {
+  name?: string;
+  barcode?: string | null;
+  price?: string;
+  cost?: string | null;
+  caseSize?: number | null;
+  archived?: boolean;
+};
+export type PriceOverride = {
+  machineId: string;
+  machineName: string;
+  price: string;
+};
+export type PaginatedPriceOverrideList = {
+  results: PriceOverride[];
+  next: string | null;
 };
 export type Organization = {
   id: string;
@@ -48,7 +277,7 @@ export type Organization = {
   restockThresholdPct: number;
   createdAt: string;
 };
-export type Role = 'manager' | 'driver';
+export type Role = "manager" | "driver";
 export type NotifyPrefs = {
   overdue?: boolean;
   emptySlot?: boolean;
@@ -63,17 +292,6 @@ export type Member = {
   role: Role;
   notifyPrefs: NotifyPrefs;
   active: boolean;
-};
-export type Product = {
-  id: string;
-  orgId: string;
-  name: string;
-  barcode: string | null;
-  price: string;
-  /** Absent for drivers */
-  cost?: string | null;
-  caseSize: number | null;
-  archived: boolean;
 };
 export type Warehouse = {
   id: string;
@@ -117,8 +335,8 @@ export type Machine = {
   archived: boolean;
   slots: Slot[];
 };
-export type KitStatus = 'draft' | 'locked' | 'done';
-export type StopOutcome = 'pending' | 'completed' | 'skipped';
+export type KitStatus = "draft" | "locked" | "done";
+export type StopOutcome = "pending" | "completed" | "skipped";
 export type KitStop = {
   machineId: string;
   outcome: StopOutcome;
@@ -148,4 +366,37 @@ export type SyncChanges = {
   machines: Machine[];
   kits: Kit[];
 };
-export const {useGetHealthQuery, useGetChangesQuery} = injectedRtkApi;
+export type WarehouseSummary = {
+  id: string;
+  orgId: string;
+  name: string;
+  archived: boolean;
+  machineCount: number;
+};
+export type PaginatedWarehouseSummaryList = {
+  results: WarehouseSummary[];
+  next: string | null;
+};
+export type WarehouseInputRequest = {
+  name: string;
+  archived?: boolean;
+};
+export type PatchedWarehouseInputRequest = {
+  name?: string;
+  archived?: boolean;
+};
+export const {
+  useGetHealthQuery,
+  useGetMachinePricesQuery,
+  useSetMachinePricesMutation,
+  useListProductsQuery,
+  useCreateProductMutation,
+  useGetProductQuery,
+  useUpdateProductMutation,
+  useListPriceOverridesQuery,
+  useGetChangesQuery,
+  useListWarehousesQuery,
+  useCreateWarehouseMutation,
+  useGetWarehouseQuery,
+  useUpdateWarehouseMutation,
+} = injectedRtkApi;
