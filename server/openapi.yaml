@@ -17,6 +17,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /kits/{id}:
+    put:
+      operationId: putKit
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - kits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/KitInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Kit'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Kit'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /machines/{id}/prices:
     get:
       operationId: getMachinePrices
@@ -238,6 +278,132 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /routes:
+    get:
+      operationId: listRoutes
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          default: false
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 120
+      tags:
+      - routes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRouteSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createRoute
+      description: A viewset over the rows of `model` that the caller may see.
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RouteInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteDetail'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /routes/{id}:
+    get:
+      operationId: getRoute
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteDetail'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateRoute
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - routes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRouteInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RouteDetail'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sync:
     get:
       operationId: getChanges
@@ -411,6 +577,15 @@ components:
           allOf:
           - $ref: '#/components/schemas/KitStatus'
           readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        excludedMachineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
         stops:
           type: array
           items:
@@ -422,7 +597,48 @@ components:
       required:
       - date
       - driverUid
+      - excludedMachineIds
       - id
+      - lines
+      - revision
+      - routeId
+      - status
+      - stops
+    KitInputRequest:
+      type: object
+      properties:
+        routeId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        status:
+          $ref: '#/components/schemas/KitStatus'
+        revision:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+          description: A draft with a lower revision than the stored draft is ignored
+        excludedMachineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/KitStopRequest'
+          maxItems: 1000
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/KitLineInputRequest'
+          maxItems: 5000
+      required:
+      - date
       - lines
       - routeId
       - status
@@ -435,8 +651,33 @@ components:
           format: uuid
         qty:
           type: integer
-          maximum: 2147483647
+          readOnly: true
+        neededQty:
+          type: integer
+          readOnly: true
+        picked:
+          type: boolean
+          readOnly: true
+      required:
+      - neededQty
+      - picked
+      - productId
+      - qty
+    KitLineInputRequest:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 999999
           minimum: 0
+        neededQty:
+          type: integer
+          maximum: 999999
+          minimum: 0
+          description: Defaults to qty
         picked:
           type: boolean
       required:
@@ -450,6 +691,17 @@ components:
       - done
       type: string
     KitStop:
+      type: object
+      properties:
+        machineId:
+          type: string
+          format: uuid
+        outcome:
+          $ref: '#/components/schemas/StopOutcome'
+      required:
+      - machineId
+      - outcome
+    KitStopRequest:
       type: object
       properties:
         machineId:
@@ -683,6 +935,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedRouteSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteSummary'
+        next:
+          type: string
+          nullable: true
     PaginatedWarehouseSummaryList:
       type: object
       required:
@@ -721,6 +986,33 @@ components:
           maximum: 999
           minimum: 1
           nullable: true
+        archived:
+          type: boolean
+    PatchedRouteInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        driverUid:
+          type: string
+          format: uuid
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 1 is Monday
+          maxItems: 7
+        machineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
         archived:
           type: boolean
     PatchedWarehouseInputRequest:
@@ -865,6 +1157,180 @@ components:
       - machineIds
       - name
       - orgId
+      - weekdays
+    RouteDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          readOnly: true
+        driverUid:
+          type: string
+          format: uuid
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 32767
+            minimum: 0
+          readOnly: true
+        machineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        archived:
+          type: boolean
+          readOnly: true
+        driverName:
+          type: string
+          nullable: true
+        machines:
+          type: array
+          items:
+            $ref: '#/components/schemas/RouteMachine'
+      required:
+      - archived
+      - driverName
+      - driverUid
+      - id
+      - machineIds
+      - machines
+      - name
+      - orgId
+      - weekdays
+    RouteInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        driverUid:
+          type: string
+          format: uuid
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          description: 1 is Monday
+          maxItems: 7
+        machineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+        archived:
+          type: boolean
+      required:
+      - name
+      - weekdays
+    RouteMachine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        locationText:
+          type: string
+        archived:
+          type: boolean
+      required:
+      - archived
+      - id
+      - locationText
+      - name
+    RouteProgress:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/KitStatus'
+        date:
+          type: string
+          format: date
+        completedStopCount:
+          type: integer
+        skippedStopCount:
+          type: integer
+        pendingStopCount:
+          type: integer
+      required:
+      - completedStopCount
+      - date
+      - pendingStopCount
+      - skippedStopCount
+      - status
+    RouteSummary:
+      type: object
+      description: A route with the progress of its kit that is on the road or was
+        finished today.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          readOnly: true
+        driverUid:
+          type: string
+          format: uuid
+          nullable: true
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 32767
+            minimum: 0
+          readOnly: true
+        machineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        archived:
+          type: boolean
+          readOnly: true
+        driverName:
+          type: string
+          nullable: true
+        machineCount:
+          type: integer
+          description: Excludes archived machines
+        progress:
+          allOf:
+          - $ref: '#/components/schemas/RouteProgress'
+          nullable: true
+          readOnly: true
+      required:
+      - archived
+      - driverName
+      - driverUid
+      - id
+      - machineCount
+      - machineIds
+      - name
+      - orgId
+      - progress
       - weekdays
     Slot:
       type: object

@@ -1,6 +1,7 @@
 /** Builders of API records for Jest tests. Every default is fixed, so tests can state literals. */
 import type {
   Kit,
+  KitLine,
   Machine,
   Member,
   Organization,
@@ -99,6 +100,10 @@ export function buildRoute(fields: Partial<Route> = {}): Route {
   };
 }
 
+export function buildKitLine(fields: Partial<KitLine> = {}): KitLine {
+  return {productId: 'product-1', qty: 10, neededQty: fields.qty ?? 10, picked: true, ...fields};
+}
+
 export function buildKit(fields: Partial<Kit> = {}): Kit {
   return {
     id: 'kit-1',
@@ -106,8 +111,10 @@ export function buildKit(fields: Partial<Kit> = {}): Kit {
     driverUid: 'member-1',
     date: '2027-01-11',
     status: 'locked',
+    revision: 1,
+    excludedMachineIds: [],
     stops: [{machineId: 'machine-1', outcome: 'pending'}],
-    lines: [{productId: 'product-1', qty: 10, picked: true}],
+    lines: [buildKitLine()],
     ...fields,
   };
 }

@@ -1,8 +1,10 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "health",
+  "kits",
   "machines",
   "products",
+  "routes",
   "sync",
   "warehouses",
 ] as const;
@@ -15,6 +17,14 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      putKit: build.mutation<PutKitApiResponse, PutKitApiArg>({
+        query: (queryArg) => ({
+          url: `/kits/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.kitInputRequest,
+        }),
+        invalidatesTags: ["kits"],
       }),
       getMachinePrices: build.query<
         GetMachinePricesApiResponse,
@@ -84,6 +94,37 @@ const injectedRtkApi = api
         }),
         providesTags: ["products"],
       }),
+      listRoutes: build.query<ListRoutesApiResponse, ListRoutesApiArg>({
+        query: (queryArg) => ({
+          url: `/routes`,
+          params: {
+            archived: queryArg.archived,
+            page: queryArg.page,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["routes"],
+      }),
+      createRoute: build.mutation<CreateRouteApiResponse, CreateRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes`,
+          method: "POST",
+          body: queryArg.routeInputRequest,
+        }),
+        invalidatesTags: ["routes"],
+      }),
+      getRoute: build.query<GetRouteApiResponse, GetRouteApiArg>({
+        query: (queryArg) => ({ url: `/routes/${queryArg.id}` }),
+        providesTags: ["routes"],
+      }),
+      updateRoute: build.mutation<UpdateRouteApiResponse, UpdateRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedRouteInputRequest,
+        }),
+        invalidatesTags: ["routes"],
+      }),
       getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
         query: (queryArg) => ({
           url: `/sync`,
@@ -139,6 +180,11 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type PutKitApiResponse = /** status 200  */ Kit | /** status 201  */ Kit;
+export type PutKitApiArg = {
+  id: string;
+  kitInputRequest: KitInputRequest;
+};
 export type GetMachinePricesApiResponse = /** status 200  */ MachinePrices;
 export type GetMachinePricesApiArg = {
   id: string;
@@ -175,6 +221,26 @@ export type ListPriceOverridesApiArg = {
   id: string;
   page?: number;
 };
+export type ListRoutesApiResponse =
+  /** status 200  */ PaginatedRouteSummaryList;
+export type ListRoutesApiArg = {
+  archived?: boolean;
+  page?: number;
+  search?: string;
+};
+export type CreateRouteApiResponse = /** status 201  */ RouteDetail;
+export type CreateRouteApiArg = {
+  routeInputRequest: RouteInputRequest;
+};
+export type GetRouteApiResponse = /** status 200  */ RouteDetail;
+export type GetRouteApiArg = {
+  id: string;
+};
+export type UpdateRouteApiResponse = /** status 200  */ RouteDetail;
+export type UpdateRouteApiArg = {
+  id: string;
+  patchedRouteInputRequest: PatchedRouteInputRequest;
+};
 export type GetChangesApiResponse = /** status 200  */ SyncChanges;
 export type GetChangesApiArg = {
   /** The last cursor */
@@ -209,6 +275,50 @@ export type ErrorDetail = {
 export type ErrorResponse = {
   type: "validation_error" | "client_error" | "server_error";
   errors: ErrorDetail[];
+};
+export type KitStatus = "draft" | "locked" | "done";
+export type StopOutcome = "pending" | "completed" | "skipped";
+export type KitStop = {
+  machineId: string;
+  outcome: StopOutcome;
+};
+export type KitLine = {
+  productId: string;
+  qty: number;
+  neededQty: number;
+  picked: boolean;
+};
+export type Kit = {
+  id: string;
+  routeId: string;
+  driverUid: string | null;
+  date: string;
+  status: KitStatus;
+  revision: number;
+  excludedMachineIds: string[];
+  stops: KitStop[];
+  lines: KitLine[];
+};
+export type KitStopRequest = {
+  machineId: string;
+  outcome: StopOutcome;
+};
+export type KitLineInputRequest = {
+  productId: string;
+  qty: number;
+  /** Defaults to qty */
+  neededQty?: number;
+  picked: boolean;
+};
+export type KitInputRequest = {
+  routeId: string;
+  date: string;
+  status: KitStatus;
+  /** A draft with a lower revision than the stored draft is ignored */
+  revision?: number;
+  excludedMachineIds?: string[];
+  stops: KitStopRequest[];
+  lines: KitLineInputRequest[];
 };
 export type MachinePrice = {
   productId: string;
@@ -268,6 +378,63 @@ export type PriceOverride = {
 export type PaginatedPriceOverrideList = {
   results: PriceOverride[];
   next: string | null;
+};
+export type RouteProgress = {
+  status: KitStatus;
+  date: string;
+  completedStopCount: number;
+  skippedStopCount: number;
+  pendingStopCount: number;
+};
+export type RouteSummary = {
+  id: string;
+  orgId: string;
+  name: string;
+  driverUid: string | null;
+  weekdays: number[];
+  machineIds: string[];
+  archived: boolean;
+  driverName: string | null;
+  /** Excludes archived machines */
+  machineCount: number;
+  progress: RouteProgress | null;
+};
+export type PaginatedRouteSummaryList = {
+  results: RouteSummary[];
+  next: string | null;
+};
+export type RouteMachine = {
+  id: string;
+  name: string;
+  locationText: string;
+  archived: boolean;
+};
+export type RouteDetail = {
+  id: string;
+  orgId: string;
+  name: string;
+  driverUid: string | null;
+  weekdays: number[];
+  machineIds: string[];
+  archived: boolean;
+  driverName: string | null;
+  machines: RouteMachine[];
+};
+export type RouteInputRequest = {
+  name: string;
+  driverUid?: string | null;
+  /** 1 is Monday */
+  weekdays: number[];
+  machineIds?: string[];
+  archived?: boolean;
+};
+export type PatchedRouteInputRequest = {
+  name?: string;
+  driverUid?: string | null;
+  /** 1 is Monday */
+  weekdays?: number[];
+  machineIds?: string[];
+  archived?: boolean;
 };
 export type Organization = {
   id: string;
@@ -335,26 +502,6 @@ export type Machine = {
   archived: boolean;
   slots: Slot[];
 };
-export type KitStatus = "draft" | "locked" | "done";
-export type StopOutcome = "pending" | "completed" | "skipped";
-export type KitStop = {
-  machineId: string;
-  outcome: StopOutcome;
-};
-export type KitLine = {
-  productId: string;
-  qty: number;
-  picked: boolean;
-};
-export type Kit = {
-  id: string;
-  routeId: string;
-  driverUid: string | null;
-  date: string;
-  status: KitStatus;
-  stops: KitStop[];
-  lines: KitLine[];
-};
 export type SyncChanges = {
   cursor: number;
   isFullSync: boolean;
@@ -387,6 +534,7 @@ export type PatchedWarehouseInputRequest = {
 };
 export const {
   useGetHealthQuery,
+  usePutKitMutation,
   useGetMachinePricesQuery,
   useSetMachinePricesMutation,
   useListProductsQuery,
@@ -394,6 +542,10 @@ export const {
   useGetProductQuery,
   useUpdateProductMutation,
   useListPriceOverridesQuery,
+  useListRoutesQuery,
+  useCreateRouteMutation,
+  useGetRouteQuery,
+  useUpdateRouteMutation,
   useGetChangesQuery,
   useListWarehousesQuery,
   useCreateWarehouseMutation,
