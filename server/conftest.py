@@ -7,7 +7,7 @@ from core.tests.factories import MemberFactory, OrganizationFactory, create_clie
 
 @pytest.fixture(autouse=True)
 def isolate_cache(settings):
-    settings.CACHES = {"default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}}
+    settings.CACHES = {**settings.CACHES, "default": settings.MEMORY_CACHE}
     cache.clear()
 
 

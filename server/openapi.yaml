@@ -3,6 +3,66 @@ info:
   title: Fillrun API
   version: 1.0.0
 paths:
+  /auth/link:
+    post:
+      operationId: sendSignInLink
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInLinkInputRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/logout:
+    post:
+      operationId: revokeSession
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /auth/verify:
+    post:
+      operationId: verifySignInLink
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyInputRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /health:
     get:
       operationId: getHealth
@@ -11,6 +71,112 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /invites:
+    get:
+      operationId: listInvites
+      description: The invites that can still be redeemed.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInviteList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createInvite
+      description: The invites that can still be redeemed.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /invites/{id}:
+    delete:
+      operationId: deleteInvite
+      description: The invites that can still be redeemed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /invites/redeem:
+    post:
+      operationId: redeemInvite
+      description: The invites that can still be redeemed.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedeemInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
         4XX:
           description: The request was refused
           content:
@@ -103,6 +269,238 @@ paths:
             schema:
               $ref: '#/components/schemas/MachinePricesInputRequest'
         required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteMe
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /members:
+    get:
+      operationId: listMembers
+      description: The organization's managers and drivers.
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTeamMemberList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /members/{id}:
+    get:
+      operationId: getMember
+      description: The organization's managers and drivers.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamMember'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateMember
+      description: The organization's managers and drivers.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TeamMember'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /orgs:
+    post:
+      operationId: createOrganization
+      tags:
+      - orgs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrganizationInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /orgs/current:
+    patch:
+      operationId: updateOrganization
+      tags:
+      - orgs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOrganizationSettingsInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Organization'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: deleteOrganization
+      parameters:
+      - in: query
+        name: name
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description: The organization's name, as confirmation
+        required: true
+      tags:
+      - orgs
       security:
       - tokenAuth: []
       responses:
@@ -555,6 +953,46 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        usedBy:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - code
+      - expiresAt
+      - id
+      - orgId
+      - role
+      - usedBy
+    InviteInputRequest:
+      type: object
+      properties:
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - role
     Kit:
       type: object
       properties:
@@ -879,6 +1317,21 @@ components:
         visitCompleted:
           type: boolean
           default: true
+    NotifyPrefsRequest:
+      type: object
+      properties:
+        overdue:
+          type: boolean
+          default: true
+        emptySlot:
+          type: boolean
+          default: true
+        routeSkipped:
+          type: boolean
+          default: true
+        visitCompleted:
+          type: boolean
+          default: true
     Organization:
       type: object
       properties:
@@ -909,6 +1362,48 @@ components:
       - name
       - restockThresholdPct
       - timeZone
+    OrganizationInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        restockThresholdPct:
+          type: integer
+          maximum: 100
+          minimum: 0
+        currency:
+          type: string
+          minLength: 1
+          description: An ISO 4217 code
+          pattern: ^[A-Za-z]{3}$
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - currency
+      - displayName
+      - name
+      - timeZone
+    PaginatedInviteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        next:
+          type: string
+          nullable: true
     PaginatedPriceOverrideList:
       type: object
       required:
@@ -948,6 +1443,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedTeamMemberList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TeamMember'
+        next:
+          type: string
+          nullable: true
     PaginatedWarehouseSummaryList:
       type: object
       required:
@@ -961,6 +1469,32 @@ components:
         next:
           type: string
           nullable: true
+    PatchedMemberInputRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        role:
+          $ref: '#/components/schemas/Role'
+        active:
+          type: boolean
+    PatchedOrganizationSettingsInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        restockThresholdPct:
+          type: integer
+          maximum: 100
+          minimum: 0
     PatchedProductInputRequest:
       type: object
       properties:
@@ -988,6 +1522,21 @@ components:
           nullable: true
         archived:
           type: boolean
+    PatchedProfileInputRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        notifyPrefs:
+          $ref: '#/components/schemas/NotifyPrefsRequest'
+        pushToken:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Stored for the calling device only
+          maxLength: 64
     PatchedRouteInputRequest:
       type: object
       properties:
@@ -1112,6 +1661,20 @@ components:
       required:
       - name
       - price
+    RedeemInputRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - code
+      - displayName
     Role:
       enum:
       - manager
@@ -1332,6 +1895,28 @@ components:
       - orgId
       - progress
       - weekdays
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        member:
+          allOf:
+          - $ref: '#/components/schemas/Member'
+          nullable: true
+      required:
+      - member
+      - token
+    SignInLinkInputRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Slot:
       type: object
       properties:
@@ -1432,6 +2017,57 @@ components:
       - products
       - routes
       - warehouses
+    TeamMember:
+      type: object
+      properties:
+        uid:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        notifyPrefs:
+          $ref: '#/components/schemas/NotifyPrefs'
+        active:
+          type: boolean
+          readOnly: true
+        routeCount:
+          type: integer
+        hasUnfinishedRoute:
+          type: boolean
+      required:
+      - active
+      - displayName
+      - email
+      - hasUnfinishedRoute
+      - notifyPrefs
+      - orgId
+      - role
+      - routeCount
+      - uid
+    VerifyInputRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 64
+        leaveIfDeactivated:
+          type: boolean
+          default: false
+          description: Delete a deactivated membership instead of answering 403
+      required:
+      - token
     Warehouse:
       type: object
       properties:

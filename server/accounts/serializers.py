@@ -2,7 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from accounts.models import Member, Organization
+from accounts.models import Invite, Member, Organization
 
 
 class OrganizationSerializer(serializers.ModelSerializer[Organization]):
@@ -28,4 +28,26 @@ class MemberSerializer(serializers.ModelSerializer[Member]):
     class Meta:
         model = Member
         fields = ["uid", "org_id", "email", "display_name", "role", "notify_prefs", "active"]
+        read_only_fields = fields
+
+
+class TeamMemberSerializer(MemberSerializer):
+    route_count = serializers.IntegerField()
+    has_unfinished_route = serializers.BooleanField()
+
+    class Meta(MemberSerializer.Meta):
+        fields = [*MemberSerializer.Meta.fields, "route_count", "has_unfinished_route"]
+
+
+class SessionSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField()
+    member = MemberSerializer(allow_null=True)
+
+
+class InviteSerializer(serializers.ModelSerializer[Invite]):
+    org_id = serializers.UUIDField(source="organization_id")
+
+    class Meta:
+        model = Invite
+        fields = ["id", "code", "org_id", "role", "expires_at", "used_by"]
         read_only_fields = fields

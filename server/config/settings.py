@@ -1,6 +1,7 @@
 """Settings for every environment. docs/deployment.md describes the environment variables."""
 
 from pathlib import Path
+from typing import Any
 from urllib.parse import urlsplit
 
 import environ
@@ -78,10 +79,17 @@ DEFAULT_FROM_EMAIL = env.str(
     "EMAIL_FROM", default=f"Fillrun <no-reply@{urlsplit(PUBLIC_URL).hostname}>"
 )
 
+# Universal links and App Links. Without these, a mailed link opens a page that opens the app.
+
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", default="")
+ANDROID_CERT_FINGERPRINTS = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
+
 # Redis: cache, channel layer and Celery broker
 
+MEMORY_CACHE: dict[str, Any] = {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}
+CACHES = {"default": MEMORY_CACHE, "fallback": MEMORY_CACHE}
 if REDIS_URL:
-    CACHES = {"default": env.cache("REDIS_URL")}
+    CACHES["default"] = env.cache("REDIS_URL")
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 
@@ -94,7 +102,7 @@ REST_FRAMEWORK = {
     "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
     "DEFAULT_PAGINATION_CLASS": "core.pagination.PagePagination",
     "DEFAULT_SCHEMA_CLASS": "core.schema.ApiSchema",
-    "DEFAULT_THROTTLE_CLASSES": ["rest_framework.throttling.UserRateThrottle"],
+    "DEFAULT_THROTTLE_CLASSES": ["accounts.throttling.UserThrottle"],
     "DEFAULT_THROTTLE_RATES": {
         "auth": env.str("AUTH_THROTTLE_RATE", default="30/minute"),
         "link": env.str("LINK_THROTTLE_RATE", default="10/hour"),

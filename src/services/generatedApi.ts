@@ -1,8 +1,13 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "auth",
   "health",
+  "invites",
   "kits",
   "machines",
+  "me",
+  "members",
+  "orgs",
   "products",
   "routes",
   "sync",
@@ -14,10 +19,77 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      sendSignInLink: build.mutation<
+        SendSignInLinkApiResponse,
+        SendSignInLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/link`,
+          method: "POST",
+          body: queryArg.signInLinkInputRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      revokeSession: build.mutation<
+        RevokeSessionApiResponse,
+        RevokeSessionApiArg
+      >({
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      verifySignInLink: build.mutation<
+        VerifySignInLinkApiResponse,
+        VerifySignInLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.verifyInputRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+        query: (queryArg) => ({
+          url: `/invites`,
+          params: {
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["invites"],
+      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites`,
+            method: "POST",
+            body: queryArg.inviteInputRequest,
+          }),
+          invalidatesTags: ["invites"],
+        },
+      ),
+      deleteInvite: build.mutation<DeleteInviteApiResponse, DeleteInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${queryArg.id}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["invites"],
+        },
+      ),
+      redeemInvite: build.mutation<RedeemInviteApiResponse, RedeemInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/redeem`,
+            method: "POST",
+            body: queryArg.redeemInputRequest,
+          }),
+          invalidatesTags: ["invites"],
+        },
+      ),
       putKit: build.mutation<PutKitApiResponse, PutKitApiArg>({
         query: (queryArg) => ({
           url: `/kits/${queryArg.id}`,
@@ -43,6 +115,82 @@ const injectedRtkApi = api
           body: queryArg.machinePricesInputRequest,
         }),
         invalidatesTags: ["machines"],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["me"],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.patchedProfileInputRequest,
+        }),
+        invalidatesTags: ["me"],
+      }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["me"],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: (queryArg) => ({
+          url: `/members`,
+          params: {
+            active: queryArg.active,
+            page: queryArg.page,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["members"],
+      }),
+      getMember: build.query<GetMemberApiResponse, GetMemberApiArg>({
+        query: (queryArg) => ({ url: `/members/${queryArg.id}` }),
+        providesTags: ["members"],
+      }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/members/${queryArg.id}`,
+            method: "PATCH",
+            body: queryArg.patchedMemberInputRequest,
+          }),
+          invalidatesTags: ["members"],
+        },
+      ),
+      createOrganization: build.mutation<
+        CreateOrganizationApiResponse,
+        CreateOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs`,
+          method: "POST",
+          body: queryArg.organizationInputRequest,
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      updateOrganization: build.mutation<
+        UpdateOrganizationApiResponse,
+        UpdateOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/current`,
+          method: "PATCH",
+          body: queryArg.patchedOrganizationSettingsInputRequest,
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      deleteOrganization: build.mutation<
+        DeleteOrganizationApiResponse,
+        DeleteOrganizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orgs/current`,
+          method: "DELETE",
+          params: {
+            name: queryArg.name,
+          },
+        }),
+        invalidatesTags: ["orgs"],
       }),
       listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
         query: (queryArg) => ({
@@ -178,8 +326,34 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type SendSignInLinkApiResponse = unknown;
+export type SendSignInLinkApiArg = {
+  signInLinkInputRequest: SignInLinkInputRequest;
+};
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = void;
+export type VerifySignInLinkApiResponse = /** status 200  */ Session;
+export type VerifySignInLinkApiArg = {
+  verifyInputRequest: VerifyInputRequest;
+};
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type ListInvitesApiResponse = /** status 200  */ PaginatedInviteList;
+export type ListInvitesApiArg = {
+  page?: number;
+};
+export type CreateInviteApiResponse = /** status 201  */ Invite;
+export type CreateInviteApiArg = {
+  inviteInputRequest: InviteInputRequest;
+};
+export type DeleteInviteApiResponse = unknown;
+export type DeleteInviteApiArg = {
+  id: string;
+};
+export type RedeemInviteApiResponse = /** status 200  */ Member;
+export type RedeemInviteApiArg = {
+  redeemInputRequest: RedeemInputRequest;
+};
 export type PutKitApiResponse = /** status 200  */ Kit | /** status 201  */ Kit;
 export type PutKitApiArg = {
   id: string;
@@ -193,6 +367,42 @@ export type SetMachinePricesApiResponse = unknown;
 export type SetMachinePricesApiArg = {
   id: string;
   machinePricesInputRequest: MachinePricesInputRequest;
+};
+export type GetMeApiResponse = /** status 200  */ Member;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200  */ Member;
+export type UpdateMeApiArg = {
+  patchedProfileInputRequest: PatchedProfileInputRequest;
+};
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type ListMembersApiResponse = /** status 200  */ PaginatedTeamMemberList;
+export type ListMembersApiArg = {
+  active?: boolean;
+  page?: number;
+  search?: string;
+};
+export type GetMemberApiResponse = /** status 200  */ TeamMember;
+export type GetMemberApiArg = {
+  id: string;
+};
+export type UpdateMemberApiResponse = /** status 200  */ TeamMember;
+export type UpdateMemberApiArg = {
+  id: string;
+  patchedMemberInputRequest: PatchedMemberInputRequest;
+};
+export type CreateOrganizationApiResponse = /** status 201  */ Member;
+export type CreateOrganizationApiArg = {
+  organizationInputRequest: OrganizationInputRequest;
+};
+export type UpdateOrganizationApiResponse = /** status 200  */ Organization;
+export type UpdateOrganizationApiArg = {
+  patchedOrganizationSettingsInputRequest: PatchedOrganizationSettingsInputRequest;
+};
+export type DeleteOrganizationApiResponse = unknown;
+export type DeleteOrganizationApiArg = {
+  /** The organization's name, as confirmation */
+  name: string;
 };
 export type ListProductsApiResponse = /** status 200  */ PaginatedProductList;
 export type ListProductsApiArg = {
@@ -276,6 +486,53 @@ export type ErrorResponse = {
   type: "validation_error" | "client_error" | "server_error";
   errors: ErrorDetail[];
 };
+export type SignInLinkInputRequest = {
+  email: string;
+};
+export type Role = "manager" | "driver";
+export type NotifyPrefs = {
+  overdue?: boolean;
+  emptySlot?: boolean;
+  routeSkipped?: boolean;
+  visitCompleted?: boolean;
+};
+export type Member = {
+  uid: string;
+  orgId: string;
+  email: string;
+  displayName: string;
+  role: Role;
+  notifyPrefs: NotifyPrefs;
+  active: boolean;
+};
+export type Session = {
+  token: string;
+  member: Member | null;
+};
+export type VerifyInputRequest = {
+  token: string;
+  /** Delete a deactivated membership instead of answering 403 */
+  leaveIfDeactivated?: boolean;
+};
+export type Invite = {
+  id: string;
+  code: string;
+  orgId: string;
+  role: Role;
+  expiresAt: string;
+  usedBy: string | null;
+};
+export type PaginatedInviteList = {
+  results: Invite[];
+  next: string | null;
+};
+export type InviteInputRequest = {
+  role: Role;
+};
+export type RedeemInputRequest = {
+  code: string;
+  displayName: string;
+};
 export type KitStatus = "draft" | "locked" | "done";
 export type StopOutcome = "pending" | "completed" | "skipped";
 export type KitStop = {
@@ -338,6 +595,59 @@ export type MachinePriceInputRequest = {
 export type MachinePricesInputRequest = {
   /** A product that is not listed keeps its price */
   prices: MachinePriceInputRequest[];
+};
+export type NotifyPrefsRequest = {
+  overdue?: boolean;
+  emptySlot?: boolean;
+  routeSkipped?: boolean;
+  visitCompleted?: boolean;
+};
+export type PatchedProfileInputRequest = {
+  displayName?: string;
+  notifyPrefs?: NotifyPrefsRequest;
+  /** Stored for the calling device only */
+  pushToken?: string | null;
+};
+export type TeamMember = {
+  uid: string;
+  orgId: string;
+  email: string;
+  displayName: string;
+  role: Role;
+  notifyPrefs: NotifyPrefs;
+  active: boolean;
+  routeCount: number;
+  hasUnfinishedRoute: boolean;
+};
+export type PaginatedTeamMemberList = {
+  results: TeamMember[];
+  next: string | null;
+};
+export type PatchedMemberInputRequest = {
+  displayName?: string;
+  role?: Role;
+  active?: boolean;
+};
+export type OrganizationInputRequest = {
+  name: string;
+  timeZone: string;
+  restockThresholdPct?: number;
+  /** An ISO 4217 code */
+  currency: string;
+  displayName: string;
+};
+export type Organization = {
+  id: string;
+  name: string;
+  currency: string;
+  timeZone: string;
+  restockThresholdPct: number;
+  createdAt: string;
+};
+export type PatchedOrganizationSettingsInputRequest = {
+  name?: string;
+  timeZone?: string;
+  restockThresholdPct?: number;
 };
 export type Product = {
   id: string;
@@ -436,30 +746,6 @@ export type PatchedRouteInputRequest = {
   machineIds?: string[];
   archived?: boolean;
 };
-export type Organization = {
-  id: string;
-  name: string;
-  currency: string;
-  timeZone: string;
-  restockThresholdPct: number;
-  createdAt: string;
-};
-export type Role = "manager" | "driver";
-export type NotifyPrefs = {
-  overdue?: boolean;
-  emptySlot?: boolean;
-  routeSkipped?: boolean;
-  visitCompleted?: boolean;
-};
-export type Member = {
-  uid: string;
-  orgId: string;
-  email: string;
-  displayName: string;
-  role: Role;
-  notifyPrefs: NotifyPrefs;
-  active: boolean;
-};
 export type Warehouse = {
   id: string;
   orgId: string;
@@ -533,10 +819,26 @@ export type PatchedWarehouseInputRequest = {
   archived?: boolean;
 };
 export const {
+  useSendSignInLinkMutation,
+  useRevokeSessionMutation,
+  useVerifySignInLinkMutation,
   useGetHealthQuery,
+  useListInvitesQuery,
+  useCreateInviteMutation,
+  useDeleteInviteMutation,
+  useRedeemInviteMutation,
   usePutKitMutation,
   useGetMachinePricesQuery,
   useSetMachinePricesMutation,
+  useGetMeQuery,
+  useUpdateMeMutation,
+  useDeleteMeMutation,
+  useListMembersQuery,
+  useGetMemberQuery,
+  useUpdateMemberMutation,
+  useCreateOrganizationMutation,
+  useUpdateOrganizationMutation,
+  useDeleteOrganizationMutation,
   useListProductsQuery,
   useCreateProductMutation,
   useGetProductQuery,

@@ -1,0 +1,47 @@
+from functools import partial
+
+from django.core.files.storage import default_storage
+from django.db import transaction
+from rest_framework.exceptions import ValidationError
+
+from accounts.models import DeviceSession, Invite, Member, SignInLink, User
+from accounts.services.members import lock_member
+from core.errors import ConflictError
+from sync.versioning import publish_changes
+from visits.models import VisitPhoto
+
+
+@transaction.atomic
+def delete_account(*, user: User) -> None:
+    """Delete the user with their membership, sessions and links. Their visits lose the driver."""
+    member = Member.objects.filter(user=user).first()
+    if member:
+        member = lock_member(member, is_losing_manager_access=True)
+    SignInLink.objects.filter(email=user.email).delete()
+    user.delete()
+    if member:
+        publish_changes(member.organization_id)
+
+
+@transaction.atomic
+def delete_organization(*, member: Member, name: str) -> None:
+    """Delete the organization of member, its only active member. name confirms the deletion."""
+    organization = member.organization
+    if name.casefold() != organization.name.casefold():
+        raise ValidationError(
+            {"name": "name differs from the organization's name."}, code="name_mismatch"
+        )
+    # Deleting the invites first waits for a concurrent redemption and prevents a later one.
+    Invite.objects.filter(organization=organization).delete()
+    members = Member.objects.filter(organization=organization).order_by("id")
+    if [row for row in members.select_for_update(no_key=True) if row.active] != [member]:
+        raise ConflictError("The organization has other active members.", "other_members")
+    DeviceSession.objects.filter(user__member__in=members.filter(active=False)).delete()
+    photos = VisitPhoto.objects.filter(organization=organization)
+    transaction.on_commit(partial(delete_files, list(photos.values_list("file", flat=True))))
+    organization.delete()
+
+
+def delete_files(file_names: list[str]) -> None:
+    for file_name in file_names:
+        default_storage.delete(file_name)

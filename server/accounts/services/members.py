@@ -1,0 +1,60 @@
+from typing import Any
+
+from django.db import IntegrityError, transaction
+from django.db.models import Q
+from rest_framework.exceptions import NotFound
+
+from accounts.models import Member, Organization, Role, User
+from core.errors import ConflictError
+from sync.versioning import publish_changes
+
+
+def create_member(
+    *, user: User, organization: Organization, role: str, display_name: str
+) -> Member:
+    try:
+        return Member.objects.create(
+            user=user, organization=organization, role=role, display_name=display_name
+        )
+    except IntegrityError:
+        raise ConflictError(
+            "The user already belongs to an organization.", "already_a_member"
+        ) from None
+
+
+def lock_member(member: Member, *, is_losing_manager_access: bool) -> Member:
+    """Lock and reload member. Raise 409 if the change would leave no active manager.
+
+    The active managers are locked too, so two of them cannot remove each other concurrently.
+    """
+    rows = list(
+        Member.objects.filter(organization_id=member.organization_id)
+        .filter(Q(id=member.id) | Q(role=Role.MANAGER, active=True))
+        .order_by("id")
+        .select_for_update(no_key=True, of=("self",))
+    )
+    if member not in rows:
+        raise NotFound(f"Member {member.id} has been deleted.")
+    if is_losing_manager_access and rows == [member]:
+        raise ConflictError(f"Member {member.id} is the last active manager.", "last_manager")
+    return rows[rows.index(member)]
+
+
+@transaction.atomic
+def update_member(*, member: Member, changes: dict[str, Any]) -> Member:
+    """Apply changes to display_name, role, active or single keys of notify_prefs."""
+    is_deactivating = changes.get("active") is False
+    member = lock_member(
+        member, is_losing_manager_access=is_deactivating or changes.get("role") == Role.DRIVER
+    )
+    previous_access = (member.role, member.active)
+    member.display_name = changes.get("display_name", member.display_name)
+    member.role = changes.get("role", member.role)
+    member.active = changes.get("active", member.active)
+    member.notify_prefs |= changes.get("notify_prefs", {})
+    member.save()
+    if (member.role, member.active) == previous_access:
+        publish_changes(member.organization_id)
+    else:
+        publish_changes(member.organization_id, Member.objects.filter(id=member.id))
+    return member
