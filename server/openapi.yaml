@@ -802,6 +802,222 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /sales:
+    get:
+      operationId: getSales
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day
+        required: true
+      - in: query
+        name: machineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: productId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day, included
+        required: true
+      tags:
+      - sales
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesSummary'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sales/export:
+    get:
+      operationId: exportSales
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day
+        required: true
+      - in: query
+        name: machineId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: productId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day, included
+        required: true
+      tags:
+      - sales
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sales/machines:
+    get:
+      operationId: listMachineSales
+      description: The pages of a ranking whose rows are records of `model`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day
+        required: true
+      - in: query
+        name: machineId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: productId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day, included
+        required: true
+      tags:
+      - sales
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMachineSalesList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /sales/products:
+    get:
+      operationId: listProductSales
+      description: The pages of a ranking whose rows are records of `model`.
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first day
+        required: true
+      - in: query
+        name: machineId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: productId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last day, included
+        required: true
+      tags:
+      - sales
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductSalesList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sync:
     get:
       operationId: getChanges
@@ -953,6 +1169,22 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    DailySales:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        unitsSold:
+          type: integer
+        date:
+          type: string
+          format: date
+      required:
+      - date
+      - revenue
+      - unitsSold
     Invite:
       type: object
       properties:
@@ -1270,6 +1502,31 @@ components:
           maxItems: 1000
       required:
       - prices
+    MachineSales:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        unitsSold:
+          type: integer
+        machineId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        cashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+      required:
+      - cashCollected
+      - machineId
+      - name
+      - revenue
+      - unitsSold
     Member:
       type: object
       properties:
@@ -1404,6 +1661,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedMachineSalesList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MachineSales'
+        next:
+          type: string
+          nullable: true
     PaginatedPriceOverrideList:
       type: object
       required:
@@ -1427,6 +1697,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Product'
+        next:
+          type: string
+          nullable: true
+    PaginatedProductSalesList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductSales'
         next:
           type: string
           nullable: true
@@ -1661,6 +1944,28 @@ components:
       required:
       - name
       - price
+    ProductSales:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        unitsSold:
+          type: integer
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        wasteUnits:
+          type: integer
+      required:
+      - name
+      - productId
+      - revenue
+      - unitsSold
+      - wasteUnits
     RedeemInputRequest:
       type: object
       properties:
@@ -1895,6 +2200,88 @@ components:
       - orgId
       - progress
       - weekdays
+    SalesSummary:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        unitsSold:
+          type: integer
+        previousPeriod:
+          allOf:
+          - $ref: '#/components/schemas/SalesTotals'
+          description: As many days, ending the day before from
+        hasVisits:
+          type: boolean
+          description: Whether the organization has completed a visit, regardless
+            of the filters
+        grossProfit:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+          description: Null if no sale has a cost
+        grossMarginPct:
+          type: integer
+          nullable: true
+        uncostedRevenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          description: The revenue that grossProfit leaves out
+        wasteUnits:
+          type: integer
+          description: Units removed as expired or damaged
+        wasteCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        cashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+          description: Null if no visit recorded cash, and with productId
+        dailyTotals:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailySales'
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductSales'
+        machines:
+          type: array
+          items:
+            $ref: '#/components/schemas/MachineSales'
+      required:
+      - cashCollected
+      - dailyTotals
+      - grossMarginPct
+      - grossProfit
+      - hasVisits
+      - machines
+      - previousPeriod
+      - products
+      - revenue
+      - uncostedRevenue
+      - unitsSold
+      - wasteCost
+      - wasteUnits
+    SalesTotals:
+      type: object
+      properties:
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        unitsSold:
+          type: integer
+      required:
+      - revenue
+      - unitsSold
     Session:
       type: object
       properties:

@@ -1,5 +1,10 @@
-from core.routers import ApiRouter
+from django.urls import path
 
-router = ApiRouter()
+from sales.views import MachineSalesView, ProductSalesView, SalesExportView, SalesSummaryView
 
-urlpatterns = router.urls
+urlpatterns = [
+    path("sales", SalesSummaryView.as_view()),
+    path("sales/products", ProductSalesView.as_view()),
+    path("sales/machines", MachineSalesView.as_view()),
+    path("sales/export", SalesExportView.as_view()),
+]

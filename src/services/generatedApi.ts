@@ -10,6 +10,7 @@ export const addTagTypes = [
   "orgs",
   "products",
   "routes",
+  "sales",
   "sync",
   "warehouses",
 ] as const;
@@ -273,6 +274,66 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["routes"],
       }),
+      getSales: build.query<GetSalesApiResponse, GetSalesApiArg>({
+        query: (queryArg) => ({
+          url: `/sales`,
+          params: {
+            from: queryArg["from"],
+            machineId: queryArg.machineId,
+            productId: queryArg.productId,
+            routeId: queryArg.routeId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["sales"],
+      }),
+      exportSales: build.query<ExportSalesApiResponse, ExportSalesApiArg>({
+        query: (queryArg) => ({
+          url: `/sales/export`,
+          params: {
+            from: queryArg["from"],
+            machineId: queryArg.machineId,
+            productId: queryArg.productId,
+            routeId: queryArg.routeId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["sales"],
+      }),
+      listMachineSales: build.query<
+        ListMachineSalesApiResponse,
+        ListMachineSalesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sales/machines`,
+          params: {
+            from: queryArg["from"],
+            machineId: queryArg.machineId,
+            page: queryArg.page,
+            productId: queryArg.productId,
+            routeId: queryArg.routeId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["sales"],
+      }),
+      listProductSales: build.query<
+        ListProductSalesApiResponse,
+        ListProductSalesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sales/products`,
+          params: {
+            from: queryArg["from"],
+            machineId: queryArg.machineId,
+            page: queryArg.page,
+            productId: queryArg.productId,
+            routeId: queryArg.routeId,
+            to: queryArg.to,
+          },
+        }),
+        providesTags: ["sales"],
+      }),
       getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
         query: (queryArg) => ({
           url: `/sync`,
@@ -450,6 +511,50 @@ export type UpdateRouteApiResponse = /** status 200  */ RouteDetail;
 export type UpdateRouteApiArg = {
   id: string;
   patchedRouteInputRequest: PatchedRouteInputRequest;
+};
+export type GetSalesApiResponse = /** status 200  */ SalesSummary;
+export type GetSalesApiArg = {
+  /** The first day */
+  from: string;
+  machineId?: string;
+  productId?: string;
+  routeId?: string;
+  /** The last day, included */
+  to: string;
+};
+export type ExportSalesApiResponse = /** status 200  */ string;
+export type ExportSalesApiArg = {
+  /** The first day */
+  from: string;
+  machineId?: string;
+  productId?: string;
+  routeId?: string;
+  /** The last day, included */
+  to: string;
+};
+export type ListMachineSalesApiResponse =
+  /** status 200  */ PaginatedMachineSalesList;
+export type ListMachineSalesApiArg = {
+  /** The first day */
+  from: string;
+  machineId?: string;
+  page?: number;
+  productId?: string;
+  routeId?: string;
+  /** The last day, included */
+  to: string;
+};
+export type ListProductSalesApiResponse =
+  /** status 200  */ PaginatedProductSalesList;
+export type ListProductSalesApiArg = {
+  /** The first day */
+  from: string;
+  machineId?: string;
+  page?: number;
+  productId?: string;
+  routeId?: string;
+  /** The last day, included */
+  to: string;
 };
 export type GetChangesApiResponse = /** status 200  */ SyncChanges;
 export type GetChangesApiArg = {
@@ -746,6 +851,58 @@ export type PatchedRouteInputRequest = {
   machineIds?: string[];
   archived?: boolean;
 };
+export type SalesTotals = {
+  revenue: string;
+  unitsSold: number;
+};
+export type DailySales = {
+  revenue: string;
+  unitsSold: number;
+  date: string;
+};
+export type ProductSales = {
+  revenue: string;
+  unitsSold: number;
+  productId: string;
+  name: string;
+  wasteUnits: number;
+};
+export type MachineSales = {
+  revenue: string;
+  unitsSold: number;
+  machineId: string;
+  name: string;
+  cashCollected: string | null;
+};
+export type SalesSummary = {
+  revenue: string;
+  unitsSold: number;
+  /** As many days, ending the day before from */
+  previousPeriod: SalesTotals;
+  /** Whether the organization has completed a visit, regardless of the filters */
+  hasVisits: boolean;
+  /** Null if no sale has a cost */
+  grossProfit: string | null;
+  grossMarginPct: number | null;
+  /** The revenue that grossProfit leaves out */
+  uncostedRevenue: string;
+  /** Units removed as expired or damaged */
+  wasteUnits: number;
+  wasteCost: string;
+  /** Null if no visit recorded cash, and with productId */
+  cashCollected: string | null;
+  dailyTotals: DailySales[];
+  products: ProductSales[];
+  machines: MachineSales[];
+};
+export type PaginatedMachineSalesList = {
+  results: MachineSales[];
+  next: string | null;
+};
+export type PaginatedProductSalesList = {
+  results: ProductSales[];
+  next: string | null;
+};
 export type Warehouse = {
   id: string;
   orgId: string;
@@ -848,6 +1005,10 @@ export const {
   useCreateRouteMutation,
   useGetRouteQuery,
   useUpdateRouteMutation,
+  useGetSalesQuery,
+  useExportSalesQuery,
+  useListMachineSalesQuery,
+  useListProductSalesQuery,
   useGetChangesQuery,
   useListWarehousesQuery,
   useCreateWarehouseMutation,

@@ -1,0 +1,123 @@
+"""Sales reports. Each query sums the smallest table that can apply its filter and grouping."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import F, Q, QuerySet, Sum, Value
+
+from catalog.models import Product
+from core.models import create_money_field
+from core.scoping import get_visible_rows
+from machines.models import Machine
+from sales.filters import SalesFilter
+from visits.models import SalesFigures, Visit, VisitKind
+
+TOP_ROW_COUNT = 5
+ALL_FIGURES = [field.name for field in SalesFigures._meta.fields]
+MAIN_FIGURES = ["revenue", "units_sold"]
+
+Row = dict[str, Any]
+
+
+@dataclass(frozen=True, kw_only=True)
+class SalesSummary:
+    revenue: Decimal
+    units_sold: int
+    uncosted_revenue: Decimal
+    cost_of_sales: Decimal
+    waste_units: int
+    waste_cost: Decimal
+    cash_collected: Decimal | None
+    previous_period: Row
+    has_visits: bool
+    daily_totals: list[Row]
+    products: list[Row]
+    machines: list[Row]
+
+    @property
+    def gross_profit(self) -> Decimal | None:
+        """The profit of the sales whose cost is known, or None if there are none."""
+        costed_revenue = self.revenue - self.uncosted_revenue
+        return costed_revenue - self.cost_of_sales if costed_revenue or self.cost_of_sales else None
+
+    @property
+    def gross_margin_pct(self) -> int | None:
+        costed_revenue = self.revenue - self.uncosted_revenue
+        return round(100 - 100 * self.cost_of_sales / costed_revenue) if costed_revenue else None
+
+
+def get_sales_summary(sales_filter: SalesFilter) -> SalesSummary:
+    daily_totals = _list_daily_totals(sales_filter)
+    previous_rows = _select_total_rows(sales_filter.shift_to_previous_period())
+    visits = get_visible_rows(Visit, sales_filter.member)
+    return SalesSummary(
+        **{figure: sum(day[figure] for day in daily_totals) for figure in ALL_FIGURES},
+        cash_collected=_sum_cash(sales_filter),
+        previous_period=previous_rows.aggregate(**_build_sums(MAIN_FIGURES)),
+        has_visits=visits.exclude(kind=VisitKind.SKIPPED).exists(),
+        daily_totals=daily_totals,
+        products=add_names(list(rank_products(sales_filter)[:TOP_ROW_COUNT]), Product),
+        machines=add_names(list(rank_machines(sales_filter)[:TOP_ROW_COUNT]), Machine),
+    )
+
+
+def rank_products(sales_filter: SalesFilter) -> QuerySet[Any, Row]:
+    """Return a row for each product with sales or waste, highest revenue first."""
+    groups = (
+        sales_filter.select_product_days().values(record_id=F("product_id"))
+        if sales_filter.has_all_machines
+        else sales_filter.select_lines().values(record_id=F("sold_product_id"))
+    )
+    rows = _rank_groups(groups).annotate(waste_units=Sum("waste_units"))
+    return rows.filter(Q(units_sold__gt=0) | Q(waste_units__gt=0))
+
+
+def rank_machines(sales_filter: SalesFilter) -> QuerySet[Any, Row]:
+    """Return a row for each machine with sales or cash, highest revenue first."""
+    source = sales_filter.select_lines() if sales_filter.product else sales_filter.select_visits()
+    cash = Value(None, create_money_field()) if sales_filter.product else Sum("cash_collected")
+    rows = _rank_groups(source.values(record_id=F("machine_id")))
+    return rows.annotate(cash_collected=cash).filter(Q(units_sold__gt=0) | Q(cash_collected__gt=0))
+
+
+def add_names(rows: list[Row], model: type[Product | Machine]) -> list[Row]:
+    """Name a page of ranked rows. A join in the ranking would run for every summed row."""
+    records = model.objects.filter(id__in=[row["record_id"] for row in rows])
+    name_by_id = dict(records.values_list("id", "name"))
+    return [{**row, "name": name_by_id[row["record_id"]]} for row in rows]
+
+
+def _rank_groups(groups: QuerySet[Any, Any]) -> QuerySet[Any, Row]:
+    rows = groups.annotate(**_build_sums(MAIN_FIGURES))
+    return rows.order_by("-revenue", "-units_sold", "record_id")
+
+
+def _list_daily_totals(sales_filter: SalesFilter) -> list[Row]:
+    groups = _select_total_rows(sales_filter).values("local_date")
+    row_by_date = {row["local_date"]: row for row in groups.annotate(**_build_sums(ALL_FIGURES))}
+    zero_figures = dict.fromkeys(ALL_FIGURES, 0)
+    return [
+        row_by_date.get(local_date, {"local_date": local_date, **zero_figures})
+        for local_date in sales_filter.list_dates()
+    ]
+
+
+def _select_total_rows(sales_filter: SalesFilter) -> QuerySet[Any]:
+    if sales_filter.has_all_machines:
+        return sales_filter.select_product_days()
+    return sales_filter.select_lines() if sales_filter.product else sales_filter.select_visits()
+
+
+def _sum_cash(sales_filter: SalesFilter) -> Decimal | None:
+    """Return None if no visit recorded cash, or for a product, to which no cash belongs."""
+    if sales_filter.product:
+        return None
+    totals: dict[str, Decimal | None] = sales_filter.select_visits().aggregate(
+        cash=Sum("cash_collected")
+    )
+    return totals["cash"]
+
+
+def _build_sums(figures: list[str]) -> dict[str, Sum]:
+    return {figure: Sum(figure, default=0) for figure in figures}
