@@ -17,6 +17,8 @@ from machines.models import Machine
 class UnitPrice:
     price: Decimal
     cost: Decimal | None
+    # The PriceRecord that supplied price.
+    record_id: int
 
 
 def get_prices_at(
@@ -40,12 +42,11 @@ def get_prices_at(
     ).distinct("product_id", "machine_id")
 
     prices: dict[UUID, UnitPrice] = {}
-    for product_id, price, cost in records_in_force.values_list("product_id", "price", "cost"):
-        # A product's own record sorts before the machine's.
-        if product_id not in prices:
-            prices[product_id] = UnitPrice(price, cost)
-        elif price is not None:
-            prices[product_id] = UnitPrice(price, prices[product_id].cost)
+    for record in records_in_force:
+        # A product's own record, which holds the cost, sorts before the machine's.
+        if record.price is not None:
+            cost = prices.get(record.product_id, record).cost
+            prices[record.product_id] = UnitPrice(record.price, cost, record.id)
     return prices
 
 

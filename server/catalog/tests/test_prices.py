@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import pytest
 
-from catalog.prices import UnitPrice, get_prices_at
+from catalog.prices import get_prices_at
 from core.tests.factories import MachineFactory, ProductFactory, SlotFactory
 
 
@@ -72,7 +72,8 @@ def test_machine_price_outlasts_a_product_edit_and_takes_its_cost(
     set_machine_price("3.00", day=10)
     manager_client.patch(f"/products/{product.id}", {"price": "2.50", "cost": "0.90"})
 
-    assert get_unit_price(machine, product, 11) == UnitPrice(Decimal("3.00"), Decimal("0.90"))
+    unit_price = get_unit_price(machine, product, 11)
+    assert (unit_price.price, unit_price.cost) == (Decimal("3.00"), Decimal("0.90"))
 
 
 def test_machine_price_of_zero_is_a_price(machine, product, set_machine_price):
