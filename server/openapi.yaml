@@ -223,6 +223,144 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /machines:
+    get:
+      operationId: listMachines
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: hasRoute
+        schema:
+          type: boolean
+      - in: query
+        name: needsService
+        schema:
+          type: boolean
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: routeId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 120
+      tags:
+      - machines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMachineSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createMachine
+      description: A viewset over the rows of `model` that the caller may see.
+      tags:
+      - machines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MachineInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Machine'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /machines/{id}:
+    get:
+      operationId: getMachine
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - machines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Machine'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateMachine
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - machines
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMachineInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Machine'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /machines/{id}/prices:
     get:
       operationId: getMachinePrices
@@ -274,6 +412,27 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /machines/counts:
+    get:
+      operationId: getMachineCounts
+      description: A viewset over the rows of `model` that the caller may see.
+      tags:
+      - machines
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MachineCounts'
+          description: ''
         4XX:
           description: The request was refused
           content:
@@ -1018,6 +1177,127 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /slots:
+    get:
+      operationId: listSlots
+      parameters:
+      - in: query
+        name: archived
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: machineId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      tags:
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSlotList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: createSlot
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SlotInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Slot'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /slots/{id}:
+    get:
+      operationId: getSlot
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - slots
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Slot'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: updateSlot
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - slots
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSlotUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Slot'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /sync:
     get:
       operationId: getChanges
@@ -1443,6 +1723,60 @@ components:
       - serviceIntervalDays
       - slots
       - warehouseId
+    MachineCounts:
+      type: object
+      properties:
+        machineCount:
+          type: integer
+        needsServiceCount:
+          type: integer
+      required:
+      - machineCount
+      - needsServiceCount
+    MachineInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        locationText:
+          type: string
+          maxLength: 300
+        accessNotes:
+          type: string
+          maxLength: 1000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        warehouseId:
+          type: string
+          format: uuid
+        serviceIntervalDays:
+          type: integer
+          maximum: 60
+          minimum: 1
+        archived:
+          type: boolean
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/MachineSlotInputRequest'
+          description: All active slots. Stored slots that are missing from it are
+            archived.
+      required:
+      - name
+      - serviceIntervalDays
+      - warehouseId
     MachinePrice:
       type: object
       description: A product loaded with catalog.prices.list_machine_prices.
@@ -1527,6 +1861,89 @@ components:
       - name
       - revenue
       - unitsSold
+    MachineSlotInputRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 8
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+          description: On a slot with visits, another product plans a swap and the
+            current one cancels it. Omit it to keep the product and the planned swap.
+        capacity:
+          type: integer
+          maximum: 99
+          minimum: 1
+        par:
+          type: integer
+          maximum: 99
+          minimum: 0
+        level:
+          type: integer
+          maximum: 99
+          minimum: 0
+          description: Applies only to a new slot
+        levelAt:
+          type: string
+          format: date-time
+          description: Applies only to a new slot
+        id:
+          type: string
+          format: uuid
+          description: Without it, the code selects a stored slot or creates a new
+            one
+      required:
+      - capacity
+      - code
+    MachineSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        locationText:
+          type: string
+        warehouseId:
+          type: string
+          format: uuid
+        serviceIntervalDays:
+          type: integer
+        lastVisitAt:
+          type: string
+          format: date-time
+          nullable: true
+        archived:
+          type: boolean
+        slotCount:
+          type: integer
+        fillPct:
+          type: integer
+          nullable: true
+          description: Null if no slot has a product
+        unitsToFill:
+          type: integer
+        reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceReason'
+      required:
+      - archived
+      - fillPct
+      - id
+      - lastVisitAt
+      - locationText
+      - name
+      - reasons
+      - serviceIntervalDays
+      - slotCount
+      - unitsToFill
+      - warehouseId
     Member:
       type: object
       properties:
@@ -1674,6 +2091,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedMachineSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MachineSummary'
+        next:
+          type: string
+          nullable: true
     PaginatedPriceOverrideList:
       type: object
       required:
@@ -1726,6 +2156,19 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedSlotList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Slot'
+        next:
+          type: string
+          nullable: true
     PaginatedTeamMemberList:
       type: object
       required:
@@ -1752,6 +2195,46 @@ components:
         next:
           type: string
           nullable: true
+    PatchedMachineInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        locationText:
+          type: string
+          maxLength: 300
+        accessNotes:
+          type: string
+          maxLength: 1000
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        warehouseId:
+          type: string
+          format: uuid
+        serviceIntervalDays:
+          type: integer
+          maximum: 60
+          minimum: 1
+        archived:
+          type: boolean
+        slots:
+          type: array
+          items:
+            $ref: '#/components/schemas/MachineSlotInputRequest'
+          description: All active slots. Stored slots that are missing from it are
+            archived.
     PatchedMemberInputRequest:
       type: object
       properties:
@@ -1845,6 +2328,29 @@ components:
             type: string
             format: uuid
           maxItems: 500
+        archived:
+          type: boolean
+    PatchedSlotUpdateRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 8
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+          description: On a slot with visits, another product plans a swap and the
+            current one cancels it. Omit it to keep the product and the planned swap.
+        capacity:
+          type: integer
+          maximum: 99
+          minimum: 1
+        par:
+          type: integer
+          maximum: 99
+          minimum: 0
         archived:
           type: boolean
     PatchedWarehouseInputRequest:
@@ -2282,6 +2788,12 @@ components:
       required:
       - revenue
       - unitsSold
+    ServiceReason:
+      enum:
+      - emptySlot
+      - lowStock
+      - overdue
+      type: string
     Session:
       type: object
       properties:
@@ -2345,10 +2857,17 @@ components:
         isRateMeasured:
           type: boolean
           readOnly: true
+        hasVisits:
+          type: boolean
+        archived:
+          type: boolean
+          readOnly: true
       required:
+      - archived
       - avgDailyUnits
       - capacity
       - code
+      - hasVisits
       - id
       - isRateMeasured
       - level
@@ -2357,6 +2876,43 @@ components:
       - par
       - plannedProductId
       - productId
+    SlotInputRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 8
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+          description: On a slot with visits, another product plans a swap and the
+            current one cancels it. Omit it to keep the product and the planned swap.
+        capacity:
+          type: integer
+          maximum: 99
+          minimum: 1
+        par:
+          type: integer
+          maximum: 99
+          minimum: 0
+        level:
+          type: integer
+          maximum: 99
+          minimum: 0
+          description: Applies only to a new slot
+        levelAt:
+          type: string
+          format: date-time
+          description: Applies only to a new slot
+        machineId:
+          type: string
+          format: uuid
+      required:
+      - capacity
+      - code
+      - machineId
     StopOutcome:
       enum:
       - pending

@@ -3,6 +3,7 @@ import type {
   Kit,
   KitLine,
   Machine,
+  MachineSummary,
   Member,
   Organization,
   Product,
@@ -65,6 +66,8 @@ export function buildSlot(fields: Partial<Slot> = {}): Slot {
     levelAt: TEST_TIME,
     avgDailyUnits: 0,
     isRateMeasured: true,
+    hasVisits: true,
+    archived: false,
     ...fields,
   };
 }
@@ -83,6 +86,23 @@ export function buildMachine(fields: Partial<Machine> = {}): Machine {
     lastVisitAt: null,
     archived: false,
     slots: [buildSlot()],
+    ...fields,
+  };
+}
+
+export function buildMachineSummary(fields: Partial<MachineSummary> = {}): MachineSummary {
+  return {
+    id: 'machine-1',
+    name: 'Library lobby',
+    locationText: 'Main Library',
+    warehouseId: 'warehouse-1',
+    serviceIntervalDays: 7,
+    lastVisitAt: null,
+    archived: false,
+    slotCount: 1,
+    fillPct: 80,
+    unitsToFill: 2,
+    reasons: ['overdue'],
     ...fields,
   };
 }

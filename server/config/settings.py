@@ -131,6 +131,7 @@ SPECTACULAR_SETTINGS = {
         "NotificationType": "notifications.models.NotificationType",
         "RemovalReason": "visits.models.RemovalReason",
         "Role": "accounts.models.Role",
+        "ServiceReason": "machines.rules.ServiceReason",
         "StopOutcome": "routes.models.StopOutcome",
         "VisitKind": "visits.models.VisitKind",
     },

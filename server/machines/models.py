@@ -1,3 +1,5 @@
+from datetime import date
+
 from django.core.validators import MaxValueValidator, MinValueValidator
 from django.db import models
 from django.db.models.functions import Lower
@@ -7,6 +9,8 @@ from core.models import NAME_MAX_LENGTH, OrganizationModel, SyncedModel
 
 MAX_SERVICE_INTERVAL_DAYS = 60
 MAX_CAPACITY = 99
+MAX_SLOT_COUNT = 200
+SLOT_CODE_MAX_LENGTH = 8
 
 
 class Machine(SyncedModel):
@@ -22,14 +26,33 @@ class Machine(SyncedModel):
     last_visit_at = models.DateTimeField(null=True)
     archived = models.BooleanField(default=False)
 
+    # The first local date on which the machine is overdue, has an empty slot, or needs service for
+    # any reason. date.min means on every date, and null on none. machines.forecast writes them.
+    overdue_on = models.DateField(default=date.min)
+    empty_on = models.DateField(null=True)
+    service_due_on = models.DateField(default=date.min)
+
     class Meta:
         constraints = [
             models.CheckConstraint(
                 name="machine_service_interval_in_range",
                 condition=models.Q(service_interval_days__range=(1, MAX_SERVICE_INTERVAL_DAYS)),
-            )
+            ),
+            models.CheckConstraint(
+                name="machine_pin_complete",
+                condition=models.Q(lat__isnull=True, lng__isnull=True)
+                | models.Q(lat__isnull=False, lng__isnull=False),
+            ),
         ]
-        indexes = [models.Index(fields=["organization", "sync_version"])]
+        indexes = [
+            models.Index(fields=["organization", "sync_version"]),
+            models.Index(fields=["organization", "overdue_on"]),
+            models.Index(fields=["organization", "empty_on"]),
+            models.Index(fields=["organization", "service_due_on"]),
+            models.Index(
+                "organization", "archived", Lower("name"), "id", name="machine_list_order"
+            ),
+        ]
 
 
 class Slot(OrganizationModel):
@@ -40,7 +63,7 @@ class Slot(OrganizationModel):
     """
 
     machine = models.ForeignKey(Machine, on_delete=models.CASCADE, related_name="slots")
-    code = models.CharField(max_length=8)
+    code = models.CharField(max_length=SLOT_CODE_MAX_LENGTH)
     capacity = models.PositiveSmallIntegerField(
         validators=[MinValueValidator(1), MaxValueValidator(MAX_CAPACITY)]
     )
@@ -80,6 +103,12 @@ class Slot(OrganizationModel):
                 name="slot_par_at_most_capacity", condition=models.Q(par__lte=models.F("capacity"))
             ),
         ]
+
+    @property
+    def has_visits(self) -> bool:
+        """Whether a visit line has been applied to the opening state."""
+        opening_state = (self.opening_level, self.opening_level_at)
+        return self.is_rate_measured or (self.level, self.level_at) != opening_state
 
 
 class CapacityChange(models.Model):

@@ -11,6 +11,7 @@ export const addTagTypes = [
   "products",
   "routes",
   "sales",
+  "slots",
   "sync",
   "warehouses",
 ] as const;
@@ -99,6 +100,46 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["kits"],
       }),
+      listMachines: build.query<ListMachinesApiResponse, ListMachinesApiArg>({
+        query: (queryArg) => ({
+          url: `/machines`,
+          params: {
+            archived: queryArg.archived,
+            hasRoute: queryArg.hasRoute,
+            needsService: queryArg.needsService,
+            page: queryArg.page,
+            routeId: queryArg.routeId,
+            search: queryArg.search,
+          },
+        }),
+        providesTags: ["machines"],
+      }),
+      createMachine: build.mutation<
+        CreateMachineApiResponse,
+        CreateMachineApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/machines`,
+          method: "POST",
+          body: queryArg.machineInputRequest,
+        }),
+        invalidatesTags: ["machines"],
+      }),
+      getMachine: build.query<GetMachineApiResponse, GetMachineApiArg>({
+        query: (queryArg) => ({ url: `/machines/${queryArg.id}` }),
+        providesTags: ["machines"],
+      }),
+      updateMachine: build.mutation<
+        UpdateMachineApiResponse,
+        UpdateMachineApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/machines/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedMachineInputRequest,
+        }),
+        invalidatesTags: ["machines"],
+      }),
       getMachinePrices: build.query<
         GetMachinePricesApiResponse,
         GetMachinePricesApiArg
@@ -116,6 +157,13 @@ const injectedRtkApi = api
           body: queryArg.machinePricesInputRequest,
         }),
         invalidatesTags: ["machines"],
+      }),
+      getMachineCounts: build.query<
+        GetMachineCountsApiResponse,
+        GetMachineCountsApiArg
+      >({
+        query: () => ({ url: `/machines/counts` }),
+        providesTags: ["machines"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
@@ -334,6 +382,37 @@ const injectedRtkApi = api
         }),
         providesTags: ["sales"],
       }),
+      listSlots: build.query<ListSlotsApiResponse, ListSlotsApiArg>({
+        query: (queryArg) => ({
+          url: `/slots`,
+          params: {
+            archived: queryArg.archived,
+            machineId: queryArg.machineId,
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["slots"],
+      }),
+      createSlot: build.mutation<CreateSlotApiResponse, CreateSlotApiArg>({
+        query: (queryArg) => ({
+          url: `/slots`,
+          method: "POST",
+          body: queryArg.slotInputRequest,
+        }),
+        invalidatesTags: ["slots"],
+      }),
+      getSlot: build.query<GetSlotApiResponse, GetSlotApiArg>({
+        query: (queryArg) => ({ url: `/slots/${queryArg.id}` }),
+        providesTags: ["slots"],
+      }),
+      updateSlot: build.mutation<UpdateSlotApiResponse, UpdateSlotApiArg>({
+        query: (queryArg) => ({
+          url: `/slots/${queryArg.id}`,
+          method: "PATCH",
+          body: queryArg.patchedSlotUpdateRequest,
+        }),
+        invalidatesTags: ["slots"],
+      }),
       getChanges: build.query<GetChangesApiResponse, GetChangesApiArg>({
         query: (queryArg) => ({
           url: `/sync`,
@@ -420,6 +499,29 @@ export type PutKitApiArg = {
   id: string;
   kitInputRequest: KitInputRequest;
 };
+export type ListMachinesApiResponse =
+  /** status 200  */ PaginatedMachineSummaryList;
+export type ListMachinesApiArg = {
+  archived?: boolean;
+  hasRoute?: boolean;
+  needsService?: boolean;
+  page?: number;
+  routeId?: string;
+  search?: string;
+};
+export type CreateMachineApiResponse = /** status 201  */ Machine;
+export type CreateMachineApiArg = {
+  machineInputRequest: MachineInputRequest;
+};
+export type GetMachineApiResponse = /** status 200  */ Machine;
+export type GetMachineApiArg = {
+  id: string;
+};
+export type UpdateMachineApiResponse = /** status 200  */ Machine;
+export type UpdateMachineApiArg = {
+  id: string;
+  patchedMachineInputRequest: PatchedMachineInputRequest;
+};
 export type GetMachinePricesApiResponse = /** status 200  */ MachinePrices;
 export type GetMachinePricesApiArg = {
   id: string;
@@ -429,6 +531,8 @@ export type SetMachinePricesApiArg = {
   id: string;
   machinePricesInputRequest: MachinePricesInputRequest;
 };
+export type GetMachineCountsApiResponse = /** status 200  */ MachineCounts;
+export type GetMachineCountsApiArg = void;
 export type GetMeApiResponse = /** status 200  */ Member;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200  */ Member;
@@ -556,6 +660,25 @@ export type ListProductSalesApiArg = {
   /** The last day, included */
   to: string;
 };
+export type ListSlotsApiResponse = /** status 200  */ PaginatedSlotList;
+export type ListSlotsApiArg = {
+  archived?: boolean;
+  machineId?: string;
+  page?: number;
+};
+export type CreateSlotApiResponse = /** status 201  */ Slot;
+export type CreateSlotApiArg = {
+  slotInputRequest: SlotInputRequest;
+};
+export type GetSlotApiResponse = /** status 200  */ Slot;
+export type GetSlotApiArg = {
+  id: string;
+};
+export type UpdateSlotApiResponse = /** status 200  */ Slot;
+export type UpdateSlotApiArg = {
+  id: string;
+  patchedSlotUpdateRequest: PatchedSlotUpdateRequest;
+};
 export type GetChangesApiResponse = /** status 200  */ SyncChanges;
 export type GetChangesApiArg = {
   /** The last cursor */
@@ -682,6 +805,91 @@ export type KitInputRequest = {
   stops: KitStopRequest[];
   lines: KitLineInputRequest[];
 };
+export type ServiceReason = "emptySlot" | "lowStock" | "overdue";
+export type MachineSummary = {
+  id: string;
+  name: string;
+  locationText: string;
+  warehouseId: string;
+  serviceIntervalDays: number;
+  lastVisitAt: string | null;
+  archived: boolean;
+  slotCount: number;
+  /** Null if no slot has a product */
+  fillPct: number | null;
+  unitsToFill: number;
+  reasons: ServiceReason[];
+};
+export type PaginatedMachineSummaryList = {
+  results: MachineSummary[];
+  next: string | null;
+};
+export type Slot = {
+  id: string;
+  machineId: string;
+  code: string;
+  productId: string | null;
+  plannedProductId: string | null;
+  capacity: number;
+  par: number;
+  level: number;
+  levelAt: string;
+  avgDailyUnits: number;
+  isRateMeasured: boolean;
+  hasVisits: boolean;
+  archived: boolean;
+};
+export type Machine = {
+  id: string;
+  orgId: string;
+  name: string;
+  locationText: string;
+  accessNotes: string;
+  lat: number | null;
+  lng: number | null;
+  warehouseId: string;
+  serviceIntervalDays: number;
+  lastVisitAt: string | null;
+  archived: boolean;
+  slots: Slot[];
+};
+export type MachineSlotInputRequest = {
+  code: string;
+  /** On a slot with visits, another product plans a swap and the current one cancels it. Omit it to keep the product and the planned swap. */
+  productId?: string | null;
+  capacity: number;
+  par?: number;
+  /** Applies only to a new slot */
+  level?: number;
+  /** Applies only to a new slot */
+  levelAt?: string;
+  /** Without it, the code selects a stored slot or creates a new one */
+  id?: string;
+};
+export type MachineInputRequest = {
+  name: string;
+  locationText?: string;
+  accessNotes?: string;
+  lat?: number | null;
+  lng?: number | null;
+  warehouseId: string;
+  serviceIntervalDays: number;
+  archived?: boolean;
+  /** All active slots. Stored slots that are missing from it are archived. */
+  slots?: MachineSlotInputRequest[];
+};
+export type PatchedMachineInputRequest = {
+  name?: string;
+  locationText?: string;
+  accessNotes?: string;
+  lat?: number | null;
+  lng?: number | null;
+  warehouseId?: string;
+  serviceIntervalDays?: number;
+  archived?: boolean;
+  /** All active slots. Stored slots that are missing from it are archived. */
+  slots?: MachineSlotInputRequest[];
+};
 export type MachinePrice = {
   productId: string;
   productName: string;
@@ -700,6 +908,10 @@ export type MachinePriceInputRequest = {
 export type MachinePricesInputRequest = {
   /** A product that is not listed keeps its price */
   prices: MachinePriceInputRequest[];
+};
+export type MachineCounts = {
+  machineCount: number;
+  needsServiceCount: number;
 };
 export type NotifyPrefsRequest = {
   overdue?: boolean;
@@ -903,6 +1115,30 @@ export type PaginatedProductSalesList = {
   results: ProductSales[];
   next: string | null;
 };
+export type PaginatedSlotList = {
+  results: Slot[];
+  next: string | null;
+};
+export type SlotInputRequest = {
+  code: string;
+  /** On a slot with visits, another product plans a swap and the current one cancels it. Omit it to keep the product and the planned swap. */
+  productId?: string | null;
+  capacity: number;
+  par?: number;
+  /** Applies only to a new slot */
+  level?: number;
+  /** Applies only to a new slot */
+  levelAt?: string;
+  machineId: string;
+};
+export type PatchedSlotUpdateRequest = {
+  code?: string;
+  /** On a slot with visits, another product plans a swap and the current one cancels it. Omit it to keep the product and the planned swap. */
+  productId?: string | null;
+  capacity?: number;
+  par?: number;
+  archived?: boolean;
+};
 export type Warehouse = {
   id: string;
   orgId: string;
@@ -917,33 +1153,6 @@ export type Route = {
   weekdays: number[];
   machineIds: string[];
   archived: boolean;
-};
-export type Slot = {
-  id: string;
-  machineId: string;
-  code: string;
-  productId: string | null;
-  plannedProductId: string | null;
-  capacity: number;
-  par: number;
-  level: number;
-  levelAt: string;
-  avgDailyUnits: number;
-  isRateMeasured: boolean;
-};
-export type Machine = {
-  id: string;
-  orgId: string;
-  name: string;
-  locationText: string;
-  accessNotes: string;
-  lat: number | null;
-  lng: number | null;
-  warehouseId: string;
-  serviceIntervalDays: number;
-  lastVisitAt: string | null;
-  archived: boolean;
-  slots: Slot[];
 };
 export type SyncChanges = {
   cursor: number;
@@ -985,8 +1194,13 @@ export const {
   useDeleteInviteMutation,
   useRedeemInviteMutation,
   usePutKitMutation,
+  useListMachinesQuery,
+  useCreateMachineMutation,
+  useGetMachineQuery,
+  useUpdateMachineMutation,
   useGetMachinePricesQuery,
   useSetMachinePricesMutation,
+  useGetMachineCountsQuery,
   useGetMeQuery,
   useUpdateMeMutation,
   useDeleteMeMutation,
@@ -1009,6 +1223,10 @@ export const {
   useExportSalesQuery,
   useListMachineSalesQuery,
   useListProductSalesQuery,
+  useListSlotsQuery,
+  useCreateSlotMutation,
+  useGetSlotQuery,
+  useUpdateSlotMutation,
   useGetChangesQuery,
   useListWarehousesQuery,
   useCreateWarehouseMutation,

@@ -1,0 +1,76 @@
+"""Stores on each machine the first dates on which machines.rules gives it a service reason.
+
+Estimates only fall between writes, so a reason that holds on a date holds until the next write.
+Every write to a machine, its slots, or the organization's threshold or time zone must refresh them.
+"""
+
+from collections.abc import Iterable
+from datetime import date, timedelta
+
+from django.db.models import QuerySet
+
+from accounts.models import Organization
+from machines.models import Machine, Slot
+from machines.queries import load_slot_stock
+from machines.rules import SALES_ROUNDING_SCALE, SlotStock, estimate_level, get_min_stocked_level
+
+FORECAST_FIELDS = ["overdue_on", "empty_on", "service_due_on"]
+# A rate halves with each visit that finds no sales, so unbounded dates would exceed date.max.
+MAX_FORECAST_DAYS = 36_500
+BATCH_SIZE = 250
+
+
+def find_date_below_level(
+    slot: Slot | SlotStock, min_level: int, organization: Organization
+) -> date | None:
+    """Return the first local date on which the slot's estimate is below min_level, or None."""
+    if estimate_level(slot, 0) < min_level:
+        return date.min
+    # The smallest sales that round to more than the units above min_level.
+    required_sales = slot.level - min_level + 0.5 / SALES_ROUNDING_SCALE
+    if slot.avg_daily_units * MAX_FORECAST_DAYS < required_sales:
+        return None
+    day_count = int(required_sales / slot.avg_daily_units)
+    while estimate_level(slot, day_count) >= min_level:
+        day_count += 1
+    return organization.get_local_date(slot.level_at) + timedelta(days=day_count)
+
+
+def set_forecast(
+    *, machine: Machine, slots: Iterable[Slot | SlotStock], organization: Organization
+) -> None:
+    """Set FORECAST_FIELDS in memory on a machine whose active slots are `slots`."""
+    machine.overdue_on = date.min
+    if machine.last_visit_at is not None:
+        last_visit_date = organization.get_local_date(machine.last_visit_at)
+        machine.overdue_on = last_visit_date + timedelta(days=machine.service_interval_days)
+
+    empty_dates, low_dates = [], []
+    for slot in slots:
+        if slot.product_id is not None:
+            min_level = get_min_stocked_level(slot.capacity, organization.restock_threshold_pct)
+            empty_dates.append(find_date_below_level(slot, 1, organization))
+            low_dates.append(find_date_below_level(slot, min_level, organization))
+    machine.empty_on = min(filter(None, empty_dates), default=None)
+    machine.service_due_on = min([machine.overdue_on, *filter(None, low_dates)])
+
+
+def refresh_forecast(*, machine: Machine, slots: Iterable[Slot]) -> None:
+    """Save the forecast of a locked machine. `slots` must include all of its active slots."""
+    # Read under the machine's lock: the threshold or zone may have changed since authentication.
+    organization = Organization.objects.get(id=machine.organization_id)
+    active_slots = [slot for slot in slots if not slot.archived]
+    set_forecast(machine=machine, slots=active_slots, organization=organization)
+    machine.save(update_fields=FORECAST_FIELDS)
+
+
+def refresh_forecasts(*, machines: QuerySet[Machine], organization: Organization) -> None:
+    """Lock `machines` and save their forecasts for the in-memory settings of `organization`."""
+    locked_machines = list(machines.select_for_update(no_key=True, of=("self",)).order_by("id"))
+    for start in range(0, len(locked_machines), BATCH_SIZE):
+        batch = locked_machines[start : start + BATCH_SIZE]
+        slots_by_machine_id = load_slot_stock(batch)
+        for machine in batch:
+            slots = slots_by_machine_id[machine.id]
+            set_forecast(machine=machine, slots=slots, organization=organization)
+        Machine.objects.bulk_update(batch, FORECAST_FIELDS)
