@@ -7,6 +7,10 @@ test.each([
   expect(getLocalDate('2027-01-11T02:30:00Z', timeZone)).toBe(expected);
 });
 
+test('the local date uses the new offset right after a clock change', () => {
+  expect(getLocalDate('2027-03-28T22:30:00Z', 'Europe/Berlin')).toBe('2027-03-29');
+});
+
 test('days since counts calendar days across a clock change', () => {
   expect(getDaysSince('2027-03-13', '2027-03-15')).toBe(2);
 });

@@ -5,10 +5,27 @@ import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 /** A calendar date in the organization's time zone, as YYYY-MM-DD. */
 export type LocalDate = string;
 
-/** Looks up the zone's offset through Intl, which is slow: call it once per distinct timestamp. */
+const offsetByZoneAndDay = new Map<string, number>();
+
+// Cached, because an Intl lookup is slow on a phone, where a polyfill answers it.
+function getOffsetAtStartOfDay(timeZone: string, utcDayIndex: number): number {
+  const key = `${timeZone} ${utcDayIndex}`;
+  const offset =
+    offsetByZoneAndDay.get(key) ?? tzOffset(timeZone, new Date(utcDayIndex * millisecondsInDay));
+  offsetByZoneAndDay.set(key, offset);
+  return offset;
+}
+
+function getOffsetMinutes(timeZone: string, instant: Date): number {
+  const utcDayIndex = Math.floor(instant.getTime() / millisecondsInDay);
+  const offset = getOffsetAtStartOfDay(timeZone, utcDayIndex);
+  const hasClockChange = offset !== getOffsetAtStartOfDay(timeZone, utcDayIndex + 1);
+  return hasClockChange ? tzOffset(timeZone, instant) : offset;
+}
+
 export function getLocalDate(timestamp: string | number, timeZone: string): LocalDate {
   const instant = new Date(timestamp);
-  const offsetMs = tzOffset(timeZone, instant) * millisecondsInMinute;
+  const offsetMs = getOffsetMinutes(timeZone, instant) * millisecondsInMinute;
   return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 10);
 }
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="header">#312E81</color>
+</resources>

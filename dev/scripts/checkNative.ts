@@ -1,0 +1,78 @@
+/** Checks of the phone app that need neither Xcode nor the Android SDK. */
+import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {OUTPUT_DIRECTORY, PROJECT_DIRECTORY, runScript} from './environment';
+import {checkAndroidProject, checkIosProject} from './nativeProjects';
+
+type Platform = 'android' | 'ios';
+
+const BUILD_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'native');
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
+const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
+
+function runCommand(command: string, args: string[]): string {
+  return execFileSync(command, args, {cwd: PROJECT_DIRECTORY, encoding: 'utf8', stdio: 'pipe'});
+}
+
+/** Builds and compiles the release bundle, and returns the paths of its source files. */
+function buildBundle(platform: Platform): string[] {
+  const bundlePath = path.join(BUILD_DIRECTORY, `${platform}.bundle`);
+  runCommand('npx', [
+    'react-native',
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${bundlePath}.map`,
+  ]);
+  runCommand(HERMESC_PATH, ['-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath]);
+  const {sources}: {sources: string[]} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  return sources.map(source => path.relative(PROJECT_DIRECTORY, source));
+}
+
+function checkBundle(platform: Platform): void {
+  const sources = buildBundle(platform);
+  const developmentSources = sources.filter(source =>
+    /^(dev|e2e)\/|\.test\.|\/react-(dom|native-web)\//.test(source),
+  );
+  assert.deepEqual(developmentSources, [], `The ${platform} bundle contains development code`);
+
+  const config: {dependencies: Record<string, {platforms: Record<Platform, object | null>}>} =
+    JSON.parse(runCommand('npx', ['react-native', 'config']));
+  for (const [name, {platforms}] of Object.entries(config.dependencies)) {
+    const isExpected = platform === 'android' || name !== ANDROID_ONLY_PACKAGE;
+    const isBundled = sources.some(source => source.startsWith(`node_modules/${name}/`));
+    assert.equal(platforms[platform] !== null, isExpected, `Autolinking of ${name} on ${platform}`);
+    assert.ok(isExpected || !isBundled, `The ${platform} bundle imports the unlinked ${name}`);
+  }
+}
+
+function checkCodegen(): void {
+  runCommand('node', [
+    'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+    '--path=.',
+    '--targetPlatform=all',
+    `--outputPath=${BUILD_DIRECTORY}`,
+  ]);
+}
+
+const CHECKS = {
+  'Android project': checkAndroidProject,
+  'iOS project': checkIosProject,
+  'Android release bundle and autolinking': () => checkBundle('android'),
+  'iOS release bundle and autolinking': () => checkBundle('ios'),
+  Codegen: checkCodegen,
+};
+
+runScript(async () => {
+  mkdirSync(BUILD_DIRECTORY, {recursive: true});
+  for (const [name, runCheck] of Object.entries(CHECKS)) {
+    runCheck();
+    console.log(`${name}: passed`);
+  }
+});
