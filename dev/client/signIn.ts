@@ -6,9 +6,9 @@ export interface ServerUrls {
   inboxUrl: string;
 }
 
-/** Returns the tokens of the sign-in mails that `email` has received, oldest first. */
-export async function listLinkTokens(inboxUrl: string, email: string): Promise<string[]> {
-  const query = new URLSearchParams({'to.address': email});
+/** Returns the tokens of the sign-in mails to `email`, or to anyone, oldest first. */
+export async function listLinkTokens(inboxUrl: string, email?: string): Promise<string[]> {
+  const query = new URLSearchParams(email ? {'to.address': email} : {});
   const mails = await new ApiClient(inboxUrl).get<{text: string}[]>(`/api/email?${query}`);
   return mails.flatMap(mail => /\/auth\/open\?token=(\w+)/.exec(mail.text)?.[1] ?? []);
 }

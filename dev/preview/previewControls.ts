@@ -1,4 +1,8 @@
-import {createDeviceControls, type DeviceControls} from '../standIns/deviceControls';
+import {
+  createDeviceControls,
+  type DeviceControls,
+  type DeviceSettings,
+} from '../standIns/deviceControls';
 
 export const SETTINGS_KEY = 'deviceSettings';
 
@@ -9,9 +13,13 @@ declare global {
   }
 }
 
+export function readStoredSettings(): Partial<DeviceSettings> {
+  return JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? '{}');
+}
+
 /** Returns controls whose settings survive a reload, so the app can start in airplane mode. */
 export function createPreviewControls(): DeviceControls {
-  const controls = createDeviceControls(JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? '{}'));
+  const controls = createDeviceControls(readStoredSettings());
   controls.settingsChanges.subscribe(settings =>
     localStorage.setItem(SETTINGS_KEY, JSON.stringify(settings)),
   );
