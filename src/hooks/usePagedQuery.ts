@@ -12,7 +12,7 @@ interface PageResult<Item> {
 }
 
 /** The part of a generated list endpoint, such as `api.endpoints.listProducts`, that paging uses. */
-interface PagedEndpoint<Args, Item> {
+export interface PagedEndpoint<Args, Item> {
   initiate(
     args: Args,
     options?: {subscribe: boolean; forceRefetch: boolean},

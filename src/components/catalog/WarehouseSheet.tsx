@@ -1,0 +1,75 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement, ReactNode} from 'react';
+import {useForm} from 'react-hook-form';
+import {z} from 'zod';
+
+import {NAME_MAX_LENGTH} from '../../domain/limits';
+import {setFormErrors} from '../../services/errorMessages';
+import {
+  useCreateWarehouseMutation,
+  useUpdateWarehouseMutation,
+  type Warehouse,
+} from '../../services/generatedApi';
+import {FormSheet} from '../FormSheet';
+import {FormTextField} from '../FormTextField';
+
+const warehouseSchema = z.object({name: z.string().trim().min(1, 'Enter a name.')});
+
+interface WarehouseSheetProps {
+  /** The warehouse to edit. Without it, the sheet creates one. */
+  warehouse?: Warehouse;
+  /** Called before `onClose`. */
+  onSaved?: (warehouse: Warehouse) => void;
+  onClose: () => void;
+  /** Shown below the field. */
+  children?: ReactNode;
+}
+
+export function WarehouseSheet({
+  warehouse,
+  onSaved,
+  onClose,
+  children,
+}: WarehouseSheetProps): ReactElement {
+  const [createWarehouse] = useCreateWarehouseMutation();
+  const [updateWarehouse] = useUpdateWarehouseMutation();
+  const form = useForm({
+    resolver: zodResolver(warehouseSchema),
+    defaultValues: {name: warehouse?.name ?? ''},
+  });
+  const {errors, isDirty, isSubmitting} = form.formState;
+
+  const submitForm = form.handleSubmit(async input => {
+    const request = warehouse
+      ? updateWarehouse({id: warehouse.id, patchedWarehouseInputRequest: input})
+      : createWarehouse({warehouseInputRequest: input});
+    try {
+      const savedWarehouse = await request.unwrap();
+      onSaved?.(savedWarehouse);
+      onClose();
+    } catch (error) {
+      setFormErrors(form, error);
+    }
+  });
+
+  return (
+    <FormSheet
+      title={warehouse ? 'Edit warehouse' : 'New warehouse'}
+      isDirty={isDirty}
+      error={errors.root?.message}
+      submit={{label: 'Save warehouse', isLoading: isSubmitting, onPress: submitForm}}
+      onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        hint="Where drivers load up: a depot, a storage unit or your garage."
+        maxLength={NAME_MAX_LENGTH}
+        autoFocus={!warehouse}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      {children}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+
+import {ListGroup} from '../ListGroup';
+import {ListRow, type ListRowProps} from '../ListRow';
+import {SwipeRow} from '../SwipeRow';
+
+interface ArchivableRowProps extends ListRowProps {
+  isArchived: boolean;
+  onToggleArchived: () => void;
+}
+
+/** A card of a SetupList that reveals Archive or Restore when swiped. */
+export function ArchivableRow({
+  isArchived,
+  onToggleArchived,
+  ...rowProps
+}: ArchivableRowProps): ReactElement {
+  return (
+    <SwipeRow
+      action={{
+        label: isArchived ? 'Restore' : 'Archive',
+        variant: isArchived ? 'secondary' : 'danger',
+        onPress: onToggleArchived,
+      }}>
+      <ListGroup>
+        <ListRow {...rowProps} />
+      </ListGroup>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+
+import {TextButton} from '../TextButton';
+
+interface ArchiveButtonProps {
+  noun: string;
+  isArchived: boolean;
+  onPress: () => void;
+}
+
+/** An editor's tap alternative to swiping an ArchivableRow. */
+export function ArchiveButton({noun, isArchived, onPress}: ArchiveButtonProps): ReactElement {
+  return isArchived ? (
+    <TextButton label={`Restore ${noun}`} icon="arrow-undo-outline" onPress={onPress} />
+  ) : (
+    <TextButton label={`Archive ${noun}`} icon="archive-outline" tone="danger" onPress={onPress} />
+  );
+}

@@ -1,0 +1,93 @@
+import {type ReactElement, useState} from 'react';
+
+import {AppText} from '../../../components/AppText';
+import {PRODUCT_ERROR_MESSAGES} from '../../../components/catalog/productForm';
+import {ProductSheet} from '../../../components/catalog/ProductSheet';
+import {ScanButton} from '../../../components/catalog/ScanButton';
+import {IconTile} from '../../../components/IconTile';
+import {ArchivableRow} from '../../../components/setup/ArchivableRow';
+import {ArchiveButton} from '../../../components/setup/ArchiveButton';
+import {SetupList} from '../../../components/setup/SetupList';
+import {useArchiveWithUndo} from '../../../hooks/useArchiveWithUndo';
+import {useMembership} from '../../../hooks/useMembership';
+import {useToast} from '../../../hooks/useToast';
+import {useAppNavigation} from '../../../navigation/rootStack';
+import {api, type Product, useUpdateProductMutation} from '../../../services/generatedApi';
+import {formatMoney} from '../../../utils/formatNumbers';
+import {PriceOverrides} from './PriceOverrides';
+
+function describeProduct({cost, caseSize, barcode}: Product, currency: string): string {
+  return (
+    [cost && `Cost ${formatMoney(cost, currency)}`, caseSize && `${caseSize} per case`]
+      .filter(Boolean)
+      .join(' · ') ||
+    (barcode ?? '')
+  );
+}
+
+export function ProductsTab(): ReactElement {
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const {currency} = useMembership().organization;
+  const [editor, setEditor] = useState<{product?: Product; barcode?: string} | null>(null);
+  const [updateProduct] = useUpdateProductMutation();
+  const toggleArchived = useArchiveWithUndo(
+    (id, archived) => updateProduct({id, patchedProductInputRequest: {archived}}).unwrap(),
+    PRODUCT_ERROR_MESSAGES,
+  );
+  const editedProduct = editor?.product;
+
+  return (
+    <>
+      <SetupList
+        endpoint={api.endpoints.listProducts}
+        getArgs={filter => filter}
+        noun="product"
+        icon="fast-food-outline"
+        emptyMessage={'Add what you sell, with its price.\nYou can scan the barcode.'}
+        searchAccessory={<ScanButton onScan={barcode => setEditor({barcode})} />}
+        onAdd={() => setEditor({})}
+        onImport={() => navigation.navigate('Import', {kind: 'products'})}
+        getKey={product => product.id}
+        renderItem={product => (
+          <ArchivableRow
+            title={product.name}
+            subtitle={describeProduct(product, currency)}
+            leading={
+              <IconTile
+                icon={product.barcode ? 'barcode-outline' : 'fast-food-outline'}
+                tone={product.archived ? 'neutral' : 'accent'}
+              />
+            }
+            trailing={<AppText variant="figure">{formatMoney(product.price, currency)}</AppText>}
+            isArchived={product.archived}
+            onPress={() => setEditor({product})}
+            onToggleArchived={() => toggleArchived(product)}
+          />
+        )}
+      />
+      {editor && (
+        <ProductSheet
+          product={editedProduct}
+          initialBarcode={editor.barcode}
+          canAddAnother={!editedProduct}
+          onSaved={() => showToast({message: 'Product saved'})}
+          onClose={() => setEditor(null)}>
+          {editedProduct && (
+            <>
+              <PriceOverrides productId={editedProduct.id} />
+              <ArchiveButton
+                noun="product"
+                isArchived={editedProduct.archived}
+                onPress={() => {
+                  setEditor(null);
+                  toggleArchived(editedProduct);
+                }}
+              />
+            </>
+          )}
+        </ProductSheet>
+      )}
+    </>
+  );
+}
