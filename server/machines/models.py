@@ -107,8 +107,9 @@ class Slot(OrganizationModel):
     @property
     def has_visits(self) -> bool:
         """Whether a visit line has been applied to the opening state."""
-        opening_state = (self.opening_level, self.opening_level_at)
-        return self.is_rate_measured or (self.level, self.level_at) != opening_state
+        opening_state = (self.opening_product_id, self.opening_level, self.opening_level_at)
+        state = (self.product_id, self.level, self.level_at)
+        return self.is_rate_measured or state != opening_state
 
 
 class CapacityChange(models.Model):

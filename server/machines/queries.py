@@ -8,6 +8,7 @@ from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
 from django.db.models.functions import Lower
 
 from accounts.models import Organization
+from core.search import build_search_filter
 from machines.models import Machine, Slot
 from machines.rules import MachineStatus, SlotStock, get_machine_status
 from machines.slot_codes import get_natural_order
@@ -45,10 +46,9 @@ def filter_machines(
     route_id: UUID | None = None,
     has_route: bool | None = None,
 ) -> QuerySet[Machine]:
-    """Return the matches by name. Each word of `search` must occur in the name or the location."""
-    machines = machines.filter(archived=archived)
-    for word in search.split():
-        machines = machines.filter(Q(name__icontains=word) | Q(location_text__icontains=word))
+    """Return the machines that match every given filter, ordered by name."""
+    matches_search = build_search_filter(search, "name", "location_text")
+    machines = machines.filter(matches_search, archived=archived)
     if needs_service is not None:
         is_due = Q(archived=False, service_due_on__lte=today)
         machines = machines.filter(is_due if needs_service else ~is_due)
