@@ -671,6 +671,69 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /photos:
+    get:
+      operationId: listPhotos
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: query
+        name: machineId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitPhotoList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /products:
     get:
       operationId: listProducts
@@ -1325,6 +1388,283 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /visits:
+    get:
+      operationId: listVisits
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: query
+        name: machineId
+        schema:
+          type: string
+          format: uuid
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      tags:
+      - visits
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /visits/{id}:
+    get:
+      operationId: getVisit
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    put:
+      operationId: putVisit
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VisitInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /visits/{id}/corrections:
+    post:
+      operationId: correctVisitLine
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LineCorrectionInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /visits/{id}/photos:
+    post:
+      operationId: uploadVisitPhoto
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitPhoto'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitPhoto'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /visits/{id}/price-correction:
+    get:
+      operationId: previewPriceCorrection
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: price
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+      - in: query
+        name: slotId
+        schema:
+          type: string
+          format: uuid
+        description: A line that was sold at the mistyped price
+        required: true
+      tags:
+      - visits
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceCorrectionPreview'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: correctPrice
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PriceCorrectionInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /visits/{id}/void:
+    post:
+      operationId: voidVisit
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /warehouses:
     get:
       operationId: listWarehouses
@@ -1449,6 +1789,90 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    Correction:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/CorrectionKind'
+          readOnly: true
+        correctedByName:
+          type: string
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        slotId:
+          type: string
+          format: uuid
+          nullable: true
+        slotCode:
+          type: string
+          nullable: true
+        originalCounted:
+          type: integer
+          readOnly: true
+          nullable: true
+        originalFilled:
+          type: integer
+          readOnly: true
+          nullable: true
+        originalRemoved:
+          type: integer
+          readOnly: true
+          nullable: true
+        counted:
+          type: integer
+          readOnly: true
+          nullable: true
+        filled:
+          type: integer
+          readOnly: true
+          nullable: true
+        removed:
+          type: integer
+          readOnly: true
+          nullable: true
+        productName:
+          type: string
+          nullable: true
+        originalPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+      required:
+      - correctedByName
+      - counted
+      - createdAt
+      - filled
+      - id
+      - kind
+      - originalCounted
+      - originalFilled
+      - originalPrice
+      - originalRemoved
+      - price
+      - productName
+      - removed
+      - slotCode
+      - slotId
+    CorrectionKind:
+      enum:
+      - line
+      - void
+      - price
+      type: string
     DailySales:
       type: object
       properties:
@@ -1662,6 +2086,28 @@ components:
       required:
       - machineId
       - outcome
+    LineCorrectionInputRequest:
+      type: object
+      properties:
+        slotId:
+          type: string
+          format: uuid
+        counted:
+          type: integer
+          maximum: 99
+          minimum: 0
+        filled:
+          type: integer
+          maximum: 99
+          minimum: 0
+          description: Defaults to what keeps the fill-to level
+        removed:
+          type: integer
+          maximum: 99
+          minimum: 0
+          description: Defaults to counted if a swap removed all of the old stock
+      required:
+      - slotId
     Machine:
       type: object
       description: A machine loaded with machines.queries.prefetch_active_slots.
@@ -2182,6 +2628,32 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedVisitPhotoList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitPhoto'
+        next:
+          type: string
+          nullable: true
+    PaginatedVisitSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitSummary'
+        next:
+          type: string
+          nullable: true
     PaginatedWarehouseSummaryList:
       type: object
       required:
@@ -2362,6 +2834,79 @@ components:
           maxLength: 120
         archived:
           type: boolean
+    PhotoInputRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file:
+          type: string
+          format: binary
+      required:
+      - file
+      - id
+    PriceCorrectionInputRequest:
+      type: object
+      properties:
+        slotId:
+          type: string
+          format: uuid
+          description: A line that was sold at the mistyped price
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+      required:
+      - price
+      - slotId
+    PriceCorrectionPreview:
+      type: object
+      properties:
+        productName:
+          type: string
+        originalPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        isMachinePrice:
+          type: boolean
+          description: The price is this machine's own
+        isCurrentPrice:
+          type: boolean
+          description: Future sales get the corrected price
+        firstDate:
+          type: string
+          format: date
+        lastDate:
+          type: string
+          format: date
+        machineCount:
+          type: integer
+        visitCount:
+          type: integer
+        unitsSold:
+          type: integer
+        originalRevenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        correctedRevenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+      required:
+      - correctedRevenue
+      - firstDate
+      - isCurrentPrice
+      - isMachinePrice
+      - lastDate
+      - machineCount
+      - originalPrice
+      - originalRevenue
+      - productName
+      - unitsSold
+      - visitCount
     PriceOverride:
       type: object
       properties:
@@ -2486,6 +3031,11 @@ components:
       required:
       - code
       - displayName
+    RemovalReason:
+      enum:
+      - expired
+      - damaged
+      type: string
     Role:
       enum:
       - manager
@@ -3011,6 +3561,389 @@ components:
           description: Delete a deactivated membership instead of answering 403
       required:
       - token
+    Visit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        machineId:
+          type: string
+          format: uuid
+        machineName:
+          type: string
+        driverUid:
+          type: string
+          format: uuid
+          nullable: true
+        driverName:
+          type: string
+          nullable: true
+          description: Null for a deleted account
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/VisitKind'
+          readOnly: true
+        skipReason:
+          type: string
+          readOnly: true
+          nullable: true
+        note:
+          type: string
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+          readOnly: true
+        isVoided:
+          type: boolean
+          readOnly: true
+        unitsSold:
+          type: integer
+          readOnly: true
+        unitsFilled:
+          type: integer
+        wasteUnits:
+          type: integer
+          readOnly: true
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        cashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitPhoto'
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitLine'
+        corrections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Correction'
+          readOnly: true
+      required:
+      - cashCollected
+      - completedAt
+      - corrections
+      - driverName
+      - driverUid
+      - id
+      - isVoided
+      - kind
+      - lines
+      - localDate
+      - machineId
+      - machineName
+      - note
+      - orgId
+      - photos
+      - revenue
+      - skipReason
+      - startedAt
+      - unitsFilled
+      - unitsSold
+      - wasteUnits
+    VisitInputRequest:
+      type: object
+      properties:
+        machineId:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/VisitKind'
+        startedAt:
+          type: string
+          format: date-time
+        completedAt:
+          type: string
+          format: date-time
+        skipReason:
+          type: string
+          nullable: true
+          maxLength: 200
+        note:
+          type: string
+          default: ''
+          maxLength: 2000
+        cashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitLineInputRequest'
+          maxItems: 200
+      required:
+      - completedAt
+      - kind
+      - lines
+      - machineId
+      - startedAt
+    VisitKind:
+      enum:
+      - service
+      - leveling
+      - skipped
+      type: string
+    VisitLine:
+      type: object
+      properties:
+        slotId:
+          type: string
+          format: uuid
+        slotCode:
+          type: string
+        productId:
+          type: string
+          format: uuid
+        productName:
+          type: string
+        isSwap:
+          type: boolean
+          readOnly: true
+        swappedFromProductId:
+          type: string
+          format: uuid
+          nullable: true
+        swappedFromProductName:
+          type: string
+          nullable: true
+        capacity:
+          type: integer
+          readOnly: true
+        expected:
+          type: integer
+          readOnly: true
+        counted:
+          type: integer
+          readOnly: true
+        filled:
+          type: integer
+          readOnly: true
+        removed:
+          type: integer
+          readOnly: true
+        removalReason:
+          allOf:
+          - $ref: '#/components/schemas/RemovalReason'
+          readOnly: true
+          nullable: true
+        newLevel:
+          type: integer
+        countAboveExpected:
+          type: boolean
+          readOnly: true
+        unitsSold:
+          type: integer
+          readOnly: true
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          description: On a swap, the old product's price
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+      required:
+      - capacity
+      - countAboveExpected
+      - counted
+      - expected
+      - filled
+      - isSwap
+      - newLevel
+      - productId
+      - productName
+      - removalReason
+      - removed
+      - revenue
+      - slotCode
+      - slotId
+      - swappedFromProductId
+      - swappedFromProductName
+      - unitPrice
+      - unitsSold
+    VisitLineInputRequest:
+      type: object
+      properties:
+        slotId:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+          description: On a swap, the new product
+        expected:
+          type: integer
+          maximum: 99
+          minimum: 0
+        counted:
+          type: integer
+          maximum: 99
+          minimum: 0
+        filled:
+          type: integer
+          maximum: 99
+          minimum: 0
+        removed:
+          type: integer
+          maximum: 99
+          minimum: 0
+        removalReason:
+          allOf:
+          - $ref: '#/components/schemas/RemovalReason'
+          nullable: true
+        swappedFromProductId:
+          type: string
+          format: uuid
+          nullable: true
+        isSwap:
+          type: boolean
+          default: false
+          description: Implied by swappedFromProductId; set it when loading a slot
+            that has no product
+      required:
+      - counted
+      - expected
+      - filled
+      - productId
+      - removed
+      - slotId
+    VisitPhoto:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visitId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          readOnly: true
+          description: A path that needs the bearer token
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - url
+      - visitId
+    VisitSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        machineId:
+          type: string
+          format: uuid
+        machineName:
+          type: string
+        driverUid:
+          type: string
+          format: uuid
+          nullable: true
+        driverName:
+          type: string
+          nullable: true
+          description: Null for a deleted account
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/VisitKind'
+          readOnly: true
+        skipReason:
+          type: string
+          readOnly: true
+          nullable: true
+        note:
+          type: string
+          readOnly: true
+        startedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        completedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+          readOnly: true
+        isVoided:
+          type: boolean
+          readOnly: true
+        unitsSold:
+          type: integer
+          readOnly: true
+        unitsFilled:
+          type: integer
+        wasteUnits:
+          type: integer
+          readOnly: true
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+        cashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitPhoto'
+      required:
+      - cashCollected
+      - completedAt
+      - driverName
+      - driverUid
+      - id
+      - isVoided
+      - kind
+      - localDate
+      - machineId
+      - machineName
+      - note
+      - orgId
+      - photos
+      - revenue
+      - skipReason
+      - startedAt
+      - unitsFilled
+      - unitsSold
+      - wasteUnits
     Warehouse:
       type: object
       properties:

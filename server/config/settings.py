@@ -126,6 +126,7 @@ SPECTACULAR_SETTINGS = {
         "core.schema.add_error_responses",
     ],
     "ENUM_NAME_OVERRIDES": {
+        "CorrectionKind": "visits.models.CorrectionKind",
         "ErrorType": "core.errors.ERROR_TYPES",
         "KitStatus": "routes.models.KitStatus",
         "NotificationType": "notifications.models.NotificationType",

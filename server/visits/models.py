@@ -1,11 +1,13 @@
 from django.db import models
 
 from accounts.models import Member
-from catalog.models import Product
+from catalog.models import PriceRecord, Product
 from core.models import OrganizationModel, create_money_field
 from machines.models import Machine, Slot
 
-TOTAL_MAX_DIGITS = 18
+TOTAL_MAX_DIGITS = 24
+SKIP_REASON_MAX_LENGTH = 200
+NOTE_MAX_LENGTH = 2000
 
 
 class VisitKind(models.TextChoices):
@@ -35,16 +37,22 @@ class SalesFigures(models.Model):
         abstract = True
 
 
+FIGURE_FIELDS = [field.name for field in SalesFigures._meta.fields]
+
+
 class Visit(OrganizationModel, SalesFigures):
     """A stop at a machine. Its SalesFigures are the sums of its lines, and zero once voided."""
 
-    machine = models.ForeignKey(Machine, on_delete=models.CASCADE, related_name="visits")
+    machine = models.ForeignKey(
+        Machine, on_delete=models.CASCADE, related_name="visits", db_index=False
+    )
     driver = models.ForeignKey(Member, null=True, on_delete=models.SET_NULL, related_name="visits")
     kind = models.CharField(max_length=16, choices=VisitKind)
-    skip_reason = models.CharField(max_length=200, null=True)  # noqa: DJ001 (null in the API)
-    note = models.CharField(max_length=2000, blank=True)
+    skip_reason = models.CharField(max_length=SKIP_REASON_MAX_LENGTH, null=True)  # noqa: DJ001 (null in the API)
+    note = models.CharField(max_length=NOTE_MAX_LENGTH, blank=True)
     started_at = models.DateTimeField()
     completed_at = models.DateTimeField()
+    received_at = models.DateTimeField(auto_now_add=True)
     # completed_at in the organization's time zone at the time of receipt.
     local_date = models.DateField()
     request_hash = models.CharField(max_length=64)
@@ -52,20 +60,24 @@ class Visit(OrganizationModel, SalesFigures):
     cash_collected = create_money_field(null=True)
 
     class Meta:
-        indexes = [models.Index(fields=["machine", "completed_at", "id"])]
+        indexes = [
+            models.Index(fields=["machine", "completed_at", "id"]),
+            models.Index(fields=["organization", "completed_at"]),
+            models.Index(fields=["organization", "local_date"]),
+        ]
 
 
 class VisitLine(SalesFigures):
     visit = models.ForeignKey(Visit, on_delete=models.CASCADE, related_name="lines", db_index=False)
     slot = models.ForeignKey(Slot, on_delete=models.RESTRICT, related_name="lines")
-    product = models.ForeignKey(
-        Product, on_delete=models.RESTRICT, related_name="+", db_index=False
-    )
+    product = models.ForeignKey(Product, on_delete=models.RESTRICT, related_name="+")
     # Loading a slot that has no product is a swap whose swapped_from_product is null.
     is_swap = models.BooleanField(default=False)
     swapped_from_product = models.ForeignKey(
         Product, null=True, on_delete=models.RESTRICT, related_name="+", db_index=False
     )
+    # The slot's capacity at the visit's completed_at.
+    capacity = models.PositiveSmallIntegerField()
     expected = models.PositiveSmallIntegerField()
     counted = models.PositiveSmallIntegerField()
     filled = models.PositiveSmallIntegerField()
@@ -78,8 +90,10 @@ class VisitLine(SalesFigures):
         Product, on_delete=models.RESTRICT, related_name="+", db_index=False
     )
     # machine and local_date repeat the visit's, so Sales reads lines from an index without a join.
-    machine = models.ForeignKey(Machine, on_delete=models.CASCADE, related_name="+", db_index=False)
+    machine = models.ForeignKey(Machine, on_delete=models.CASCADE, related_name="+")
     local_date = models.DateField()
+    # The source of unit_price. A price correction finds its lines through this key.
+    price_record = models.ForeignKey(PriceRecord, on_delete=models.RESTRICT, related_name="+")
     unit_price = create_money_field()
     unit_cost = create_money_field(null=True)
 
@@ -91,9 +105,54 @@ class VisitLine(SalesFigures):
                 condition=models.Q(removed__lte=models.F("counted")),
             ),
         ]
+        indexes = [
+            models.Index(
+                name="visit_line_product_sales",
+                fields=["sold_product", "local_date"],
+                include=["machine", "units_sold", "revenue"],
+            ),
+            models.Index(
+                name="visit_line_swapped_from",
+                fields=["swapped_from_product"],
+                condition=models.Q(swapped_from_product__isnull=False),
+            ),
+        ]
+
+    @property
+    def new_level(self) -> int:
+        return self.counted - self.removed + self.filled
 
 
 class VisitPhoto(OrganizationModel):
     visit = models.ForeignKey(Visit, on_delete=models.CASCADE, related_name="photos")
     file = models.FileField(upload_to="photos/%Y/%m")
     created_at = models.DateTimeField(auto_now_add=True)
+
+
+class CorrectionKind(models.TextChoices):
+    LINE = "line"
+    VOID = "void"
+    PRICE = "price"
+
+
+class Correction(OrganizationModel):
+    """The audit record of a manager's change. Fields that its kind does not use are null."""
+
+    kind = models.CharField(max_length=16, choices=CorrectionKind)
+    corrected_by = models.ForeignKey(Member, null=True, on_delete=models.SET_NULL, related_name="+")
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    visit = models.ForeignKey(Visit, null=True, on_delete=models.CASCADE, related_name="+")
+    slot = models.ForeignKey(Slot, null=True, on_delete=models.CASCADE, related_name="+")
+    original_counted = models.PositiveSmallIntegerField(null=True)
+    original_filled = models.PositiveSmallIntegerField(null=True)
+    original_removed = models.PositiveSmallIntegerField(null=True)
+    counted = models.PositiveSmallIntegerField(null=True)
+    filled = models.PositiveSmallIntegerField(null=True)
+    removed = models.PositiveSmallIntegerField(null=True)
+
+    price_record = models.ForeignKey(
+        PriceRecord, null=True, on_delete=models.CASCADE, related_name="+"
+    )
+    original_price = create_money_field(null=True)
+    price = create_money_field(null=True)

@@ -8,11 +8,13 @@ export const addTagTypes = [
   "me",
   "members",
   "orgs",
+  "photos",
   "products",
   "routes",
   "sales",
   "slots",
   "sync",
+  "visits",
   "warehouses",
 ] as const;
 const injectedRtkApi = api
@@ -241,6 +243,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["orgs"],
       }),
+      listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
+        query: (queryArg) => ({
+          url: `/photos`,
+          params: {
+            machineId: queryArg.machineId,
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["photos"],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({ url: `/photos/${queryArg.id}` }),
+        providesTags: ["photos"],
+      }),
       listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
         query: (queryArg) => ({
           url: `/products`,
@@ -422,6 +438,80 @@ const injectedRtkApi = api
         }),
         providesTags: ["sync"],
       }),
+      listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/visits`,
+          params: {
+            machineId: queryArg.machineId,
+            page: queryArg.page,
+          },
+        }),
+        providesTags: ["visits"],
+      }),
+      getVisit: build.query<GetVisitApiResponse, GetVisitApiArg>({
+        query: (queryArg) => ({ url: `/visits/${queryArg.id}` }),
+        providesTags: ["visits"],
+      }),
+      putVisit: build.mutation<PutVisitApiResponse, PutVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${queryArg.id}`,
+          method: "PUT",
+          body: queryArg.visitInputRequest,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      correctVisitLine: build.mutation<
+        CorrectVisitLineApiResponse,
+        CorrectVisitLineApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${queryArg.id}/corrections`,
+          method: "POST",
+          body: queryArg.lineCorrectionInputRequest,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      uploadVisitPhoto: build.mutation<
+        UploadVisitPhotoApiResponse,
+        UploadVisitPhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${queryArg.id}/photos`,
+          method: "POST",
+          body: queryArg.photoInputRequest,
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      previewPriceCorrection: build.query<
+        PreviewPriceCorrectionApiResponse,
+        PreviewPriceCorrectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${queryArg.id}/price-correction`,
+          params: {
+            price: queryArg.price,
+            slotId: queryArg.slotId,
+          },
+        }),
+        providesTags: ["visits"],
+      }),
+      correctPrice: build.mutation<CorrectPriceApiResponse, CorrectPriceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/visits/${queryArg.id}/price-correction`,
+            method: "POST",
+            body: queryArg.priceCorrectionInputRequest,
+          }),
+          invalidatesTags: ["visits"],
+        },
+      ),
+      voidVisit: build.mutation<VoidVisitApiResponse, VoidVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${queryArg.id}/void`,
+          method: "POST",
+        }),
+        invalidatesTags: ["visits"],
+      }),
       listWarehouses: build.query<
         ListWarehousesApiResponse,
         ListWarehousesApiArg
@@ -569,6 +659,15 @@ export type DeleteOrganizationApiArg = {
   /** The organization's name, as confirmation */
   name: string;
 };
+export type ListPhotosApiResponse = /** status 200  */ PaginatedVisitPhotoList;
+export type ListPhotosApiArg = {
+  machineId?: string;
+  page?: number;
+};
+export type GetPhotoApiResponse = /** status 200  */ Blob;
+export type GetPhotoApiArg = {
+  id: string;
+};
 export type ListProductsApiResponse = /** status 200  */ PaginatedProductList;
 export type ListProductsApiArg = {
   archived?: boolean;
@@ -683,6 +782,50 @@ export type GetChangesApiResponse = /** status 200  */ SyncChanges;
 export type GetChangesApiArg = {
   /** The last cursor */
   since?: number;
+};
+export type ListVisitsApiResponse =
+  /** status 200  */ PaginatedVisitSummaryList;
+export type ListVisitsApiArg = {
+  machineId?: string;
+  page?: number;
+};
+export type GetVisitApiResponse = /** status 200  */ Visit;
+export type GetVisitApiArg = {
+  id: string;
+};
+export type PutVisitApiResponse =
+  /** status 200  */ Visit | /** status 201  */ Visit;
+export type PutVisitApiArg = {
+  id: string;
+  visitInputRequest: VisitInputRequest;
+};
+export type CorrectVisitLineApiResponse = /** status 200  */ Visit;
+export type CorrectVisitLineApiArg = {
+  id: string;
+  lineCorrectionInputRequest: LineCorrectionInputRequest;
+};
+export type UploadVisitPhotoApiResponse =
+  /** status 200  */ VisitPhoto | /** status 201  */ VisitPhoto;
+export type UploadVisitPhotoApiArg = {
+  id: string;
+  photoInputRequest: PhotoInputRequest;
+};
+export type PreviewPriceCorrectionApiResponse =
+  /** status 200  */ PriceCorrectionPreview;
+export type PreviewPriceCorrectionApiArg = {
+  id: string;
+  price?: string;
+  /** A line that was sold at the mistyped price */
+  slotId: string;
+};
+export type CorrectPriceApiResponse = /** status 200  */ Visit;
+export type CorrectPriceApiArg = {
+  id: string;
+  priceCorrectionInputRequest: PriceCorrectionInputRequest;
+};
+export type VoidVisitApiResponse = /** status 200  */ Visit;
+export type VoidVisitApiArg = {
+  id: string;
 };
 export type ListWarehousesApiResponse =
   /** status 200  */ PaginatedWarehouseSummaryList;
@@ -966,6 +1109,17 @@ export type PatchedOrganizationSettingsInputRequest = {
   timeZone?: string;
   restockThresholdPct?: number;
 };
+export type VisitPhoto = {
+  id: string;
+  visitId: string;
+  /** A path that needs the bearer token */
+  url: string;
+  createdAt: string;
+};
+export type PaginatedVisitPhotoList = {
+  results: VisitPhoto[];
+  next: string | null;
+};
 export type Product = {
   id: string;
   orgId: string;
@@ -1165,6 +1319,152 @@ export type SyncChanges = {
   machines: Machine[];
   kits: Kit[];
 };
+export type VisitKind = "service" | "leveling" | "skipped";
+export type VisitSummary = {
+  id: string;
+  orgId: string;
+  machineId: string;
+  machineName: string;
+  driverUid: string | null;
+  /** Null for a deleted account */
+  driverName: string | null;
+  kind: VisitKind;
+  skipReason: string | null;
+  note: string;
+  startedAt: string;
+  completedAt: string;
+  localDate: string;
+  isVoided: boolean;
+  unitsSold: number;
+  unitsFilled: number;
+  wasteUnits: number;
+  revenue: string;
+  cashCollected: string | null;
+  photos: VisitPhoto[];
+};
+export type PaginatedVisitSummaryList = {
+  results: VisitSummary[];
+  next: string | null;
+};
+export type RemovalReason = "expired" | "damaged";
+export type VisitLine = {
+  slotId: string;
+  slotCode: string;
+  productId: string;
+  productName: string;
+  isSwap: boolean;
+  swappedFromProductId: string | null;
+  swappedFromProductName: string | null;
+  capacity: number;
+  expected: number;
+  counted: number;
+  filled: number;
+  removed: number;
+  removalReason: RemovalReason | null;
+  newLevel: number;
+  countAboveExpected: boolean;
+  unitsSold: number;
+  /** On a swap, the old product's price */
+  unitPrice: string;
+  revenue: string;
+};
+export type CorrectionKind = "line" | "void" | "price";
+export type Correction = {
+  id: string;
+  kind: CorrectionKind;
+  correctedByName: string | null;
+  createdAt: string;
+  slotId: string | null;
+  slotCode: string | null;
+  originalCounted: number | null;
+  originalFilled: number | null;
+  originalRemoved: number | null;
+  counted: number | null;
+  filled: number | null;
+  removed: number | null;
+  productName: string | null;
+  originalPrice: string | null;
+  price: string | null;
+};
+export type Visit = {
+  id: string;
+  orgId: string;
+  machineId: string;
+  machineName: string;
+  driverUid: string | null;
+  /** Null for a deleted account */
+  driverName: string | null;
+  kind: VisitKind;
+  skipReason: string | null;
+  note: string;
+  startedAt: string;
+  completedAt: string;
+  localDate: string;
+  isVoided: boolean;
+  unitsSold: number;
+  unitsFilled: number;
+  wasteUnits: number;
+  revenue: string;
+  cashCollected: string | null;
+  photos: VisitPhoto[];
+  lines: VisitLine[];
+  corrections: Correction[];
+};
+export type VisitLineInputRequest = {
+  slotId: string;
+  /** On a swap, the new product */
+  productId: string;
+  expected: number;
+  counted: number;
+  filled: number;
+  removed: number;
+  removalReason?: RemovalReason | null;
+  swappedFromProductId?: string | null;
+  /** Implied by swappedFromProductId; set it when loading a slot that has no product */
+  isSwap?: boolean;
+};
+export type VisitInputRequest = {
+  machineId: string;
+  kind: VisitKind;
+  startedAt: string;
+  completedAt: string;
+  skipReason?: string | null;
+  note?: string;
+  cashCollected?: string | null;
+  lines: VisitLineInputRequest[];
+};
+export type LineCorrectionInputRequest = {
+  slotId: string;
+  counted?: number;
+  /** Defaults to what keeps the fill-to level */
+  filled?: number;
+  /** Defaults to counted if a swap removed all of the old stock */
+  removed?: number;
+};
+export type PhotoInputRequest = {
+  id: string;
+  file: Blob;
+};
+export type PriceCorrectionPreview = {
+  productName: string;
+  originalPrice: string;
+  /** The price is this machine's own */
+  isMachinePrice: boolean;
+  /** Future sales get the corrected price */
+  isCurrentPrice: boolean;
+  firstDate: string;
+  lastDate: string;
+  machineCount: number;
+  visitCount: number;
+  unitsSold: number;
+  originalRevenue: string;
+  correctedRevenue: string;
+};
+export type PriceCorrectionInputRequest = {
+  /** A line that was sold at the mistyped price */
+  slotId: string;
+  price: string;
+};
 export type WarehouseSummary = {
   id: string;
   orgId: string;
@@ -1210,6 +1510,8 @@ export const {
   useCreateOrganizationMutation,
   useUpdateOrganizationMutation,
   useDeleteOrganizationMutation,
+  useListPhotosQuery,
+  useGetPhotoQuery,
   useListProductsQuery,
   useCreateProductMutation,
   useGetProductQuery,
@@ -1228,6 +1530,14 @@ export const {
   useGetSlotQuery,
   useUpdateSlotMutation,
   useGetChangesQuery,
+  useListVisitsQuery,
+  useGetVisitQuery,
+  usePutVisitMutation,
+  useCorrectVisitLineMutation,
+  useUploadVisitPhotoMutation,
+  usePreviewPriceCorrectionQuery,
+  useCorrectPriceMutation,
+  useVoidVisitMutation,
   useListWarehousesQuery,
   useCreateWarehouseMutation,
   useGetWarehouseQuery,

@@ -1,0 +1,145 @@
+from typing import Any
+from uuid import UUID
+
+from django.http import HttpResponse
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.decorators import action
+from rest_framework.generics import get_object_or_404
+from rest_framework.parsers import MultiPartParser
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from accounts.permissions import IsManager, IsMember
+from core.scoping import ScopedViewSet
+from core.serializers import validate_body, validate_query
+from visits import corrections, price_corrections
+from visits.input_serializers import (
+    LineCorrectionInputSerializer,
+    MachineQuerySerializer,
+    PhotoInputSerializer,
+    PriceCorrectionInputSerializer,
+    PriceCorrectionQuerySerializer,
+    VisitInputSerializer,
+)
+from visits.models import Visit, VisitPhoto
+from visits.photos import add_photo
+from visits.queries import load_details, load_summaries
+from visits.serializers import (
+    PriceCorrectionPreviewSerializer,
+    VisitPhotoSerializer,
+    VisitSerializer,
+    VisitSummarySerializer,
+)
+from visits.services import hash_request, record_visit
+
+PHOTO_CACHE_CONTROL = "private, max-age=31536000, immutable"
+
+
+class VisitViewSet(ScopedViewSet[Visit]):
+    model = Visit
+    serializer_class = VisitSerializer
+    permission_classes = [IsMember]
+
+    def serialize_visit(self, visit_id: UUID) -> Any:
+        visit = get_object_or_404(load_details(self.get_queryset()), id=visit_id)
+        return VisitSerializer(visit).data
+
+    @extend_schema(parameters=[MachineQuerySerializer], responses=VisitSummarySerializer(many=True))
+    def list(self, request: Request) -> Response:
+        visits = self.get_queryset().filter(**validate_query(MachineQuerySerializer, request))
+        page = self.paginate_queryset(load_summaries(visits.order_by("-completed_at", "-id")))
+        return self.get_paginated_response(VisitSummarySerializer(page, many=True).data)
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return Response(self.serialize_visit(pk))
+
+    @extend_schema(
+        request=VisitInputSerializer, responses={200: VisitSerializer, 201: VisitSerializer}
+    )
+    def update(self, request: Request, pk: UUID) -> Response:
+        is_created = record_visit(
+            member=self.member,
+            visit_id=pk,
+            fields=validate_body(VisitInputSerializer, request),
+            request_hash=hash_request(request.data),
+        )
+        return Response(self.serialize_visit(pk), _get_upload_status(is_created))
+
+    @extend_schema(
+        operation_id="uploadVisitPhoto",
+        request=PhotoInputSerializer,
+        responses={200: VisitPhotoSerializer, 201: VisitPhotoSerializer},
+    )
+    @action(["post"], detail=True, url_path="photos", parser_classes=[MultiPartParser])
+    def upload_photo(self, request: Request, pk: UUID) -> Response:
+        visit = self.get_object()
+        body = validate_body(PhotoInputSerializer, request)
+        photo, is_created = add_photo(
+            member=self.member, visit=visit, photo_id=body["id"], file=body["file"]
+        )
+        return Response(VisitPhotoSerializer(photo).data, _get_upload_status(is_created))
+
+    @extend_schema(operation_id="correctVisitLine", request=LineCorrectionInputSerializer)
+    @action(["post"], detail=True, url_path="corrections", permission_classes=[IsManager])
+    def correct_line(self, request: Request, pk: UUID) -> Response:
+        visit = self.get_object()
+        body = validate_body(LineCorrectionInputSerializer, request)
+        corrections.correct_line(member=self.member, visit=visit, **body)
+        return Response(self.serialize_visit(pk))
+
+    @extend_schema(operation_id="voidVisit", request=None)
+    @action(["post"], detail=True, url_path="void", permission_classes=[IsManager])
+    def void_visit(self, request: Request, pk: UUID) -> Response:
+        corrections.void_visit(member=self.member, visit=self.get_object())
+        return Response(self.serialize_visit(pk))
+
+    @extend_schema(operation_id="correctPrice", request=PriceCorrectionInputSerializer)
+    @action(["post"], detail=True, url_path="price-correction", permission_classes=[IsManager])
+    def correct_price(self, request: Request, pk: UUID) -> Response:
+        visit = self.get_object()
+        body = validate_body(PriceCorrectionInputSerializer, request)
+        price_corrections.correct_price(member=self.member, visit=visit, **body)
+        return Response(self.serialize_visit(pk))
+
+    @extend_schema(
+        operation_id="previewPriceCorrection",
+        parameters=[PriceCorrectionQuerySerializer],
+        responses=PriceCorrectionPreviewSerializer,
+    )
+    @correct_price.mapping.get
+    def preview_price_correction(self, request: Request, pk: UUID) -> Response:
+        visit = self.get_object()
+        query = validate_query(PriceCorrectionQuerySerializer, request)
+        preview = price_corrections.preview_price_correction(visit=visit, **query)
+        return Response(PriceCorrectionPreviewSerializer(preview).data)
+
+
+class PhotoViewSet(ScopedViewSet[VisitPhoto]):
+    model = VisitPhoto
+    serializer_class = VisitPhotoSerializer
+    permission_classes = [IsMember]
+
+    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
+        # Image loaders send "Accept: image/*", which the JSON renderer would answer with 406.
+        return super().perform_content_negotiation(request, force=True)
+
+    @extend_schema(parameters=[MachineQuerySerializer])
+    def list(self, request: Request) -> Response:
+        photos = self.get_queryset().order_by("-visit__completed_at", "created_at", "id")
+        if machine_id := validate_query(MachineQuerySerializer, request).get("machine_id"):
+            photos = photos.filter(visit__machine_id=machine_id)
+        page = self.paginate_queryset(photos)
+        return self.get_paginated_response(VisitPhotoSerializer(page, many=True).data)
+
+    @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
+    def retrieve(self, request: Request, pk: UUID) -> HttpResponse:
+        with self.get_object().file.open() as file:
+            return HttpResponse(
+                file.read(), "image/jpeg", headers={"Cache-Control": PHOTO_CACHE_CONTROL}
+            )
+
+
+def _get_upload_status(is_created: bool) -> int:
+    return status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
