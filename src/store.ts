@@ -9,19 +9,34 @@ import {
 import type {AxiosInstance} from 'axios';
 
 import type {DeviceServices} from './device/DeviceServices';
+import {EntryStorage} from './features/localEntries/EntryStorage';
+import {localEntriesSlice} from './features/localEntries/localEntriesSlice';
 import {sessionSlice} from './features/session/sessionSlice';
 import {restoreSession} from './features/session/sessionThunks';
 import {snapshotSlice} from './features/snapshot/snapshotSlice';
+import {createSnapshotStorage, type SnapshotStorage} from './features/snapshot/snapshotStorage';
 import {api} from './services/generatedApi';
 import {createHttpClient} from './services/httpClient';
+import {Scheduler} from './sync/scheduler';
+import {createSyncMiddleware, watchConnectivity} from './sync/syncListeners';
+import {syncStatusSlice} from './sync/syncStatusSlice';
 
 /** The third argument of every thunk. */
 export interface StoreDependencies {
   device: DeviceServices;
   httpClient: AxiosInstance;
+  entryStorage: EntryStorage;
+  snapshotStorage: SnapshotStorage;
+  scheduler: Scheduler;
 }
 
-const rootReducer = combineSlices(api, sessionSlice, snapshotSlice);
+const rootReducer = combineSlices(
+  api,
+  localEntriesSlice,
+  sessionSlice,
+  snapshotSlice,
+  syncStatusSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
@@ -34,8 +49,13 @@ export type AppThunk<Result = void> = ThunkAction<
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
 export function createStore(device: DeviceServices, apiBaseUrl: string): AppStore {
-  const httpClient = createHttpClient(apiBaseUrl, device.network.httpAdapter);
-  const dependencies: StoreDependencies = {device, httpClient};
+  const dependencies: StoreDependencies = {
+    device,
+    httpClient: createHttpClient(apiBaseUrl, device.network.httpAdapter),
+    entryStorage: new EntryStorage(device.keyValueStorage),
+    snapshotStorage: createSnapshotStorage(device.keyValueStorage),
+    scheduler: new Scheduler(),
+  };
   const store = configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
@@ -44,8 +64,9 @@ export function createStore(device: DeviceServices, apiBaseUrl: string): AppStor
         // Both development checks walk every slot of every machine on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      }).concat(createSyncMiddleware(dependencies), api.middleware),
   });
   store.dispatch(restoreSession());
+  store.dispatch(watchConnectivity());
   return store;
 }

@@ -24,3 +24,8 @@ export function getErrorDetails(error: unknown): ErrorDetail[] {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return getErrorDetails(error).some(detail => detail.code === code);
 }
+
+/** The HTTP status, if the API answered. */
+export function getErrorStatus(error: unknown): number | undefined {
+  return isApiError(error) && 'status' in error ? error.status : undefined;
+}

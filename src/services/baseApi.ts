@@ -1,10 +1,8 @@
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
-import {HttpStatusCode} from 'axios';
 
-import {sessionEnded, type SessionState} from '../features/session/sessionSlice';
-import type {StoreDependencies} from '../store';
+import type {AppDispatch} from '../store';
 import type {ApiError} from './apiError';
-import {sendRequest} from './httpClient';
+import {sendAuthorizedRequest} from './authorizedRequest';
 
 interface ApiRequest {
   url: string;
@@ -13,34 +11,10 @@ interface ApiRequest {
   params?: Record<string, unknown>;
 }
 
-export function getAuthorizationHeaders(token: string | null): Record<string, string> {
-  return token ? {Authorization: `Bearer ${token}`} : {};
-}
-
-const sendAuthorizedRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (
   {body, ...request},
-  {dispatch, extra, getState, signal},
-) => {
-  const getToken = (): string | null => (getState() as {session: SessionState}).session.token;
-  const token = getToken();
-  const result = await sendRequest((extra as StoreDependencies).httpClient, {
-    ...request,
-    data: body,
-    headers: getAuthorizationHeaders(token),
-    signal,
-  });
-
-  // A late 401 of an earlier session must not end the current one.
-  const isUnauthorized =
-    result.error?.kind === 'refused' && result.error.status === HttpStatusCode.Unauthorized;
-  if (isUnauthorized && token !== null && token === getToken()) {
-    dispatch(sessionEnded());
-  }
-  return result;
-};
+  {dispatch, signal},
+) => (dispatch as AppDispatch)(sendAuthorizedRequest({...request, data: body, signal}));
 
 /** generatedApi.ts injects the endpoints. */
-export const baseApi = createApi({
-  baseQuery: sendAuthorizedRequest,
-  endpoints: () => ({}),
-});
+export const baseApi = createApi({baseQuery: sendQuery, endpoints: () => ({})});

@@ -1,6 +1,6 @@
 import type {RemoteFile} from '../device/DeviceServices';
 import type {AppThunk} from '../store';
-import {getAuthorizationHeaders} from './baseApi';
+import {getAuthorizationHeaders} from './authorizedRequest';
 
 /** Describes a download that the device performs itself, such as a photo or an export. */
 export function getRemoteFile(

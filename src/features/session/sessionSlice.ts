@@ -1,22 +1,52 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 
 export interface SessionState {
-  isRestored: boolean;
+  /** The progress of reading the keychain and the stored data. */
+  storageStatus: 'reading' | 'failed' | 'read';
   token: string | null;
+  /** The server has answered that the signed-in user is not a member. */
+  hasNoOrganization: boolean;
+  /** The last session was ended by a 401, not by the user. */
+  isExpired: boolean;
 }
 
-const initialState: SessionState = {isRestored: false, token: null};
+const SIGNED_OUT: SessionState = {
+  storageStatus: 'read',
+  token: null,
+  hasNoOrganization: false,
+  isExpired: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState,
+  initialState: {...SIGNED_OUT, storageStatus: 'reading'} as SessionState,
   reducers: {
-    sessionStarted: (_state, action: PayloadAction<string>) => ({
-      isRestored: true,
-      token: action.payload,
+    storageStatusChanged(state, {payload}: PayloadAction<SessionState['storageStatus']>) {
+      state.storageStatus = payload;
+    },
+    sessionRestored: (_state, {payload}: PayloadAction<string | null>) => ({
+      ...SIGNED_OUT,
+      token: payload,
     }),
-    sessionEnded: () => ({isRestored: true, token: null}),
+    sessionStarted: (_state, {payload}: PayloadAction<string>) => ({...SIGNED_OUT, token: payload}),
+    sessionEnded: (_state, {payload}: PayloadAction<{isExpired: boolean}>) => ({
+      ...SIGNED_OUT,
+      ...payload,
+    }),
+    /** The user has no membership, or another one than the snapshot's. */
+    membershipChanged(state, {payload}: PayloadAction<{hasNoOrganization: boolean}>) {
+      state.hasNoOrganization = payload.hasNoOrganization;
+    },
   },
 });
 
-export const {sessionStarted, sessionEnded} = sessionSlice.actions;
+export const {
+  storageStatusChanged,
+  sessionRestored,
+  sessionStarted,
+  sessionEnded,
+  membershipChanged,
+} = sessionSlice.actions;
+
+/** Matches the actions after which nothing of the previous member may remain in the state. */
+export const isMemberReset = isAnyOf(sessionStarted, sessionEnded, membershipChanged);

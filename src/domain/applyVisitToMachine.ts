@@ -1,0 +1,40 @@
+import type {CompletedVisit, CompletedVisitLine} from '../features/localEntries/entryTypes';
+import type {Machine, Slot} from '../services/generatedApi';
+
+function isBefore(timestamp: string, otherTimestamp: string | null): boolean {
+  return otherTimestamp !== null && Date.parse(timestamp) < Date.parse(otherTimestamp);
+}
+
+function applyLineToSlot(slot: Slot, line: CompletedVisitLine, completedAt: string): Slot {
+  if (isBefore(completedAt, slot.levelAt)) {
+    return slot;
+  }
+  const isSwap = line.isSwap || Boolean(line.swappedFromProductId);
+  return {
+    ...slot,
+    ...(isSwap && {productId: line.productId, plannedProductId: null}),
+    level: line.counted - line.removed + line.filled,
+    levelAt: completedAt,
+  };
+}
+
+/**
+ * Returns the machine as the visit left it, except where it has a later count. Sales rates are left
+ * to the server, so applying a visit that the machine already includes changes no value.
+ */
+export function applyVisitToMachine(machine: Machine, visit: CompletedVisit): Machine {
+  if (visit.kind === 'skipped') {
+    return machine;
+  }
+  const lineBySlotId = new Map(visit.lines.map(line => [line.slotId, line]));
+  const isLastService =
+    visit.kind === 'service' && !isBefore(visit.completedAt, machine.lastVisitAt);
+  return {
+    ...machine,
+    lastVisitAt: isLastService ? visit.completedAt : machine.lastVisitAt,
+    slots: machine.slots.map(slot => {
+      const line = lineBySlotId.get(slot.id);
+      return line ? applyLineToSlot(slot, line, visit.completedAt) : slot;
+    }),
+  };
+}
