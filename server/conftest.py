@@ -6,8 +6,11 @@ from core.tests.factories import MemberFactory, OrganizationFactory, create_clie
 
 
 @pytest.fixture(autouse=True)
-def isolate_cache(settings):
+def isolate_from_redis(settings):
     settings.CACHES = {**settings.CACHES, "default": settings.MEMORY_CACHE}
+    settings.CHANNEL_LAYERS = {"default": settings.MEMORY_CHANNEL_LAYER}
+    settings.CELERY_TASK_ALWAYS_EAGER = True
+    settings.CELERY_TASK_EAGER_PROPAGATES = True
     cache.clear()
 
 

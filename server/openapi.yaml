@@ -596,6 +596,106 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /notifications:
+    get:
+      operationId: listNotifications
+      description: The caller's notifications.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 100000
+      - in: query
+        name: read
+        schema:
+          type: boolean
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: markNotifications
+      description: The caller's notifications.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/push-messages:
+    get:
+      operationId: listPushMessages
+      description: The caller's notifications.
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushMessages'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      description: The caller's notifications.
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /orgs:
     post:
       operationId: createOrganization
@@ -2422,6 +2522,68 @@ components:
       - orgId
       - role
       - uid
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        orgId:
+          type: string
+          format: uuid
+        recipientUid:
+          type: string
+          format: uuid
+        type:
+          allOf:
+          - $ref: '#/components/schemas/NotificationType'
+          readOnly: true
+        machineId:
+          type: string
+          format: uuid
+        machineName:
+          type: string
+        visitId:
+          type: string
+          format: uuid
+          nullable: true
+        text:
+          type: string
+          readOnly: true
+        revenue:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+          readOnly: true
+          description: A service visit's current revenue
+        read:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - machineId
+      - machineName
+      - orgId
+      - read
+      - recipientUid
+      - revenue
+      - text
+      - type
+      - visitId
+    NotificationType:
+      enum:
+      - overdue
+      - emptySlot
+      - routeSkipped
+      - visitCompleted
+      type: string
     NotifyPrefs:
       type: object
       properties:
@@ -2547,6 +2709,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/MachineSummary'
+        next:
+          type: string
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         next:
           type: string
           nullable: true
@@ -2717,6 +2892,18 @@ components:
         role:
           $ref: '#/components/schemas/Role'
         active:
+          type: boolean
+    PatchedNotificationInputRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Omit to mark every notification
+          maxItems: 500
+        read:
           type: boolean
     PatchedOrganizationSettingsInputRequest:
       type: object
@@ -3017,6 +3204,38 @@ components:
       - revenue
       - unitsSold
       - wasteUnits
+    PushMessage:
+      type: object
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        body:
+          type: string
+        machineId:
+          type: string
+          format: uuid
+          nullable: true
+        visitId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - body
+      - id
+      - machineId
+      - title
+      - visitId
+    PushMessages:
+      type: object
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/PushMessage'
+      required:
+      - messages
     RedeemInputRequest:
       type: object
       properties:
@@ -3548,6 +3767,13 @@ components:
       - role
       - routeCount
       - uid
+    UnreadCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     VerifyInputRequest:
       type: object
       properties:

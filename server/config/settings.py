@@ -5,6 +5,7 @@ from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from celery.schedules import crontab
 from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
@@ -87,11 +88,40 @@ ANDROID_CERT_FINGERPRINTS = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
 # Redis: cache, channel layer and Celery broker
 
 MEMORY_CACHE: dict[str, Any] = {"BACKEND": "django.core.cache.backends.locmem.LocMemCache"}
+MEMORY_CHANNEL_LAYER: dict[str, Any] = {"BACKEND": "channels.layers.InMemoryChannelLayer"}
+# Requests continue without Redis, so they must not wait long for it.
+REDIS_TIMEOUT_SECONDS = 1
+REDIS_OPTIONS = {
+    "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
+
 CACHES = {"default": MEMORY_CACHE, "fallback": MEMORY_CACHE}
+CHANNEL_LAYERS = {"default": MEMORY_CHANNEL_LAYER}
 if REDIS_URL:
-    CACHES["default"] = env.cache("REDIS_URL")
-CELERY_BROKER_URL = REDIS_URL
+    CACHES["default"] = {**env.cache("REDIS_URL"), "OPTIONS": REDIS_OPTIONS}
+    CHANNEL_LAYERS["default"] = {
+        # Unlike RedisChannelLayer, it keeps group members beyond 24 hours and a Redis restart.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_OPTIONS}]},
+    }
+
+CELERY_BROKER_URL = REDIS_URL or "memory://"
+# socket_timeout must exceed the 1 second for which a worker's read blocks.
+CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_OPTIONS, "socket_timeout": 2, "max_retries": 0}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# One immediate retry replaces a pooled connection that a Redis restart has closed.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": schedule}
+    for task, schedule in [
+        ("notifications.tasks.send_morning_alerts", crontab(minute="*/5")),
+        ("notifications.tasks.delete_old_notifications", crontab(minute="17", hour="3")),
+        ("accounts.tasks.delete_expired_codes", crontab(minute="7")),
+    ]
+}
 
 # API
 

@@ -1,6 +1,18 @@
+import logging
+from functools import partial
+from uuid import UUID
+
+from django.db import transaction
+from kombu.exceptions import OperationalError
+
 from accounts.models import Member, Role
+from notifications.live import send_to_sockets
 from notifications.models import Notification, NotificationType
+from notifications.tasks import send_visit_push
+from notifications.texts import describe_visit
 from visits.models import Visit, VisitKind
+
+logger = logging.getLogger(__name__)
 
 
 def notify_visit_recorded(*, visit: Visit, filled_units: int) -> None:
@@ -9,7 +21,7 @@ def notify_visit_recorded(*, visit: Visit, filled_units: int) -> None:
         organization_id=visit.organization_id, role=Role.MANAGER, active=True
     )
     is_skipped = visit.kind == VisitKind.SKIPPED
-    Notification.objects.bulk_create(
+    notifications = Notification.objects.bulk_create(
         Notification(
             organization_id=visit.organization_id,
             recipient=manager,
@@ -21,9 +33,21 @@ def notify_visit_recorded(*, visit: Visit, filled_units: int) -> None:
         for manager in managers
         if manager.id != visit.driver_id
     )
+    if notifications:
+        transaction.on_commit(partial(queue_visit_push, visit.id))
 
 
-def describe_visit(visit: Visit, filled_units: int) -> str:
-    if visit.kind == VisitKind.SKIPPED:
-        return f"{visit.machine.name} was skipped: {visit.skip_reason}"
-    return f"{visit.machine.name}: {filled_units} filled"
+def queue_visit_push(visit_id: UUID) -> None:
+    try:
+        send_visit_push.delay(visit_id)
+    except OperationalError as error:
+        logger.warning("Dropped the push for visit %s: %r", visit_id, error)
+
+
+def mark_notifications(*, member: Member, read: bool, ids: list[UUID] | None = None) -> None:
+    """Set read on the member's notifications with these ids, or on all of them without ids."""
+    notifications = member.notifications.exclude(read=read)
+    if ids is not None:
+        notifications = notifications.filter(id__in=ids)
+    if notifications.update(read=read):
+        send_to_sockets("member", member.id, {"type": "notificationsChanged"})

@@ -7,6 +7,7 @@ export const addTagTypes = [
   "machines",
   "me",
   "members",
+  "notifications",
   "orgs",
   "photos",
   "products",
@@ -208,6 +209,44 @@ const injectedRtkApi = api
           invalidatesTags: ["members"],
         },
       ),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            page: queryArg.page,
+            read: queryArg.read,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      markNotifications: build.mutation<
+        MarkNotificationsApiResponse,
+        MarkNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          method: "PATCH",
+          body: queryArg.patchedNotificationInputRequest,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      listPushMessages: build.query<
+        ListPushMessagesApiResponse,
+        ListPushMessagesApiArg
+      >({
+        query: () => ({ url: `/notifications/push-messages` }),
+        providesTags: ["notifications"],
+      }),
+      getUnreadCount: build.query<
+        GetUnreadCountApiResponse,
+        GetUnreadCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ["notifications"],
+      }),
       createOrganization: build.mutation<
         CreateOrganizationApiResponse,
         CreateOrganizationApiArg
@@ -646,6 +685,20 @@ export type UpdateMemberApiArg = {
   id: string;
   patchedMemberInputRequest: PatchedMemberInputRequest;
 };
+export type ListNotificationsApiResponse =
+  /** status 200  */ PaginatedNotificationList;
+export type ListNotificationsApiArg = {
+  page?: number;
+  read?: boolean;
+};
+export type MarkNotificationsApiResponse = /** status 200  */ UnreadCount;
+export type MarkNotificationsApiArg = {
+  patchedNotificationInputRequest: PatchedNotificationInputRequest;
+};
+export type ListPushMessagesApiResponse = /** status 200  */ PushMessages;
+export type ListPushMessagesApiArg = void;
+export type GetUnreadCountApiResponse = /** status 200  */ UnreadCount;
+export type GetUnreadCountApiArg = void;
 export type CreateOrganizationApiResponse = /** status 201  */ Member;
 export type CreateOrganizationApiArg = {
   organizationInputRequest: OrganizationInputRequest;
@@ -1088,6 +1141,44 @@ export type PatchedMemberInputRequest = {
   role?: Role;
   active?: boolean;
 };
+export type NotificationType =
+  "overdue" | "emptySlot" | "routeSkipped" | "visitCompleted";
+export type Notification = {
+  id: string;
+  orgId: string;
+  recipientUid: string;
+  type: NotificationType;
+  machineId: string;
+  machineName: string;
+  visitId: string | null;
+  text: string;
+  /** A service visit's current revenue */
+  revenue: string | null;
+  read: boolean;
+  createdAt: string;
+};
+export type PaginatedNotificationList = {
+  results: Notification[];
+  next: string | null;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
+export type PatchedNotificationInputRequest = {
+  /** Omit to mark every notification */
+  ids?: string[];
+  read?: boolean;
+};
+export type PushMessage = {
+  id: string;
+  title: string;
+  body: string;
+  machineId: string | null;
+  visitId: string | null;
+};
+export type PushMessages = {
+  messages: PushMessage[];
+};
 export type OrganizationInputRequest = {
   name: string;
   timeZone: string;
@@ -1507,6 +1598,10 @@ export const {
   useListMembersQuery,
   useGetMemberQuery,
   useUpdateMemberMutation,
+  useListNotificationsQuery,
+  useMarkNotificationsMutation,
+  useListPushMessagesQuery,
+  useGetUnreadCountQuery,
   useCreateOrganizationMutation,
   useUpdateOrganizationMutation,
   useDeleteOrganizationMutation,

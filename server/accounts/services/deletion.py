@@ -5,8 +5,9 @@ from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import DeviceSession, Invite, Member, SignInLink, User
-from accounts.services.members import lock_member
+from accounts.services.members import end_member_access, lock_member
 from core.errors import ConflictError
+from notifications.live import close_sockets
 from sync.versioning import publish_changes
 from visits.models import VisitPhoto
 
@@ -17,6 +18,7 @@ def delete_account(*, user: User) -> None:
     member = Member.objects.filter(user=user).first()
     if member:
         member = lock_member(member, is_losing_manager_access=True)
+        end_member_access(member)
     SignInLink.objects.filter(email=user.email).delete()
     user.delete()
     if member:
@@ -39,6 +41,7 @@ def delete_organization(*, member: Member, name: str) -> None:
     DeviceSession.objects.filter(user__member__in=members.filter(active=False)).delete()
     photos = VisitPhoto.objects.filter(organization=organization)
     transaction.on_commit(partial(delete_files, list(photos.values_list("file", flat=True))))
+    close_sockets("organization", organization.id)
     organization.delete()
 
 

@@ -4,8 +4,10 @@ from django.db import IntegrityError, transaction
 from django.db.models import Q
 from rest_framework.exceptions import NotFound
 
-from accounts.models import Member, Organization, Role, User
+from accounts.models import DeviceSession, Member, Organization, Role, User
 from core.errors import ConflictError
+from notifications.live import close_sockets
+from routes.services import unassign_driver
 from sync.versioning import publish_changes
 
 
@@ -47,14 +49,25 @@ def update_member(*, member: Member, changes: dict[str, Any]) -> Member:
     member = lock_member(
         member, is_losing_manager_access=is_deactivating or changes.get("role") == Role.DRIVER
     )
-    previous_access = (member.role, member.active)
+    was_manager, was_active = member.is_manager, member.active
     member.display_name = changes.get("display_name", member.display_name)
     member.role = changes.get("role", member.role)
     member.active = changes.get("active", member.active)
     member.notify_prefs |= changes.get("notify_prefs", {})
     member.save()
-    if (member.role, member.active) == previous_access:
+    if is_deactivating:
+        end_member_access(member)
+    if was_manager and not member.is_manager:
+        # A manager's notifications name machines and sales that a driver may not see.
+        member.notifications.all().delete()
+    if (member.is_manager, member.active) == (was_manager, was_active):
         publish_changes(member.organization_id)
     else:
         publish_changes(member.organization_id, Member.objects.filter(id=member.id))
     return member
+
+
+def end_member_access(member: Member) -> None:
+    unassign_driver(member=member)
+    DeviceSession.objects.filter(user_id=member.user_id).update(push_token="")
+    close_sockets("member", member.id)

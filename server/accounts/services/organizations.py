@@ -4,6 +4,8 @@ from django.db import transaction
 
 from accounts.models import Member, Organization, Role, User
 from accounts.services.members import create_member
+from machines.forecast import refresh_forecasts
+from machines.models import Machine
 from sync.versioning import publish_changes
 
 
@@ -17,7 +19,14 @@ def create_organization(*, user: User, display_name: str, **fields: Any) -> Memb
 
 @transaction.atomic
 def update_organization(*, organization: Organization, changes: dict[str, Any]) -> Organization:
-    Organization.objects.filter(id=organization.id).update(**changes)
+    changed_fields = {
+        name for name, value in changes.items() if getattr(organization, name) != value
+    }
+    for name in changed_fields:
+        setattr(organization, name, changes[name])
+    if changed_fields & {"time_zone", "restock_threshold_pct"}:
+        machines = Machine.objects.filter(organization=organization)
+        refresh_forecasts(machines=machines, organization=organization)
+    organization.save(update_fields=changed_fields)
     publish_changes(organization.id)
-    organization.refresh_from_db()
     return organization

@@ -10,6 +10,8 @@ from rest_framework.exceptions import PermissionDenied, ValidationError
 from accounts.mail import send_sign_in_mail
 from accounts.models import DeviceSession, Member, SignInLink, User
 from accounts.tokens import generate_code, hash_token
+from notifications.live import close_sockets
+from sync.versioning import publish_changes
 
 LINK_TOKEN_LENGTH = 12
 LINK_LIFETIME = timedelta(minutes=15)
@@ -42,6 +44,7 @@ def verify_sign_in_link(*, token: str, leave_if_deactivated: bool) -> NewSession
             raise PermissionDenied("The user's membership is deactivated.", "member_deactivated")
         user.sessions.all().delete()
         member.delete()
+        publish_changes(member.organization_id)
         member = None
     session_token = secrets.token_urlsafe(32)
     DeviceSession.objects.create(user=user, token_hash=hash_token(session_token))
@@ -62,7 +65,9 @@ def consume_link(token: str) -> SignInLink:
     return link
 
 
+@transaction.atomic
 def revoke_session(*, session: DeviceSession) -> None:
+    close_sockets("session", session.id)
     session.delete()
 
 

@@ -21,6 +21,7 @@ from accounts.services.deletion import delete_account
 from accounts.services.members import update_member
 from accounts.services.sign_in import set_push_token
 from core.scoping import ScopedViewSet
+from core.search import build_search_filter
 from core.serializers import validate_body, validate_query
 from routes.models import Kit, KitStatus
 
@@ -58,7 +59,10 @@ class MemberViewSet(mixins.RetrieveModelMixin, ScopedViewSet[Member]):
 
     def get_queryset(self) -> QuerySet[Member]:
         locked_kits = Kit.objects.filter(
-            driver=OuterRef("id"), route__driver=OuterRef("id"), status=KitStatus.LOCKED
+            driver=OuterRef("id"),
+            route__driver=OuterRef("id"),
+            route__archived=False,
+            status=KitStatus.LOCKED,
         )
         members = super().get_queryset().select_related("user")
         return members.annotate(
@@ -72,11 +76,8 @@ class MemberViewSet(mixins.RetrieveModelMixin, ScopedViewSet[Member]):
         members = self.get_queryset().order_by(Lower("display_name"), "id")
         if "active" in query:
             members = members.filter(active=query["active"])
-        if search := query.get("search"):
-            members = members.filter(
-                Q(display_name__icontains=search) | Q(user__email__icontains=search)
-            )
-        page = self.paginate_queryset(members)
+        search_filter = build_search_filter(query.get("search", ""), "display_name", "user__email")
+        page = self.paginate_queryset(members.filter(search_filter))
         return self.get_paginated_response(self.get_serializer(page, many=True).data)
 
     @extend_schema(request=MemberInputSerializer)

@@ -19,7 +19,17 @@ code { padding: 16px 8px; border-radius: 12px; background: var(--tint); font: 70
 </head>
 <body>
 <header>
-<svg width="84" height="84" viewBox="0 0 96 96" aria-hidden="true"></svg>
+<svg width="80" height="120" viewBox="0 0 100 150" aria-hidden="true">
+<rect width="100" height="150" rx="16" fill="#ffffff" />
+<g fill="#312e81"><rect x="10" y="12" width="62" height="98" rx="8" /><rect x="10" y="120" width="62" height="18" rx="6" /><rect x="79" y="16" width="13" height="18" rx="3" /><circle cx="85.5" cy="46" r="3.5" /><circle cx="85.5" cy="58" r="3.5" /><circle cx="85.5" cy="70" r="3.5" /></g>
+<g stroke-width="8" stroke-linejoin="round">
+<path stroke="#f43f5e" d="M21 24h5v14h-5zM38 53h5v14h-5zM55 82h5v14h-5z" />
+<path stroke="#f59e0b" d="M38 24h5v14h-5z" />
+<path stroke="#10b981" d="M55 24h5v14h-5zM21 82h5v14h-5z" />
+<path stroke="#818cf8" d="M21 53h5v14h-5z" />
+<path stroke="#818cf8" opacity="0.25" fill="none" d="M55 53h5v14h-5zM38 82h5v14h-5z" />
+</g>
+</svg>
 Fillrun
 </header>
 <main>
