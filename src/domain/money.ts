@@ -1,4 +1,5 @@
 const MAX_INTEGER_DIGITS = 9;
+const API_DECIMALS = 3;
 
 export function getCurrencyDecimals(currency: string): number {
   const format = new Intl.NumberFormat('en-US', {style: 'currency', currency});
@@ -22,4 +23,14 @@ export function parseMoneyInput(text: string, currency: string): string | null {
 /** Converts the API's decimal string to the text that a money field starts with. */
 export function formatMoneyInput(amount: string | null | undefined, currency: string): string {
   return amount ? Number(amount).toFixed(getCurrencyDecimals(currency)) : '';
+}
+
+/** Adds the API's non-negative decimal strings exactly. */
+export function sumMoney(amounts: readonly string[]): string {
+  const total = amounts.reduce((sum, amount) => {
+    const [integerDigits = '', fractionDigits = ''] = amount.split('.');
+    return sum + BigInt(integerDigits + fractionDigits.padEnd(API_DECIMALS, '0'));
+  }, BigInt(0));
+  const digits = total.toString().padStart(API_DECIMALS + 1, '0');
+  return `${digits.slice(0, -API_DECIMALS)}.${digits.slice(-API_DECIMALS)}`;
 }

@@ -7,6 +7,7 @@ const PATTERNS = {
   time: 'h:mm a',
   weekday: 'EEE',
   month: 'MMM',
+  monthWithYear: 'MMMM yyyy',
   day: 'MMM d',
   dayWithYear: 'MMM d, yyyy',
   dayWithWeekday: 'EEE, MMM d',

@@ -1,7 +1,14 @@
 import type {ReactElement} from 'react';
 
-import {Screen} from '../../components/Screen';
+import {ManagerHeaderActions} from '../../components/ManagerHeaderActions';
+import {SalesDashboard} from './components/SalesDashboard';
 
 export function SalesScreen(): ReactElement {
-  return <Screen title="Sales" />;
+  return (
+    <SalesDashboard
+      title="Sales"
+      initialSelection={{period: 'last7Days'}}
+      actions={<ManagerHeaderActions />}
+    />
+  );
 }

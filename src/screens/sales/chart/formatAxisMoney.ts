@@ -1,0 +1,17 @@
+import {formatInteger, formatMoney} from '../../../utils/formatNumbers';
+
+const ABBREVIATIONS = [
+  {minValue: 1e12, divisor: 1e12, suffix: 'T'},
+  {minValue: 1e9, divisor: 1e9, suffix: 'B'},
+  {minValue: 1e6, divisor: 1e6, suffix: 'M'},
+  {minValue: 5e3, divisor: 1e3, suffix: 'K'},
+];
+
+/** Formats a round whole amount as "$1,000", "$25K" or "¥1.5M". Hermes has no compact notation. */
+export function formatAxisMoney(value: number, currency: string): string {
+  const abbreviation = ABBREVIATIONS.find(({minValue}) => value >= minValue);
+  const digits = abbreviation
+    ? `${value / abbreviation.divisor}${abbreviation.suffix}`
+    : formatInteger(value);
+  return formatMoney('0', currency).replace(/0(\.0+)?/, digits);
+}

@@ -1,0 +1,61 @@
+import {type ReactElement, useState} from 'react';
+
+import {Chip} from '../../../components/Chip';
+import {MachinePickerSheet} from '../../../components/machines/MachinePickerSheet';
+import {Row} from '../../../components/Stack';
+import type {SalesSelection} from '../salesSelection';
+import {ExportButton} from './ExportButton';
+import {RoutePickerSheet} from './RoutePickerSheet';
+
+interface FilterBarProps {
+  selection: SalesSelection;
+  onChange: (changes: Partial<SalesSelection>) => void;
+}
+
+export function FilterBar({selection, onChange}: FilterBarProps): ReactElement {
+  const {route, machine} = selection;
+  const [openPicker, setOpenPicker] = useState<'route' | 'machine' | null>(null);
+
+  function applyChanges(changes: Partial<SalesSelection>): void {
+    setOpenPicker(null);
+    onChange(changes);
+  }
+
+  return (
+    <Row>
+      <Row isFlexible>
+        <Chip
+          label={route?.name ?? 'All routes'}
+          isSelected={route !== undefined}
+          trailingIcon="chevron-down"
+          onPress={() => setOpenPicker('route')}
+        />
+        <Chip
+          label={machine?.name ?? 'All machines'}
+          isSelected={machine !== undefined}
+          trailingIcon="chevron-down"
+          onPress={() => setOpenPicker('machine')}
+        />
+      </Row>
+      <ExportButton selection={selection} />
+      {openPicker === 'route' && (
+        <RoutePickerSheet
+          selectedId={route?.id}
+          // The chosen machine may not be on the new route.
+          onSelect={nextRoute => applyChanges({route: nextRoute, machine: undefined})}
+          onClose={() => setOpenPicker(null)}
+        />
+      )}
+      {openPicker === 'machine' && (
+        <MachinePickerSheet
+          title="Filter by machine"
+          selectedId={machine?.id}
+          filters={{routeId: route?.id}}
+          onSelect={({id, name}) => applyChanges({machine: {id, name}})}
+          onClear={() => applyChanges({machine: undefined})}
+          onClose={() => setOpenPicker(null)}
+        />
+      )}
+    </Row>
+  );
+}
