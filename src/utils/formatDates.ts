@@ -12,6 +12,7 @@ const PATTERNS = {
   dayWithYear: 'MMM d, yyyy',
   dayWithWeekday: 'EEE, MMM d',
   dayWithTime: 'MMM d, h:mm a',
+  dayWithYearAndTime: 'MMM d, yyyy, h:mm a',
   longDay: 'EEEE, MMMM d',
 } as const;
 

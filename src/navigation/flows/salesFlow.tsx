@@ -2,6 +2,7 @@ import {MachineRankingScreen} from '../../screens/sales/MachineRankingScreen';
 import {ProductRankingScreen} from '../../screens/sales/ProductRankingScreen';
 import {ProductSalesScreen} from '../../screens/sales/ProductSalesScreen';
 import type {NamedRecord, SalesSelection} from '../../screens/sales/salesSelection';
+import {VisitDetailScreen} from '../../screens/visitDetail/VisitDetailScreen';
 import {RootStack} from '../rootStack';
 
 export type SalesParamList = {
@@ -16,5 +17,6 @@ export const salesScreens = (
     <RootStack.Screen name="ProductSales" component={ProductSalesScreen} />
     <RootStack.Screen name="ProductRanking" component={ProductRankingScreen} />
     <RootStack.Screen name="MachineRanking" component={MachineRankingScreen} />
+    <RootStack.Screen name="VisitDetail" component={VisitDetailScreen} />
   </RootStack.Group>
 );

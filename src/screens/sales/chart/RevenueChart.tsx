@@ -14,7 +14,7 @@ import {useToday} from '../../../hooks/useToday';
 import type {DailySales} from '../../../services/generatedApi';
 import {formatLocalDate} from '../../../utils/formatDates';
 import {formatInteger, formatMoney} from '../../../utils/formatNumbers';
-import {formatPeriod} from '../formatPeriod';
+import {formatPeriod} from '../../../utils/formatPeriod';
 import {BarChart} from './BarChart';
 import {formatAxisMoney} from './formatAxisMoney';
 

@@ -6,7 +6,7 @@ import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import type {PagedQuery} from '../../../hooks/usePagedQuery';
 import {useToday} from '../../../hooks/useToday';
-import {formatPeriod} from '../formatPeriod';
+import {formatPeriod} from '../../../utils/formatPeriod';
 import {type SalesSelection, useSalesArgs} from '../salesSelection';
 import {NoSalesState} from './NoSalesState';
 import {getRecordId, type RankedSales, RankingRow} from './RankingRow';

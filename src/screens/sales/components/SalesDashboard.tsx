@@ -6,7 +6,7 @@ import {Screen} from '../../../components/Screen';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {useToday} from '../../../hooks/useToday';
 import {useGetSalesQuery} from '../../../services/generatedApi';
-import {formatPeriod} from '../formatPeriod';
+import {formatPeriod} from '../../../utils/formatPeriod';
 import {PeriodControl} from '../period/PeriodControl';
 import {type SalesSelection, useSalesArgs} from '../salesSelection';
 import {FilterBar} from './FilterBar';

@@ -19,7 +19,7 @@ import {
 } from '../../../domain/periods';
 import {useToday} from '../../../hooks/useToday';
 import {formatCount} from '../../../utils/formatNumbers';
-import {formatPeriod} from '../formatPeriod';
+import {formatPeriod} from '../../../utils/formatPeriod';
 import {RangeCalendar} from './RangeCalendar';
 
 function listShortcuts(today: LocalDate): {label: string; period: Period}[] {

@@ -1,6 +1,6 @@
-import type {LocalDate} from '../../domain/dates';
-import {getRecentDays, type Period} from '../../domain/periods';
-import {formatLocalDate} from '../../utils/formatDates';
+import type {LocalDate} from '../domain/dates';
+import {getRecentDays, type Period} from '../domain/periods';
+import {formatLocalDate} from './formatDates';
 
 // Dates this recent are unambiguous without a year.
 const RECENT_DAY_COUNT = 300;

@@ -1,0 +1,61 @@
+import type {LocalVisit} from '../../features/localEntries/entryTypes';
+import type {Product, Visit, VisitLine} from '../../services/generatedApi';
+import {sumBy} from '../../utils/numbers';
+import {indexById} from '../../utils/records';
+
+/** The server calculates the optional fields, so a visit on this phone does not have them. */
+export type ShownLine = Pick<
+  VisitLine,
+  | 'slotId'
+  | 'slotCode'
+  | 'productName'
+  | 'swappedFromProductName'
+  | 'counted'
+  | 'filled'
+  | 'removed'
+> &
+  Partial<VisitLine>;
+
+/** A visit from the server or from this phone. */
+export interface ShownVisit
+  extends
+    Pick<
+      Visit,
+      'machineId' | 'machineName' | 'driverName' | 'kind' | 'completedAt' | 'unitsFilled'
+    >,
+    Partial<
+      Pick<
+        Visit,
+        | 'skipReason'
+        | 'note'
+        | 'cashCollected'
+        | 'isVoided'
+        | 'unitsSold'
+        | 'revenue'
+        | 'corrections'
+      >
+    > {
+  lines: ShownLine[];
+}
+
+export function convertLocalVisit(
+  visit: LocalVisit,
+  driverName: string,
+  productsById: Record<string, Product>,
+): ShownVisit {
+  const slotsById = indexById(visit.machine.slots);
+  const getProductName = (id: string): string => productsById[id]?.name ?? 'Unknown product';
+  return {
+    ...visit,
+    machineName: visit.machine.name,
+    driverName,
+    unitsFilled: sumBy(visit.lines, line => line.filled),
+    lines: visit.lines.map(line => ({
+      ...line,
+      slotCode: slotsById[line.slotId]?.code ?? '',
+      productName: getProductName(line.productId),
+      swappedFromProductName:
+        line.swappedFromProductId && getProductName(line.swappedFromProductId),
+    })),
+  };
+}
