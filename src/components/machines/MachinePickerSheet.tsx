@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 
 import type {MachineSummary} from '../../services/generatedApi';
 import {OptionRow} from '../OptionRow';
@@ -17,6 +17,8 @@ interface MachinePickerSheetProps {
   /** Adds an "All machines" option, for a filter. */
   onClear?: () => void;
   onClose: () => void;
+  /** Shown above the list. */
+  children?: ReactNode;
 }
 
 /** Picks one machine from the server's list. The caller closes the sheet after a choice. */
@@ -25,12 +27,14 @@ export function MachinePickerSheet({
   filters,
   onSelect,
   onClear,
+  children,
   ...sheetProps
 }: MachinePickerSheetProps): ReactElement {
   const {searchText, setSearchText, query} = useMachineSearch(filters);
   return (
     <Sheet isFullHeight {...sheetProps}>
       <SearchField label="Search machines" value={searchText} onChangeText={setSearchText} />
+      {children}
       {onClear && <OptionRow title="All machines" isSelected={!selectedId} onPress={onClear} />}
       <PagedList
         isFlush

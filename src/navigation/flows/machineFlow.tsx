@@ -1,3 +1,4 @@
+import {MachineEditorScreen} from '../../screens/machineEditor/MachineEditorScreen';
 import {RootStack} from '../rootStack';
 
 export type MachineParamList = {
@@ -5,4 +6,8 @@ export type MachineParamList = {
   MachineEditor: {machineId?: string; copyFromMachineId?: string};
 };
 
-export const machineScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const machineScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="MachineEditor" component={MachineEditorScreen} />
+  </RootStack.Group>
+);

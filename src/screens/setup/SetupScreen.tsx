@@ -6,6 +6,7 @@ import {Screen} from '../../components/Screen';
 import {type Segment, SegmentedControl} from '../../components/SegmentedControl';
 import {useMembership} from '../../hooks/useMembership';
 import type {SetupTab, TabParamList} from '../../navigation/rootStack';
+import {MachinesTab} from '../machines/MachinesTab';
 import {ProductsTab} from './components/ProductsTab';
 import {WarehousesTab} from './components/WarehousesTab';
 
@@ -36,6 +37,7 @@ export function SetupScreen({
       }>
       {activeTab === 'products' && <ProductsTab />}
       {activeTab === 'warehouses' && <WarehousesTab />}
+      {activeTab === 'machines' && <MachinesTab />}
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+
+import {selectMachine} from '../features/snapshot/snapshotSelectors';
+import {type Machine, useGetMachineQuery} from '../services/generatedApi';
+import {syncNow} from '../sync/syncNow';
+import {useAppDispatch, useAppSelector} from './useStore';
+
+interface MachineQuery {
+  currentData?: Machine;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** A machine for QueryContent. One on the member's own routes needs no connection. */
+export function useMachine(machineId: string): MachineQuery {
+  const dispatch = useAppDispatch();
+  const ownMachine = useAppSelector(state => selectMachine(state, machineId));
+  const query = useGetMachineQuery(ownMachine ? skipToken : {id: machineId});
+  return ownMachine
+    ? {currentData: ownMachine, isFetching: false, refetch: () => dispatch(syncNow())}
+    : query;
+}

@@ -1,0 +1,8 @@
+/** Whether each word of `searchText` occurs in `text`, ignoring case, as in the server's lists. */
+export function matchesSearch(text: string, searchText: string): boolean {
+  const lowerCaseText = text.toLowerCase();
+  return searchText
+    .toLowerCase()
+    .split(/\s+/)
+    .every(word => lowerCaseText.includes(word));
+}
