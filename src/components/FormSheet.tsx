@@ -13,6 +13,8 @@ interface FormSheetProps {
   /** An error that belongs to no field. */
   error?: string;
   submit: ButtonProps;
+  /** As on Sheet. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function FormSheet({
   isDirty,
   error,
   submit,
+  isFullHeight,
   onClose,
   children,
 }: FormSheetProps): ReactElement {
@@ -32,6 +35,7 @@ export function FormSheet({
     <Sheet
       title={title}
       subtitle={subtitle}
+      isFullHeight={isFullHeight}
       onClose={requestClose}
       footer={
         <>

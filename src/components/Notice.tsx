@@ -20,14 +20,16 @@ const ICON_BY_TONE: Record<Tone, IconName> = {
 interface NoticeProps {
   tone: Tone;
   message: string;
+  /** Defaults to the tone's icon. */
+  icon?: IconName;
   action?: {label: string; onPress: () => void};
 }
 
-export function Notice({tone, message, action}: NoticeProps): ReactElement {
+export function Notice({tone, message, icon, action}: NoticeProps): ReactElement {
   const {colors} = useTheme();
   return (
     <Row style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <Icon name={ICON_BY_TONE[tone]} size={18} color={tone} />
+      <Icon name={icon ?? ICON_BY_TONE[tone]} size={18} color={tone} />
       <AppText
         role={tone === 'danger' ? 'alert' : undefined}
         variant="secondaryStrong"

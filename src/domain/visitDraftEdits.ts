@@ -5,9 +5,10 @@ import {
   type FillChoice,
   findSlot,
   getUncountedSlots,
+  MAX_PHOTO_COUNT,
   type VisitDraft,
 } from './visitDraft';
-import {setLine} from './visitDraftFills';
+import {setLine, setStockAnswer} from './visitDraftFills';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
@@ -95,6 +96,20 @@ export function chooseFill(
   return updateLine(draft, slot, {fillChoice});
 }
 
+/**
+ * Records that the product ran out at this slot. The slot keeps a fill that the driver entered, or
+ * the kit's last units if it was short; any other default fill was not loaded, and becomes 0.
+ */
+export function markNoneLeft(draft: VisitDraft, slot: Slot): VisitDraft {
+  const line = draft.linesBySlotId[slot.id];
+  if (!line) {
+    return draft;
+  }
+  const filled = line.fillChoice || line.shortage > 0 ? line.filled : 0;
+  const linesBySlotId = {...draft.linesBySlotId, [slot.id]: {...line, filled}};
+  return setStockAnswer({...draft, linesBySlotId}, line.productId, 'noneLeft');
+}
+
 export function removeUnits(draft: VisitDraft, slot: Slot, removal: Removal): VisitDraft {
   return updateLine(draft, slot, removal);
 }
@@ -107,26 +122,46 @@ export function getOriginalProductId(slot: Slot, line: DraftLine | undefined): s
   return line.isSwap ? line.swappedFromProductId : line.productId;
 }
 
-/**
- * Swaps the product of a counted slot, or loads a slot that has none. Choosing the original product
- * cancels the swap.
- */
+/** Swaps the product of a counted slot, or loads a slot that has none. */
 export function swapProduct(draft: VisitDraft, slot: Slot, {productId, removed}: Swap): VisitDraft {
   const countedLine = draft.linesBySlotId[slot.id];
-  const originalProductId = getOriginalProductId(slot, countedLine);
-  if (!countedLine && originalProductId !== null) {
+  const swappedFromProductId = getOriginalProductId(slot, countedLine);
+  if (!countedLine && swappedFromProductId !== null) {
     return draft;
   }
   const line = countedLine ?? createLine(draft, slot, productId);
-  const isSwap = productId !== originalProductId;
   return applyStep(draft, slot, {
     ...line,
     productId,
-    isSwap,
-    swappedFromProductId: isSwap ? originalProductId : null,
+    isSwap: true,
+    swappedFromProductId,
     removed,
     // A line has one reason, and stock taken back in a swap must not be booked as waste.
     removalReason: removed === line.removed ? line.removalReason : null,
     fillChoice: productId === line.productId ? line.fillChoice : null,
   });
+}
+
+/** Restores the slot's original product. Its count and its waste stay. */
+export function cancelSwap(draft: VisitDraft, slot: Slot): VisitDraft {
+  const line = draft.linesBySlotId[slot.id];
+  const productId = getOriginalProductId(slot, line);
+  if (productId === null) {
+    return clearSlot(draft, slot);
+  }
+  return updateLine(draft, slot, {
+    productId,
+    isSwap: false,
+    swappedFromProductId: null,
+    removed: line?.removalReason ? line.removed : 0,
+    fillChoice: null,
+  });
+}
+
+export function addPhoto(draft: VisitDraft, photoId: string): VisitDraft {
+  return {...draft, photoIds: [...draft.photoIds, photoId].slice(0, MAX_PHOTO_COUNT)};
+}
+
+export function removePhoto(draft: VisitDraft, photoId: string): VisitDraft {
+  return {...draft, photoIds: draft.photoIds.filter(id => id !== photoId)};
 }

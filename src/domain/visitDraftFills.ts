@@ -30,6 +30,12 @@ function getAvailableUnits(draft: VisitDraft, {slotId, productId}: DraftLine): n
   return Math.max((limit ?? kitUnits) - sumCoveredUnits(otherLines, productId), 0);
 }
 
+/** The units of a product that the kit holds after the draft's fills. */
+export function getKitUnitsLeft(draft: VisitDraft, productId: string): number {
+  const kitUnits = isOutOfStock(draft, productId) ? 0 : draft.kitStock?.[productId];
+  return kitUnits ? Math.max(kitUnits - sumCoveredUnits(getDraftLines(draft), productId), 0) : 0;
+}
+
 /** Negative if the chosen level is below the units that stay in the slot. */
 export function getChosenUnits({counted, removed}: DraftLine, {figure, value}: FillChoice): number {
   return figure === 'added' ? value : value - (counted - removed);

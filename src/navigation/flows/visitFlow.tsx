@@ -1,3 +1,5 @@
+import {ResumeVisitScreen} from '../../screens/stop/ResumeVisitScreen';
+import {StopScreen} from '../../screens/stop/StopScreen';
 import {RootStack} from '../rootStack';
 
 export type VisitParamList = {
@@ -7,4 +9,9 @@ export type VisitParamList = {
   ResumeVisit: {visitId: string};
 };
 
-export const visitScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const visitScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Stop" component={StopScreen} />
+    <RootStack.Screen name="ResumeVisit" component={ResumeVisitScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,48 @@
+import {type ComponentRef, type RefObject, useEffect, useRef, useState} from 'react';
+import type {LayoutChangeEvent, ScrollView, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {clampNumber} from '../../utils/numbers';
+
+/** A row and a shelf title, so that the slot just counted still shows how many to add. */
+const PREVIOUS_ROW_HEIGHT = 100;
+
+type ViewRef = RefObject<ComponentRef<typeof View> | null>;
+
+interface ActiveRowScroll {
+  scrollRef: RefObject<ComponentRef<typeof ScrollView> | null>;
+  contentRef: ViewRef;
+  activeRowRef: ViewRef;
+  onLayout: (event: LayoutChangeEvent) => void;
+  onContentSizeChange: (width: number, height: number) => void;
+}
+
+/** Keeps the row with `activeRowRef` in view when `activeKey` or the list's size changes. */
+export function useScrollToActiveRow(activeKey: string | null): ActiveRowScroll {
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const contentRef: ViewRef = useRef(null);
+  const activeRowRef: ViewRef = useRef(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+
+  useEffect(() => {
+    if (!contentRef.current || viewportHeight === 0) {
+      return;
+    }
+    activeRowRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const freeHeight = Math.max(viewportHeight - height, 0);
+      const heightAbove = Math.min(Math.max(freeHeight / 2, PREVIOUS_ROW_HEIGHT), freeHeight);
+      const y = clampNumber(top - heightAbove, 0, contentHeight);
+      scrollRef.current?.scrollTo({y, animated: !isMotionReduced});
+    });
+  }, [activeKey, contentHeight, isMotionReduced, viewportHeight]);
+
+  return {
+    scrollRef,
+    contentRef,
+    activeRowRef,
+    onLayout: event => setViewportHeight(event.nativeEvent.layout.height),
+    onContentSizeChange: (_width, height) => setContentHeight(height),
+  };
+}

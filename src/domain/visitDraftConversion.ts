@@ -1,0 +1,90 @@
+import {millisecondsInHour} from 'date-fns/constants';
+
+import type {CompletedVisit, CompletedVisitLine} from '../features/localEntries/entryTypes';
+import {createDraft, type DraftLine, getDraftLines, type VisitDraft} from './visitDraft';
+
+const STALE_DRAFT_AGE_MS = 4 * millisecondsInHour;
+
+/** Whether the draft has been left for so long that the driver is no longer at the machine. */
+export function isDraftStale(draft: VisitDraft, nowMs: number): boolean {
+  return draft.completedAt === null && nowMs - Date.parse(draft.updatedAt) > STALE_DRAFT_AGE_MS;
+}
+
+function createVisitLine(line: DraftLine): CompletedVisitLine {
+  return {
+    slotId: line.slotId,
+    productId: line.productId,
+    isSwap: line.isSwap,
+    swappedFromProductId: line.swappedFromProductId,
+    expected: line.expected,
+    counted: line.counted,
+    removed: line.removed,
+    removalReason: line.removed > 0 ? line.removalReason : null,
+    filled: line.filled,
+  };
+}
+
+/** A stale draft is dated by its last edit, so that its counts do not override a later visit. */
+export function createVisitFromDraft(draft: VisitDraft, nowMs: number): CompletedVisit {
+  const countedAt = isDraftStale(draft, nowMs) ? draft.updatedAt : new Date(nowMs).toISOString();
+  return {
+    id: draft.id,
+    kind: draft.kind,
+    machine: draft.machine,
+    machineId: draft.machine.id,
+    kitId: draft.kitId,
+    stockLimits: draft.stockLimits,
+    startedAt: draft.startedAt,
+    completedAt: draft.completedAt ?? countedAt,
+    note: draft.note.trim(),
+    cashCollected: draft.cashCollected,
+    photoIds: draft.photoIds,
+    lines: getDraftLines(draft).map(createVisitLine),
+  };
+}
+
+/** Keeps the draft's note, cash and photos, and drops its counts. */
+export function createSkippedVisit(
+  draft: VisitDraft,
+  skipReason: string,
+  nowMs: number,
+): CompletedVisit {
+  return {
+    ...createVisitFromDraft(draft, nowMs),
+    kind: 'skipped',
+    skipReason,
+    completedAt: new Date(nowMs).toISOString(),
+    stockLimits: {},
+    lines: [],
+  };
+}
+
+function createDraftLine(line: CompletedVisitLine): DraftLine {
+  return {
+    ...line,
+    isSwap: line.isSwap ?? line.swappedFromProductId !== null,
+    removalReason: line.removalReason ?? null,
+    // The driver has left the machine, so a corrected count must not change what was loaded.
+    fillChoice: {figure: 'added', value: line.filled},
+    shortage: 0,
+  };
+}
+
+/** Returns the draft for fixing a refused visit, with the visit's id and times. */
+export function createDraftFromVisit(visit: CompletedVisit): VisitDraft {
+  const {id, startedAt, machine, kitId, stockLimits} = visit;
+  const kind = visit.kind === 'leveling' ? 'leveling' : 'service';
+  return {
+    ...createDraft(
+      {id, kind, startedAt},
+      {machine, kitId, stockLimits, kitStock: null, expectedLevels: {}},
+    ),
+    completedAt: visit.completedAt,
+    linesBySlotId: Object.fromEntries(
+      visit.lines.map(line => [line.slotId, createDraftLine(line)]),
+    ),
+    note: visit.note ?? '',
+    cashCollected: visit.cashCollected ?? null,
+    photoIds: visit.photoIds,
+  };
+}

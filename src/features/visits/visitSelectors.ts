@@ -1,0 +1,61 @@
+import {getLocalDate} from '../../domain/dates';
+import {getRemainingKitStock} from '../../domain/kitStock';
+import {isPendingStop} from '../../domain/kitStops';
+import {getMachineStatus} from '../../domain/stock';
+import type {DraftContext, VisitDraft} from '../../domain/visitDraft';
+import {inheritStockLimits} from '../../domain/visitDraftFills';
+import type {Kit, Machine} from '../../services/generatedApi';
+import type {RootState} from '../../store';
+import {selectVisitDrafts} from '../drafts/draftSelectors';
+import {selectKit, selectKits, selectMembership} from '../snapshot/snapshotSelectors';
+import {selectLocalVisits} from '../uploads/uploadSelectors';
+
+/** The machine's unfinished visit of `kind`. The draft of a refused visit does not count. */
+export function selectMachineDraft(
+  state: RootState,
+  machineId: string,
+  kind: VisitDraft['kind'],
+): VisitDraft | undefined {
+  return selectVisitDrafts(state).find(
+    draft => draft.machine.id === machineId && draft.kind === kind && draft.completedAt === null,
+  );
+}
+
+/** The draft that was on screen when the app was killed. */
+export function selectOpenDraft(state: RootState): VisitDraft | undefined {
+  return selectVisitDrafts(state)
+    .filter(draft => draft.openView !== null)
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))[0];
+}
+
+/** The started kit that still has a stop at the machine. */
+export function selectKitAwaitingMachine(state: RootState, machineId: string): Kit | undefined {
+  return selectKits(state).find(
+    kit =>
+      kit.status === 'locked' &&
+      kit.stops.some(stop => stop.machineId === machineId && isPendingStop(stop)),
+  );
+}
+
+export function selectDraftContext(
+  state: RootState,
+  machine: Machine,
+  kitId: string | null,
+  nowMs: number,
+): DraftContext {
+  const organization = selectMembership(state)?.organization;
+  const slotStatuses = organization
+    ? getMachineStatus(machine, organization, getLocalDate(nowMs, organization.timeZone)).slots
+    : [];
+  const kit = kitId === null ? undefined : selectKit(state, kitId);
+  const kitVisits = kit ? selectLocalVisits(state).filter(visit => visit.kitId === kit.id) : [];
+  return {
+    machine,
+    expectedLevels: Object.fromEntries(
+      slotStatuses.map(({slot, estimatedLevel}) => [slot.id, estimatedLevel]),
+    ),
+    kitId,
+    kitStock: kit ? Object.fromEntries(getRemainingKitStock(kit, kitVisits)) : null,
+    stockLimits: inheritStockLimits(kitVisits),
+  };
+}

@@ -1,0 +1,89 @@
+import {v4 as createUuid} from 'uuid';
+
+import {
+  createDraft,
+  findInvalidSlot,
+  hasDraftInput,
+  resumeDraft,
+  type VisitDraft,
+} from '../../domain/visitDraft';
+import {createDraftFromVisit, createSkippedVisit} from '../../domain/visitDraftConversion';
+import type {Machine} from '../../services/generatedApi';
+import type {AppThunk} from '../../store';
+import {selectVisitDraft} from '../drafts/draftSelectors';
+import {discardVisitDraft, saveVisitDraft} from '../drafts/draftThunks';
+import {selectMachine} from '../snapshot/snapshotSelectors';
+import {selectLocalVisit} from '../uploads/uploadSelectors';
+import {queueVisit} from '../uploads/uploadThunks';
+import {selectDraftContext, selectKitAwaitingMachine, selectMachineDraft} from './visitSelectors';
+
+interface DraftRequest {
+  machine: Machine;
+  kind: VisitDraft['kind'];
+  kitId?: string;
+}
+
+/** Returns the machine's stored draft, or a new one, which is stored with its first edit. */
+export function openVisitDraft({machine, kind, kitId}: DraftRequest): AppThunk<VisitDraft> {
+  return (_dispatch, getState, {device}) => {
+    const state = getState();
+    const nowMs = device.clock.getTime();
+    // "Visit now" on a machine that a started route still awaits completes that stop.
+    const awaitingKit = kind === 'service' ? selectKitAwaitingMachine(state, machine.id) : null;
+    const context = selectDraftContext(state, machine, kitId ?? awaitingKit?.id ?? null, nowMs);
+    const storedDraft = selectMachineDraft(state, machine.id, kind);
+    return storedDraft
+      ? resumeDraft(storedDraft, context)
+      : createDraft({id: createUuid(), kind, startedAt: new Date(nowMs).toISOString()}, context);
+  };
+}
+
+/** Returns the stored draft or the refused visit with `visitId` as a draft, or else null. */
+export function resumeVisit(visitId: string): AppThunk<VisitDraft | null> {
+  return (_dispatch, getState, {device}) => {
+    const state = getState();
+    const visit = selectLocalVisit(state, visitId);
+    const storedDraft =
+      selectVisitDraft(state, visitId) ??
+      (visit?.syncState === 'failed' ? createDraftFromVisit(visit) : null);
+    if (!storedDraft) {
+      return null;
+    }
+    const machine = selectMachine(state, storedDraft.machine.id) ?? storedDraft.machine;
+    const context = selectDraftContext(state, machine, storedDraft.kitId, device.clock.getTime());
+    const draft = resumeDraft(storedDraft, context);
+    return {...draft, activeSlotId: findInvalidSlot(draft)?.id ?? draft.activeSlotId};
+  };
+}
+
+/** Records that the driver has left the draft, which is deleted if nothing was entered. */
+export function closeVisitDraft(visitId: string): AppThunk {
+  return (dispatch, getState) => {
+    const draft = selectVisitDraft(getState(), visitId);
+    if (draft) {
+      dispatch(
+        hasDraftInput(draft)
+          ? saveVisitDraft({...draft, openView: null})
+          : discardVisitDraft(visitId),
+      );
+    }
+  };
+}
+
+interface SkipRequest {
+  machine: Machine;
+  kitId: string;
+  reason: string;
+}
+
+/** Queues a skipped visit, and resolves to whether it reached the disk. A draft of the stop stays. */
+export function skipStop({machine, kitId, reason}: SkipRequest): AppThunk<Promise<boolean>> {
+  return (dispatch, getState, {device}) => {
+    const nowMs = device.clock.getTime();
+    const draft = createDraft(
+      {id: createUuid(), kind: 'service', startedAt: new Date(nowMs).toISOString()},
+      selectDraftContext(getState(), machine, kitId, nowMs),
+    );
+    return dispatch(queueVisit(createSkippedVisit(draft, reason, nowMs)));
+  };
+}

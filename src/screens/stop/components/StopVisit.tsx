@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+
+import {SlotList} from '../../../components/counting/SlotList';
+import {useIsCompact} from '../../../components/counting/useIsCompact';
+import {HeaderProgress} from '../../../components/HeaderProgress';
+import {Screen} from '../../../components/Screen';
+import {
+  getCountableSlots,
+  getDraftLines,
+  hasDraftInput,
+  type VisitDraft,
+} from '../../../domain/visitDraft';
+import {selectKit} from '../../../features/snapshot/snapshotSelectors';
+import {useDraftEditor} from '../../../features/visits/useDraftEditor';
+import {getProgressLabel} from '../../../features/visits/visitMessages';
+import {useMembership} from '../../../hooks/useMembership';
+import {useAppSelector} from '../../../hooks/useStore';
+import {spacing} from '../../../theme/metrics';
+import {formatTimestamp} from '../../../utils/formatDates';
+import {formatInteger} from '../../../utils/formatNumbers';
+import {sumBy} from '../../../utils/numbers';
+import {useSlotActions} from '../useSlotActions';
+import {DiscardButton} from './DiscardButton';
+import {RemoveSheet} from './RemoveSheet';
+import {SkipButton} from './SkipButton';
+import {StopNotices} from './StopNotices';
+import {StopPanel} from './StopPanel';
+import {SwapSheet} from './SwapSheet';
+
+function useStopSubtitle({machine, kitId, completedAt}: VisitDraft): string {
+  const {timeZone} = useMembership().organization;
+  const stops = useAppSelector(state => (kitId ? selectKit(state, kitId)?.stops : undefined)) ?? [];
+  if (completedAt) {
+    return `Fixing the visit of ${formatTimestamp(completedAt, 'dayWithTime', timeZone)}`;
+  }
+  const stopIndex = stops.findIndex(stop => stop.machineId === machine.id);
+  const position = stopIndex < 0 ? 'Unplanned' : `Stop ${stopIndex + 1} of ${stops.length}`;
+  return machine.lastVisitAt
+    ? `${position} · last visit ${formatTimestamp(machine.lastVisitAt, 'day', timeZone)}`
+    : `${position} · first visit`;
+}
+
+export function StopVisit({initialDraft}: {initialDraft: VisitDraft}): ReactElement {
+  const editor = useDraftEditor(initialDraft);
+  const {draft} = editor;
+  const actions = useSlotActions(editor);
+  const {openAction, startAction, closeAction} = actions;
+  const subtitle = useStopSubtitle(draft);
+  const gutter = useIsCompact() ? spacing.sm : spacing.lg;
+  const lines = getDraftLines(draft);
+
+  return (
+    <Screen
+      title={draft.machine.name}
+      subtitle={subtitle}
+      actions={draft.completedAt === null && <SkipButton editor={editor} />}
+      headerContent={
+        <HeaderProgress
+          label={getProgressLabel(draft)}
+          detail={`${formatInteger(sumBy(lines, line => Math.max(line.filled, 0)))} to add`}
+          value={lines.length}
+          total={getCountableSlots(draft).length}
+        />
+      }>
+      <SlotList
+        draft={draft}
+        fillSlotId={openAction?.type === 'fill' ? openAction.slot.id : undefined}
+        onPress={startAction}
+        gutter={gutter}
+        header={<StopNotices initialDraft={initialDraft} />}
+        footer={hasDraftInput(draft) && <DiscardButton draft={draft} />}
+      />
+      <StopPanel editor={editor} actions={actions} />
+      {openAction?.type === 'swap' && (
+        <SwapSheet editor={editor} slot={openAction.slot} onClose={closeAction} />
+      )}
+      {openAction?.type === 'remove' && (
+        <RemoveSheet editor={editor} slot={openAction.slot} onClose={closeAction} />
+      )}
+    </Screen>
+  );
+}

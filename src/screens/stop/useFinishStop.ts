@@ -1,0 +1,44 @@
+import {useStore} from 'react-redux';
+
+import {getNextStop} from '../../domain/kitStops';
+import type {CompletedVisit} from '../../features/localEntries/entryTypes';
+import {selectKit} from '../../features/snapshot/snapshotSelectors';
+import type {DraftEditor} from '../../features/visits/useDraftEditor';
+import {useToast} from '../../hooks/useToast';
+import {useAppNavigation} from '../../navigation/rootStack';
+import type {RootState} from '../../store';
+
+/** Resolves to whether the visit was queued. */
+type FinishStop = (visit: CompletedVisit) => Promise<boolean>;
+
+/** Queues the visit, then opens the kit's next stop or its summary, or else goes back. */
+export function useFinishStop({draft, submitVisit}: DraftEditor): FinishStop {
+  const store = useStore<RootState>();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+
+  function leaveStop(): void {
+    const isResend = draft.completedAt !== null;
+    const kit = draft.kitId && !isResend ? selectKit(store.getState(), draft.kitId) : undefined;
+    const nextStop = kit && getNextStop(kit, draft.machine.id);
+    if (!kit) {
+      navigation.goBack();
+    } else if (nextStop) {
+      navigation.replace('Stop', {machineId: nextStop.machineId, kitId: kit.id});
+    } else {
+      navigation.replace('RouteSummary', {kitId: kit.id});
+    }
+  }
+
+  return async visit => {
+    if (!(await submitVisit(visit))) {
+      return false;
+    }
+    showToast({message: visit.kind === 'skipped' ? 'Stop skipped' : 'Visit saved'});
+    // The driver may have gone back during the write.
+    if (navigation.isFocused()) {
+      leaveStop();
+    }
+    return true;
+  };
+}
