@@ -41,10 +41,29 @@ export function createErrorResponse(
 export class FakeBackend {
   private readonly handlers = new Map<RoutePattern, RouteHandler>();
   private readonly requests = new Map<RoutePattern, FakeRequest[]>();
+  private readonly revokedTokens = new Set<string | undefined>();
 
   /** Adds a route or replaces its handler. A handler that throws is a lost connection. */
   setRoute(pattern: RoutePattern, handler: RouteHandler): void {
     this.handlers.set(pattern, handler);
+  }
+
+  /** Lets `interceptor` answer a route, with or without its handler. Returns the undo function. */
+  interceptRoute(
+    pattern: RoutePattern,
+    interceptor: (request: FakeRequest, handler: RouteHandler) => ReturnType<RouteHandler>,
+  ): () => void {
+    const handler = this.handlers.get(pattern);
+    if (!handler) {
+      throw new Error(`pattern = ${pattern} has no handler to intercept`);
+    }
+    this.setRoute(pattern, request => interceptor(request, handler));
+    return () => this.setRoute(pattern, handler);
+  }
+
+  /** Every later request with `token` gets a 401. */
+  revokeToken(token: string): void {
+    this.revokedTokens.add(token);
   }
 
   getRequests(pattern: RoutePattern): FakeRequest[] {
@@ -67,6 +86,9 @@ export class FakeBackend {
     requestLine: string,
     fields: Omit<FakeRequest, 'id'>,
   ): Promise<FakeResponse> {
+    if (this.revokedTokens.has(fields.token)) {
+      return createErrorResponse(401, 'authentication_failed');
+    }
     for (const [pattern, handler] of this.handlers) {
       const match = new RegExp(`^${pattern.replaceAll(':id', '([^/]+)')}$`).exec(requestLine);
       if (match) {

@@ -1,3 +1,6 @@
+from typing import Any
+
+from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
 
 from accounts.serializers import MemberSerializer, OrganizationSerializer
@@ -5,6 +8,7 @@ from catalog.serializers import ProductSerializer, WarehouseSerializer
 from machines.serializers import MachineSerializer
 from routes.serializers import KitSerializer, RouteSerializer
 from sync.services import SyncChanges
+from sync.slot_json import load_slot_json
 
 
 class SyncQuerySerializer(serializers.Serializer[None]):
@@ -21,3 +25,13 @@ class SyncChangesSerializer(serializers.Serializer[SyncChanges]):
     routes = RouteSerializer(many=True)
     machines = MachineSerializer(many=True)
     kits = KitSerializer(many=True)
+
+    def to_representation(self, instance: SyncChanges) -> dict[str, Any]:
+        """Return the body with camelCase keys. Slots are added last, by a faster path."""
+        for machine in instance.machines:
+            machine.active_slots = []  # type: ignore[attr-defined]  # prefetch_active_slots's to_attr
+        body: dict[str, Any] = camelize(super().to_representation(instance))
+        slots_by_machine_id = load_slot_json(instance.machines)
+        for machine, machine_body in zip(instance.machines, body["machines"], strict=True):
+            machine_body["slots"] = slots_by_machine_id.get(machine.id, [])
+        return body

@@ -1,4 +1,5 @@
 from drf_spectacular.utils import extend_schema
+from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -11,6 +12,8 @@ from sync.services import get_changes
 
 class SyncView(APIView):
     permission_classes = [IsMember]
+    # SyncChangesSerializer already returns camelCase keys.
+    renderer_classes = [JSONRenderer]
 
     @extend_schema(
         operation_id="getChanges", parameters=[SyncQuerySerializer], responses=SyncChangesSerializer

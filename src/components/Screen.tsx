@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {createStylesHook} from '../theme/useTheme';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {Column} from './Stack';
+import {SyncBanner} from './sync/SyncBanner';
 
 interface ScreenProps extends ScreenHeaderProps {
   children?: ReactNode;
@@ -15,6 +16,7 @@ export function Screen({children, ...headerProps}: ScreenProps): ReactElement {
   return (
     <View style={styles.screen}>
       <ScreenHeader {...headerProps} />
+      <SyncBanner />
       <Column isFlexible>{children}</Column>
     </View>
   );

@@ -1,11 +1,15 @@
-import type {CompletedVisit, CompletedVisitLine} from '../features/localEntries/entryTypes';
-import type {Machine, Slot} from '../services/generatedApi';
+import type {
+  Machine,
+  Slot,
+  VisitInputRequest,
+  VisitLineInputRequest,
+} from '../services/generatedApi';
 
 function isBefore(timestamp: string, otherTimestamp: string | null): boolean {
   return otherTimestamp !== null && Date.parse(timestamp) < Date.parse(otherTimestamp);
 }
 
-function applyLineToSlot(slot: Slot, line: CompletedVisitLine, completedAt: string): Slot {
+function applyLineToSlot(slot: Slot, line: VisitLineInputRequest, completedAt: string): Slot {
   if (isBefore(completedAt, slot.levelAt)) {
     return slot;
   }
@@ -22,7 +26,7 @@ function applyLineToSlot(slot: Slot, line: CompletedVisitLine, completedAt: stri
  * Returns the machine as the visit left it, except where it has a later count. Sales rates are left
  * to the server, so applying a visit that the machine already includes changes no value.
  */
-export function applyVisitToMachine(machine: Machine, visit: CompletedVisit): Machine {
+export function applyVisitToMachine(machine: Machine, visit: VisitInputRequest): Machine {
   if (visit.kind === 'skipped') {
     return machine;
   }

@@ -11,6 +11,11 @@ import {markEntriesPulled, pruneSyncedEntries} from './retention';
 import {getRetryDelayMs} from './retryPolicy';
 import {pullFinished} from './syncStatusSlice';
 
+/** False for a success that a Wi-Fi portal sent. */
+function isSyncChanges(data: unknown): data is SyncChanges {
+  return typeof data === 'object' && data !== null && 'cursor' in data;
+}
+
 function handlePullError(error: ApiError): AppThunk {
   return (dispatch, getState, {scheduler}) => {
     if (hasErrorCode(error, 'not_a_member')) {
@@ -62,11 +67,11 @@ function pullOnce(token: string): AppThunk<Promise<void>> {
     if (token !== selectToken(getState())) {
       return;
     }
-    if (result.error) {
-      return dispatch(handlePullError(result.error));
+    if (result.error || !isSyncChanges(result.data)) {
+      return dispatch(handlePullError(result.error ?? {kind: 'unreachable'}));
     }
 
-    const changes = result.data as SyncChanges;
+    const changes = result.data;
     const {memberUid} = getState().localEntries;
     if (memberUid !== null && memberUid !== changes.member.uid) {
       // The user joined another organization on another device, where `since` means nothing.

@@ -1,6 +1,6 @@
 /** The data that exists only on this phone. These types are the stored format: see entryKeys.ts. */
 import type {StockLimits, VisitDraft} from '../../domain/visitDraft';
-import type {ErrorDetail, Kit, Machine} from '../../services/generatedApi';
+import type {ErrorDetail, Kit, Machine, VisitInputRequest} from '../../services/generatedApi';
 
 export type SyncState = 'local' | 'synced' | 'failed';
 
@@ -14,33 +14,13 @@ export interface UploadStatus {
 
 export const WAITING_STATUS: UploadStatus = {syncState: 'local', errors: [], syncedCursor: null};
 
-export interface CompletedVisitLine {
-  slotId: string;
-  productId: string;
-  expected: number;
-  counted: number;
-  filled: number;
-  removed: number;
-  removalReason?: 'expired' | 'damaged' | null;
-  isSwap?: boolean;
-  swappedFromProductId: string | null;
-}
-
-export interface CompletedVisit {
+export interface CompletedVisit extends VisitInputRequest {
   id: string;
   kitId: string | null;
   photoIds: string[];
   /** A copy, so that a refused visit can be fixed after the machine has left the snapshot. */
   machine: Machine;
   stockLimits: StockLimits;
-  machineId: string;
-  kind: 'service' | 'leveling' | 'skipped';
-  startedAt: string;
-  completedAt: string;
-  skipReason?: string | null;
-  note?: string;
-  cashCollected?: string | null;
-  lines: CompletedVisitLine[];
 }
 
 export type LocalVisit = CompletedVisit & UploadStatus;
