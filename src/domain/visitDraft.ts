@@ -63,7 +63,7 @@ export interface VisitDraft {
   openView: 'slots' | 'camera' | null;
 }
 
-/** What a draft takes from the phone's data each time that it is opened. */
+/** What a draft takes from the phone's data when it is opened and when its machine changes. */
 export type DraftContext = Pick<
   VisitDraft,
   'machine' | 'expectedLevels' | 'kitId' | 'kitStock' | 'stockLimits'
@@ -133,6 +133,20 @@ export function createDraft(
     openView: 'slots',
   };
   return advancePad(draft, null);
+}
+
+/** Applies `edit` at `timestamp`. A visit starts with its first entry, not with the drive to it. */
+export function applyDraftEdit(
+  draft: VisitDraft,
+  edit: (draft: VisitDraft) => VisitDraft,
+  timestamp: string,
+): VisitDraft {
+  const hasStarted = draft.completedAt !== null || hasDraftInput(draft);
+  return {
+    ...edit(draft),
+    startedAt: hasStarted ? draft.startedAt : timestamp,
+    updatedAt: timestamp,
+  };
 }
 
 /** Applies the current `context` to a stored draft. A counted slot stays, even if it was archived. */

@@ -1,13 +1,28 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
 import type {CompletedVisit, CompletedVisitLine} from '../features/localEntries/entryTypes';
-import {createDraft, type DraftLine, getDraftLines, type VisitDraft} from './visitDraft';
+import {
+  createDraft,
+  type DraftLine,
+  getDraftLines,
+  hasDraftInput,
+  type VisitDraft,
+} from './visitDraft';
 
 const STALE_DRAFT_AGE_MS = 4 * millisecondsInHour;
 
 /** Whether the draft has been left for so long that the driver is no longer at the machine. */
 export function isDraftStale(draft: VisitDraft, nowMs: number): boolean {
-  return draft.completedAt === null && nowMs - Date.parse(draft.updatedAt) > STALE_DRAFT_AGE_MS;
+  const ageMs = nowMs - Date.parse(draft.updatedAt);
+  return draft.completedAt === null && hasDraftInput(draft) && ageMs > STALE_DRAFT_AGE_MS;
+}
+
+/** A stale draft is dated by its last edit, so that its counts do not override a later visit. */
+export function getCompletionTime(draft: VisitDraft, nowMs: number): string {
+  if (isDraftStale(draft, nowMs)) {
+    return draft.updatedAt;
+  }
+  return draft.completedAt ?? new Date(nowMs).toISOString();
 }
 
 function createVisitLine(line: DraftLine): CompletedVisitLine {
@@ -24,9 +39,7 @@ function createVisitLine(line: DraftLine): CompletedVisitLine {
   };
 }
 
-/** A stale draft is dated by its last edit, so that its counts do not override a later visit. */
-export function createVisitFromDraft(draft: VisitDraft, nowMs: number): CompletedVisit {
-  const countedAt = isDraftStale(draft, nowMs) ? draft.updatedAt : new Date(nowMs).toISOString();
+export function createVisitFromDraft(draft: VisitDraft, completedAt: string): CompletedVisit {
   return {
     id: draft.id,
     kind: draft.kind,
@@ -35,7 +48,7 @@ export function createVisitFromDraft(draft: VisitDraft, nowMs: number): Complete
     kitId: draft.kitId,
     stockLimits: draft.stockLimits,
     startedAt: draft.startedAt,
-    completedAt: draft.completedAt ?? countedAt,
+    completedAt,
     note: draft.note.trim(),
     cashCollected: draft.cashCollected,
     photoIds: draft.photoIds,
@@ -50,10 +63,9 @@ export function createSkippedVisit(
   nowMs: number,
 ): CompletedVisit {
   return {
-    ...createVisitFromDraft(draft, nowMs),
+    ...createVisitFromDraft(draft, new Date(nowMs).toISOString()),
     kind: 'skipped',
     skipReason,
-    completedAt: new Date(nowMs).toISOString(),
     stockLimits: {},
     lines: [],
   };

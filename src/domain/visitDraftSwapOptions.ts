@@ -1,4 +1,5 @@
 import type {Product, Slot} from '../services/generatedApi';
+import {matchesSearch} from '../utils/search';
 import type {VisitDraft} from './visitDraft';
 import {getOriginalProductId} from './visitDraftEdits';
 import {getKitUnitsLeft} from './visitDraftFills';
@@ -7,14 +8,6 @@ export interface SwapOption {
   product: Product;
   isPlanned: boolean;
   kitUnits: number;
-}
-
-function isSearchMatch(product: Product, search: string): boolean {
-  const text = `${product.name} ${product.barcode ?? ''}`.toLowerCase();
-  return search
-    .toLowerCase()
-    .split(/\s+/)
-    .every(word => text.includes(word));
 }
 
 /** The products that can replace the slot's: the planned one, those in the kit, then the rest. */
@@ -27,7 +20,7 @@ export function getSwapOptions(
   const originalProductId = getOriginalProductId(slot, draft.linesBySlotId[slot.id]);
   return products
     .filter(product => !product.archived && product.id !== originalProductId)
-    .filter(product => isSearchMatch(product, search))
+    .filter(product => matchesSearch(`${product.name} ${product.barcode ?? ''}`, search))
     .map(product => ({
       product,
       isPlanned: product.id === slot.plannedProductId,

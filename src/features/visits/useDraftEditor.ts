@@ -1,13 +1,15 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 
-import type {VisitDraft} from '../../domain/visitDraft';
+import {applyDraftEdit, type VisitDraft} from '../../domain/visitDraft';
 import {useDevice} from '../../hooks/useDevice';
+import {useMachine} from '../../hooks/useMachine';
 import {useAppDispatch} from '../../hooks/useStore';
+import {useToday} from '../../hooks/useToday';
 import {useAppNavigation} from '../../navigation/rootStack';
 import {saveVisitDraft} from '../drafts/draftThunks';
 import type {CompletedVisit} from '../localEntries/entryTypes';
 import {queueVisit} from '../uploads/uploadThunks';
-import {closeVisitDraft} from './visitThunks';
+import {closeVisitDraft, refreshDraft} from './visitThunks';
 
 type EditDraft = (edit: (draft: VisitDraft) => VisitDraft) => VisitDraft;
 
@@ -24,6 +26,8 @@ export function useDraftEditor(initialDraft: VisitDraft): DraftEditor {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {clock, haptics} = useDevice();
+  const machine = useMachine(initialDraft.machine.id).currentData;
+  const today = useToday();
   const [draft, setDraft] = useState(initialDraft);
   const [submitStatus, setSubmitStatus] = useState<DraftEditor['submitStatus']>('idle');
   // Refs, because a second tap can arrive before the first one has rendered.
@@ -35,11 +39,19 @@ export function useDraftEditor(initialDraft: VisitDraft): DraftEditor {
     [dispatch, draft.id, navigation],
   );
 
+  // A stop is open during the drive to it, while its machine or the date may change.
+  useEffect(() => {
+    if (machine && !isSubmitting.current) {
+      latestDraft.current = dispatch(refreshDraft(latestDraft.current, machine));
+      setDraft(latestDraft.current);
+    }
+  }, [dispatch, machine, today]);
+
   const editDraft = useCallback<EditDraft>(
     edit => {
       if (!isSubmitting.current) {
-        const updatedAt = new Date(clock.getTime()).toISOString();
-        latestDraft.current = {...edit(latestDraft.current), updatedAt};
+        const timestamp = new Date(clock.getTime()).toISOString();
+        latestDraft.current = applyDraftEdit(latestDraft.current, edit, timestamp);
         setDraft(latestDraft.current);
         setSubmitStatus('idle');
         dispatch(saveVisitDraft(latestDraft.current));

@@ -38,9 +38,18 @@ export function openVisitDraft({machine, kind, kitId}: DraftRequest): AppThunk<V
   };
 }
 
+/** Returns `draft` with the current state of `machine` and of its kit. */
+export function refreshDraft(draft: VisitDraft, machine: Machine): AppThunk<VisitDraft> {
+  return (_dispatch, getState, {device}) =>
+    resumeDraft(
+      draft,
+      selectDraftContext(getState(), machine, draft.kitId, device.clock.getTime()),
+    );
+}
+
 /** Returns the stored draft or the refused visit with `visitId` as a draft, or else null. */
 export function resumeVisit(visitId: string): AppThunk<VisitDraft | null> {
-  return (_dispatch, getState, {device}) => {
+  return (dispatch, getState) => {
     const state = getState();
     const visit = selectLocalVisit(state, visitId);
     const storedDraft =
@@ -50,8 +59,7 @@ export function resumeVisit(visitId: string): AppThunk<VisitDraft | null> {
       return null;
     }
     const machine = selectMachine(state, storedDraft.machine.id) ?? storedDraft.machine;
-    const context = selectDraftContext(state, machine, storedDraft.kitId, device.clock.getTime());
-    const draft = resumeDraft(storedDraft, context);
+    const draft = dispatch(refreshDraft(storedDraft, machine));
     return {...draft, activeSlotId: findInvalidSlot(draft)?.id ?? draft.activeSlotId};
   };
 }

@@ -6,7 +6,7 @@ import {FormSheet} from '../../components/FormSheet';
 import {Notice} from '../../components/Notice';
 import {Column} from '../../components/Stack';
 import {findInvalidSlot, hasDraftInput, type VisitDraft} from '../../domain/visitDraft';
-import {createVisitFromDraft} from '../../domain/visitDraftConversion';
+import {createVisitFromDraft, getCompletionTime} from '../../domain/visitDraftConversion';
 import {countSlot} from '../../domain/visitDraftEdits';
 import {discardVisitDraft} from '../../features/drafts/draftThunks';
 import {useDraftEditor} from '../../features/visits/useDraftEditor';
@@ -34,7 +34,7 @@ export function LevelingDraftSheet({initialDraft, onClose}: LevelingDraftSheetPr
   );
 
   async function saveLevels(): Promise<void> {
-    if (await submitVisit(createVisitFromDraft(draft, clock.getTime()))) {
+    if (await submitVisit(createVisitFromDraft(draft, getCompletionTime(draft, clock.getTime())))) {
       showToast({message: 'Levels saved'});
       onClose();
     }

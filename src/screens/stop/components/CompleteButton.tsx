@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 
 import {Button} from '../../../components/Button';
 import {findInvalidSlot, getUncountedSlots, type VisitDraft} from '../../../domain/visitDraft';
-import {createVisitFromDraft} from '../../../domain/visitDraftConversion';
+import {createVisitFromDraft, getCompletionTime} from '../../../domain/visitDraftConversion';
 import {getShortages} from '../../../domain/visitDraftFills';
 import type {DraftEditor} from '../../../features/visits/useDraftEditor';
 import {useDevice} from '../../../hooks/useDevice';
@@ -25,7 +25,7 @@ export function CompleteButton({editor, actions, isCompact}: CompleteButtonProps
 
   function completeVisit(answeredDraft: VisitDraft): void {
     setIsAsking(false);
-    finishStop(createVisitFromDraft(answeredDraft, clock.getTime()));
+    finishStop(createVisitFromDraft(answeredDraft, getCompletionTime(draft, clock.getTime())));
   }
 
   function handlePress(): void {
