@@ -8,7 +8,7 @@ import {spacing} from '../theme/metrics';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'onEndReached'
+  'getItemType' | 'onEndReached' | 'renderScrollComponent'
 > {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -21,6 +21,8 @@ export interface ListProps<Item> extends Pick<
   onRefresh?: () => Promise<unknown>;
   /** Drops the gutter and the gaps between rows, for a list inside a Sheet. */
   isFlush?: boolean;
+  /** Turn off for rows that join into a card, such as ListGroupItems. */
+  hasRowGaps?: boolean;
 }
 
 function RowGap(): ReactElement {
@@ -37,6 +39,7 @@ export function List<Item>({
   footer,
   onRefresh,
   isFlush,
+  hasRowGaps = !isFlush,
   ...flashListProps
 }: ListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
@@ -61,7 +64,7 @@ export function List<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({item, index}) => renderItem(item, index)}
-      ItemSeparatorComponent={isFlush ? undefined : RowGap}
+      ItemSeparatorComponent={hasRowGaps ? RowGap : undefined}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}

@@ -1,4 +1,5 @@
 import type {Kit, KitStop, StopOutcome} from '../services/generatedApi';
+import type {MachineWithStatus} from './kitPlan';
 
 interface VisitOfMachine {
   machineId: string;
@@ -45,4 +46,20 @@ export function appendStop(kit: Kit, machineId: string): Kit {
     return kit;
   }
   return {...kit, stops: [...kit.stops, {machineId, outcome: 'pending'}]};
+}
+
+export interface NumberedStop extends MachineWithStatus {
+  /** Counts from 1 among all stops of the kit. */
+  stopNumber: number;
+}
+
+export function getPendingStops(
+  kit: Pick<Kit, 'stops'>,
+  routeMachines: readonly MachineWithStatus[],
+): NumberedStop[] {
+  const machinesById = new Map(routeMachines.map(entry => [entry.machine.id, entry]));
+  return kit.stops.flatMap((stop, index) => {
+    const entry = machinesById.get(stop.machineId);
+    return entry && isPendingStop(stop) ? {...entry, stopNumber: index + 1} : [];
+  });
 }

@@ -25,6 +25,7 @@ export interface PagedQuery<Item> {
   /** Whether the last requested page has neither arrived nor failed. */
   isLoading: boolean;
   error: unknown;
+  hasNextPage: boolean;
   loadNextPage: () => void;
   refetch: () => Promise<unknown>;
 }
@@ -59,13 +60,15 @@ export function usePagedQuery<Args extends {page?: number}, Item>(
   );
   const items = useMemo(() => pages.flatMap(page => page.data?.results ?? []), [pages]);
   const lastPage = pages.at(-1);
+  const hasNextPage = Boolean(lastPage?.data?.next);
 
   return {
     items,
     isLoading: !lastPage?.data && !lastPage?.isError,
     error: pages.find(page => page.isError)?.error,
+    hasNextPage,
     loadNextPage() {
-      if (lastPage?.data?.next) {
+      if (hasNextPage) {
         setRequest({...request, pageCount: request.pageCount + 1});
       }
     },

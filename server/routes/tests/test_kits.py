@@ -10,6 +10,7 @@ from core.tests.factories import (
     RouteFactory,
     create_client,
 )
+from core.tests.responses import get_errors
 from routes.models import Kit
 
 
@@ -19,11 +20,6 @@ def get_outcomes(response):
 
 def get_qty(response):
     return response.json()["lines"][0]["qty"]
-
-
-def get_error(response):
-    error = response.json()["errors"][0]
-    return response.status_code, error["attr"], error["code"]
 
 
 def test_repeated_upload_stores_one_kit(put_kit):
@@ -147,7 +143,7 @@ def test_route_of_another_driver_is_refused(put_kit, organization):
 
     response = put_kit("draft", ["pending"], client=client)
 
-    assert get_error(response) == (400, "routeId", "does_not_exist")
+    assert get_errors(response) == [("routeId", "does_not_exist")]
 
 
 def test_kit_of_another_member_is_not_found(put_kit, manager_client):
@@ -160,28 +156,28 @@ def test_kit_cannot_move_to_another_route(put_kit, organization, driver):
     other_route = RouteFactory(organization=organization, driver=driver)
     put_kit("draft", ["pending"])
 
-    assert get_error(put_kit("draft", [], routeId=other_route.id)) == (409, None, "kit_conflict")
+    assert get_errors(put_kit("draft", [], routeId=other_route.id)) == [(None, "kit_conflict")]
 
 
 def test_machine_on_no_route_of_the_driver_is_refused(put_kit, organization):
     stop = {"machineId": MachineFactory(organization=organization).id, "outcome": "pending"}
 
-    assert get_error(put_kit("draft", [], stops=[stop])) == (400, "stops", "does_not_exist")
+    assert get_errors(put_kit("draft", [], stops=[stop])) == [("stops", "does_not_exist")]
 
 
 def test_product_of_another_organization_is_refused_and_nothing_is_saved(put_kit):
     line = {"productId": ProductFactory().id, "qty": 1, "picked": False}
 
-    assert get_error(put_kit("draft", [], lines=[line])) == (400, "lines", "does_not_exist")
+    assert get_errors(put_kit("draft", [], lines=[line])) == [("lines", "does_not_exist")]
     assert not Kit.objects.exists()
 
 
 def test_duplicate_product_is_refused(put_kit, product):
     line = {"productId": product.id, "qty": 1, "picked": False}
 
-    assert get_error(put_kit("draft", [], lines=[line, line])) == (400, "lines", "duplicate")
+    assert get_errors(put_kit("draft", [], lines=[line, line])) == [("lines", "duplicate")]
 
 
 @pytest.mark.parametrize(("qty", "code"), [(-1, "min_value"), (1_000_000, "max_value")])
 def test_qty_out_of_range_is_refused(put_kit, qty, code):
-    assert get_error(put_kit("draft", [], qty=qty)) == (400, "lines.0.qty", code)
+    assert get_errors(put_kit("draft", [], qty=qty)) == [("lines.0.qty", code)]

@@ -3,16 +3,12 @@ import uuid
 import pytest
 
 from core.tests.factories import MachineFactory, MemberFactory, RouteFactory
+from core.tests.responses import get_errors
 from routes.models import Route
 
 
 def post_route(client, **fields):
     return client.post("/routes", {"name": "Harbor", "weekdays": [1, 4]} | fields)
-
-
-def get_error(response):
-    error = response.json()["errors"][0]
-    return response.status_code, error["attr"], error["code"]
 
 
 def list_route_names(client, **query):
@@ -65,20 +61,20 @@ def test_patch_keeps_omitted_fields(patch_route, driver):
     ],
 )
 def test_invalid_field_is_refused(manager_client, fields, attr, code):
-    assert get_error(post_route(manager_client, **fields)) == (400, attr, code)
+    assert get_errors(post_route(manager_client, **fields)) == [(attr, code)]
 
 
 def test_machine_of_another_organization_is_refused_and_nothing_is_saved(manager_client):
     response = post_route(manager_client, machineIds=[MachineFactory().id])
 
-    assert get_error(response) == (400, "machineIds", "does_not_exist")
+    assert get_errors(response) == [("machineIds", "does_not_exist")]
     assert not Route.objects.exists()
 
 
 def test_driver_of_another_organization_is_refused(manager_client):
     response = post_route(manager_client, driverUid=MemberFactory().id)
 
-    assert get_error(response) == (400, "driverUid", "does_not_exist")
+    assert get_errors(response) == [("driverUid", "does_not_exist")]
 
 
 def test_deactivated_driver_is_refused(manager_client, organization):
@@ -86,7 +82,7 @@ def test_deactivated_driver_is_refused(manager_client, organization):
 
     response = post_route(manager_client, driverUid=member.id)
 
-    assert get_error(response) == (400, "driverUid", "does_not_exist")
+    assert get_errors(response) == [("driverUid", "does_not_exist")]
 
 
 def test_archived_route_is_listed_separately(manager_client, patch_route):

@@ -1,3 +1,6 @@
+import {KitScreen} from '../../screens/kit/KitScreen';
+import {RouteEditorScreen} from '../../screens/routes/RouteEditorScreen';
+import {RouteSummaryScreen} from '../../screens/routeSummary/RouteSummaryScreen';
 import {RootStack} from '../rootStack';
 
 export type RouteParamList = {
@@ -6,4 +9,10 @@ export type RouteParamList = {
   RouteSummary: {kitId: string};
 };
 
-export const routeScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const routeScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="RouteEditor" component={RouteEditorScreen} />
+    <RootStack.Screen name="Kit" component={KitScreen} />
+    <RootStack.Screen name="RouteSummary" component={RouteSummaryScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,83 @@
+import {memo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {CheckMark} from '../../../components/CheckMark';
+import {Column, Row} from '../../../components/Stack';
+import {Stepper} from '../../../components/Stepper';
+import {Touchable} from '../../../components/Touchable';
+import {MAX_KIT_LINE_QTY} from '../../../domain/kitLines';
+import {useDevice} from '../../../hooks/useDevice';
+import type {KitLine, Product} from '../../../services/generatedApi';
+import {spacing} from '../../../theme/metrics';
+import {formatCases} from '../../../utils/formatCases';
+import {NoHistoryLabel} from './NoHistoryLabel';
+
+interface PickRowProps {
+  line: KitLine;
+  product: Product;
+  lacksHistory: boolean;
+  onChange: (line: KitLine) => void;
+}
+
+function describeQty({qty, neededQty}: KitLine, {caseSize}: Product): string {
+  const shortage = qty < neededQty ? `${neededQty - qty} short` : undefined;
+  return [formatCases(qty, caseSize), shortage].filter(Boolean).join(' · ');
+}
+
+export const PickRow = memo(
+  ({line, product, lacksHistory, onChange}: PickRowProps): ReactElement => {
+    const {haptics} = useDevice();
+    const description = describeQty(line, product);
+
+    function togglePicked(): void {
+      haptics.playFeedback('tick');
+      onChange({...line, picked: !line.picked});
+    }
+
+    return (
+      <Row>
+        <Touchable
+          role="checkbox"
+          aria-checked={line.picked}
+          onPress={togglePicked}
+          style={styles.checkbox}>
+          <CheckMark isChecked={line.picked} />
+          <Column isFlexible>
+            <AppText
+              variant="bodyStrong"
+              color={line.picked ? 'textMuted' : 'text'}
+              numberOfLines={3}>
+              {product.name}
+            </AppText>
+            {description ? (
+              <AppText variant="secondary" color="textMuted">
+                {description}
+              </AppText>
+            ) : null}
+            {lacksHistory && <NoHistoryLabel />}
+          </Column>
+        </Touchable>
+        <Stepper
+          // The list recycles rows, and a focused input must not pass to another product.
+          key={product.id}
+          label={`Units of ${product.name}`}
+          value={line.qty}
+          max={MAX_KIT_LINE_QTY}
+          onChange={qty => onChange({...line, qty})}
+        />
+      </Row>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  checkbox: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 68,
+    paddingVertical: spacing.md,
+  },
+});

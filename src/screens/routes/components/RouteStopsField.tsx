@@ -1,0 +1,85 @@
+import {type ReactElement, useCallback, useState} from 'react';
+import {type Control, useController} from 'react-hook-form';
+import Sortable, {
+  type SortableGridProps,
+  type SortableGridRenderItem,
+} from 'react-native-sortables';
+
+import {AppText} from '../../../components/AppText';
+import {MachineMultiPickerSheet} from '../../../components/machines/MachineMultiPickerSheet';
+import {Notice} from '../../../components/Notice';
+import {Section} from '../../../components/Section';
+import {TextButton} from '../../../components/TextButton';
+import {useDevice} from '../../../hooks/useDevice';
+import type {RouteMachine} from '../../../services/generatedApi';
+import {spacing} from '../../../theme/metrics';
+import type {RouteFormValues} from '../routeForm';
+import {RouteStopRow} from './RouteStopRow';
+import {RouteStopSheet} from './RouteStopSheet';
+
+interface RouteStopsFieldProps {
+  control: Control<RouteFormValues>;
+  scrollRef: SortableGridProps<RouteMachine>['scrollableRef'];
+}
+
+export function RouteStopsField({control, scrollRef}: RouteStopsFieldProps): ReactElement {
+  const {haptics} = useDevice();
+  const {field, fieldState} = useController({control, name: 'machines'});
+  const machines = field.value;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [editedMachine, setEditedMachine] = useState<RouteMachine | null>(null);
+
+  const renderRow = useCallback<SortableGridRenderItem<RouteMachine>>(
+    ({item, index}) => (
+      <RouteStopRow machine={item} stopNumber={index + 1} onPress={() => setEditedMachine(item)} />
+    ),
+    [],
+  );
+
+  return (
+    <Section
+      title="Stops, in order"
+      action={<TextButton label="Add machines" icon="add" onPress={() => setIsPickerOpen(true)} />}>
+      {fieldState.error?.message ? (
+        <Notice tone="danger" message={fieldState.error.message} />
+      ) : null}
+      <Sortable.Grid
+        data={machines}
+        renderItem={renderRow}
+        rowGap={spacing.sm}
+        scrollableRef={scrollRef}
+        customHandle
+        dragActivationDelay={0}
+        overDrag="vertical"
+        activeItemScale={1.03}
+        inactiveItemOpacity={1}
+        onOrderChange={() => haptics.playFeedback('tick')}
+        onDragEnd={({data}) => field.onChange(data)}
+      />
+      <AppText variant="secondary" color="textMuted" align="center">
+        {machines.length === 0
+          ? 'No stops yet. Add machines in the order that you drive to them.'
+          : 'Drag a handle to reorder. Tap a stop to move or remove it.'}
+      </AppText>
+      {isPickerOpen && (
+        <MachineMultiPickerSheet
+          title="Add machines"
+          excludedIds={machines.map(machine => machine.id)}
+          onConfirm={addedMachines => {
+            field.onChange([...machines, ...addedMachines]);
+            setIsPickerOpen(false);
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+      {editedMachine && (
+        <RouteStopSheet
+          machine={editedMachine}
+          machines={machines}
+          onChange={field.onChange}
+          onClose={() => setEditedMachine(null)}
+        />
+      )}
+    </Section>
+  );
+}

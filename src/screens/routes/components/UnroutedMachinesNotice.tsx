@@ -1,0 +1,67 @@
+import {type ReactElement, useState} from 'react';
+
+import {ListRow} from '../../../components/ListRow';
+import {NoMachinesFound} from '../../../components/machines/NoMachinesFound';
+import {Notice} from '../../../components/Notice';
+import {PagedList} from '../../../components/PagedList';
+import {Sheet} from '../../../components/Sheet';
+import type {PagedQuery} from '../../../hooks/usePagedQuery';
+import {useAppNavigation} from '../../../navigation/rootStack';
+import type {MachineSummary} from '../../../services/generatedApi';
+import {formatCount} from '../../../utils/formatNumbers';
+import {AddToRouteSheet} from './AddToRouteSheet';
+
+interface UnroutedMachinesNoticeProps {
+  machines: PagedQuery<MachineSummary>;
+}
+
+export function UnroutedMachinesNotice({machines}: UnroutedMachinesNoticeProps): ReactElement {
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [selectedMachine, setSelectedMachine] = useState<MachineSummary | null>(null);
+  const subject = formatCount(machines.items.length, 'machine is', 'machines are');
+
+  function openNewRoute(): void {
+    setSelectedMachine(null);
+    setIsOpen(false);
+    navigation.navigate('RouteEditor', {});
+  }
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message={`${machines.hasNextPage ? 'Over ' : ''}${subject} on no route.`}
+        action={{label: 'Review', onPress: () => setIsOpen(true)}}
+      />
+      {isOpen && (
+        <Sheet
+          isFullHeight
+          title="On no route"
+          subtitle="No driver sees these machines. Tap one to put it on a route."
+          onClose={() => setIsOpen(false)}>
+          <PagedList
+            isFlush
+            query={machines}
+            getKey={machine => machine.id}
+            renderItem={machine => (
+              <ListRow
+                title={machine.name}
+                subtitle={machine.locationText}
+                onPress={() => setSelectedMachine(machine)}
+              />
+            )}
+            emptyState={<NoMachinesFound searchText="" />}
+          />
+          {selectedMachine && (
+            <AddToRouteSheet
+              machine={selectedMachine}
+              onAddRoute={openNewRoute}
+              onClose={() => setSelectedMachine(null)}
+            />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}
