@@ -1,7 +1,8 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from machines.models import Machine, Slot
-from machines.queries import MachineSummary
 from machines.rules import ServiceReason
 
 
@@ -57,7 +58,8 @@ class MachineSerializer(serializers.ModelSerializer[Machine]):
         read_only_fields = fields
 
 
-class MachineSummarySerializer(serializers.Serializer[MachineSummary]):
+class MachineSummarySerializer(serializers.Serializer[Any]):
+    # Serializes machines.queries.MachineSummary.
     id = serializers.UUIDField(source="machine.id")
     name = serializers.CharField(source="machine.name")
     location_text = serializers.CharField(source="machine.location_text")

@@ -2,8 +2,9 @@ import pytest
 import time_machine
 
 from core.tests.factories import ProductFactory, WarehouseFactory
+from core.tests.responses import get_errors
 from machines.models import Machine
-from machines.tests.responses import get_errors, get_slot_values
+from machines.tests.responses import get_slot_values
 
 
 def build_entries(count, **fields):

@@ -9,6 +9,7 @@ from core.tests.factories import MachineFactory, SlotFactory
 from machines.forecast import refresh_forecast, refresh_forecasts, set_forecast
 from machines.models import Machine
 from machines.rules import ServiceReason, SlotStock, get_machine_status
+from visits.tests.uploads import upload_count
 
 VISITED_AT = datetime(2027, 1, 11, 15, tzinfo=UTC)
 
@@ -96,3 +97,28 @@ def test_bulk_refresh_takes_three_queries_per_batch(organization, django_assert_
 
     with django_assert_num_queries(3):
         refresh_forecasts(machines=Machine.objects.all(), organization=organization)
+
+
+def test_threshold_change_refreshes_the_forecast(manager_client, organization):
+    machine = create_selling_machine(organization)
+
+    manager_client.patch("/orgs/current", {"restockThresholdPct": 80})
+
+    assert load_dates(machine) == ["2027-01-14", "2027-01-21", "2027-01-25"]
+
+
+def test_time_zone_change_refreshes_the_forecast(manager_client, organization):
+    machine = create_selling_machine(organization)
+
+    manager_client.patch("/orgs/current", {"timeZone": "Pacific/Auckland"})
+
+    assert load_dates(machine) == ["2027-01-19", "2027-01-22", "2027-01-26"]
+
+
+def test_visit_refreshes_the_forecast(manager_client, organization, time_machine):
+    machine = create_selling_machine(organization)
+    time_machine.move_to(VISITED_AT + timedelta(days=2))
+
+    upload_count(manager_client, machine.slots.get(), 8)
+
+    assert load_dates(machine) == ["2027-01-20", "2027-01-23", "2027-01-27"]

@@ -1,7 +1,7 @@
 from datetime import date
 
 from core.tests.factories import MachineFactory, SlotFactory
-from machines.tests.responses import get_errors
+from core.tests.responses import get_errors
 
 
 def post_slot(client, machine, **fields):

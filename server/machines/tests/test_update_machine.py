@@ -1,8 +1,9 @@
 import pytest
 
 from core.tests.factories import SlotFactory
+from core.tests.responses import get_errors
 from machines.models import Slot
-from machines.tests.responses import get_errors, get_slot_values
+from machines.tests.responses import get_slot_values
 
 
 @pytest.fixture

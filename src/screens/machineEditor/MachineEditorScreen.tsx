@@ -12,7 +12,7 @@ import {MachineEditor} from './components/MachineEditor';
 import {getMachineFormValues, getNewMachineFormValues} from './machineForm';
 
 export function MachineEditorScreen({route}: ScreenProps<'MachineEditor'>): ReactElement {
-  const {machineId, copyFromMachineId} = route.params;
+  const {machineId, copyFromMachineId, tab = 'details'} = route.params;
   const warehouses = useAppSelector(selectWarehouses);
   const productsById = useAppSelector(selectProductsById);
   const id = machineId ?? copyFromMachineId;
@@ -27,14 +27,12 @@ export function MachineEditorScreen({route}: ScreenProps<'MachineEditor'>): Reac
       </Screen>
     );
   }
-  if (machineId && machine) {
-    return <MachineEditor title={title} machine={machine} values={getMachineFormValues(machine)} />;
-  }
-  const slots = copyLayout([], machine?.slots ?? [], productsById);
-  return (
-    <MachineEditor
-      title={title}
-      values={{...getNewMachineFormValues(warehouses, machine), slots}}
-    />
-  );
+  const editedMachine = machineId ? machine : undefined;
+  const values = editedMachine
+    ? getMachineFormValues(editedMachine)
+    : {
+        ...getNewMachineFormValues(warehouses, machine),
+        slots: copyLayout([], machine?.slots ?? [], productsById),
+      };
+  return <MachineEditor title={title} machine={editedMachine} values={values} initialTab={tab} />;
 }

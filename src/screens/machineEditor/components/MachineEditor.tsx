@@ -21,7 +21,7 @@ import {useSlotEditor} from '../useSlotEditor';
 import {DetailsTab} from './DetailsTab';
 import {SlotsTab} from './SlotsTab';
 
-type EditorTab = 'details' | 'slots';
+export type EditorTab = 'details' | 'slots';
 
 const SEGMENTS: Segment<EditorTab>[] = [
   {value: 'details', label: 'Details'},
@@ -34,6 +34,7 @@ interface MachineEditorProps {
   machine?: Machine;
   /** Read once, so that a refetch cannot replace what is being edited. */
   values: MachineFormValues;
+  initialTab: EditorTab;
 }
 
 function describeSlots(slots: readonly SlotDraft[]): string {
@@ -44,11 +45,16 @@ function describeSlots(slots: readonly SlotDraft[]): string {
   return `${formatCount(slots.length, 'slot')} · ${assigned}`;
 }
 
-export function MachineEditor({title, machine, values}: MachineEditorProps): ReactElement {
+export function MachineEditor({
+  title,
+  machine,
+  values,
+  initialTab,
+}: MachineEditorProps): ReactElement {
   const navigation = useAppNavigation();
   const showToast = useToast();
   const [initialValues] = useState(values);
-  const [activeTab, setActiveTab] = useState<EditorTab>('details');
+  const [activeTab, setActiveTab] = useState(initialTab);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({resolver: zodResolver(machineSchema), defaultValues: initialValues});
   const slotEditor = useSlotEditor(form);
