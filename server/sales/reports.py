@@ -4,18 +4,17 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import F, Q, QuerySet, Sum, Value
+from django.db.models import Expression, F, Q, QuerySet, Sum, Value
 
 from catalog.models import Product
 from core.models import create_money_field
 from core.scoping import get_visible_rows
 from machines.models import Machine
 from sales.filters import SalesFilter
-from visits.models import SalesFigures, Visit, VisitKind
+from visits.models import FIGURE_FIELDS, Visit, VisitKind
 
 TOP_ROW_COUNT = 5
-ALL_FIGURES = [field.name for field in SalesFigures._meta.fields]
-MAIN_FIGURES = ["revenue", "units_sold"]
+MAIN_FIGURE_FIELDS = ["revenue", "units_sold"]
 
 Row = dict[str, Any]
 
@@ -49,12 +48,13 @@ class SalesSummary:
 
 def get_sales_summary(sales_filter: SalesFilter) -> SalesSummary:
     daily_totals = _list_daily_totals(sales_filter)
+    totals: Row = {figure: sum(day[figure] for day in daily_totals) for figure in FIGURE_FIELDS}
     previous_rows = _select_total_rows(sales_filter.shift_to_previous_period())
     visits = get_visible_rows(Visit, sales_filter.member)
     return SalesSummary(
-        **{figure: sum(day[figure] for day in daily_totals) for figure in ALL_FIGURES},
+        **totals,
         cash_collected=_sum_cash(sales_filter),
-        previous_period=previous_rows.aggregate(**_build_sums(MAIN_FIGURES)),
+        previous_period=previous_rows.aggregate(**_build_sums(MAIN_FIGURE_FIELDS)),
         has_visits=visits.exclude(kind=VisitKind.SKIPPED).exists(),
         daily_totals=daily_totals,
         products=add_names(list(rank_products(sales_filter)[:TOP_ROW_COUNT]), Product),
@@ -69,16 +69,14 @@ def rank_products(sales_filter: SalesFilter) -> QuerySet[Any, Row]:
         if sales_filter.has_all_machines
         else sales_filter.select_lines().values(record_id=F("sold_product_id"))
     )
-    rows = _rank_groups(groups).annotate(waste_units=Sum("waste_units"))
-    return rows.filter(Q(units_sold__gt=0) | Q(waste_units__gt=0))
+    return _rank_groups(groups, "waste_units", Sum("waste_units"))
 
 
 def rank_machines(sales_filter: SalesFilter) -> QuerySet[Any, Row]:
     """Return a row for each machine with sales or cash, highest revenue first."""
     source = sales_filter.select_lines() if sales_filter.product else sales_filter.select_visits()
     cash = Value(None, create_money_field()) if sales_filter.product else Sum("cash_collected")
-    rows = _rank_groups(source.values(record_id=F("machine_id")))
-    return rows.annotate(cash_collected=cash).filter(Q(units_sold__gt=0) | Q(cash_collected__gt=0))
+    return _rank_groups(source.values(record_id=F("machine_id")), "cash_collected", cash)
 
 
 def add_names(rows: list[Row], model: type[Product | Machine]) -> list[Row]:
@@ -88,15 +86,21 @@ def add_names(rows: list[Row], model: type[Product | Machine]) -> list[Row]:
     return [{**row, "name": name_by_id[row["record_id"]]} for row in rows]
 
 
-def _rank_groups(groups: QuerySet[Any, Any]) -> QuerySet[Any, Row]:
-    rows = groups.annotate(**_build_sums(MAIN_FIGURES))
-    return rows.order_by("-revenue", "-units_sold", "record_id")
+def _rank_groups(
+    groups: QuerySet[Any, Any], extra_field: str, extra_value: Expression
+) -> QuerySet[Any, Row]:
+    """Sum each group, and keep those that have sales or a positive extra_value."""
+    rows: QuerySet[Any, Row] = groups.annotate(
+        **_build_sums(MAIN_FIGURE_FIELDS), **{extra_field: extra_value}
+    )
+    is_listed = Q(units_sold__gt=0) | Q(**{f"{extra_field}__gt": 0})
+    return rows.filter(is_listed).order_by("-revenue", "-units_sold", "record_id")
 
 
 def _list_daily_totals(sales_filter: SalesFilter) -> list[Row]:
     groups = _select_total_rows(sales_filter).values("local_date")
-    row_by_date = {row["local_date"]: row for row in groups.annotate(**_build_sums(ALL_FIGURES))}
-    zero_figures = dict.fromkeys(ALL_FIGURES, 0)
+    row_by_date = {row["local_date"]: row for row in groups.annotate(**_build_sums(FIGURE_FIELDS))}
+    zero_figures = dict.fromkeys(FIGURE_FIELDS, 0)
     return [
         row_by_date.get(local_date, {"local_date": local_date, **zero_figures})
         for local_date in sales_filter.list_dates()

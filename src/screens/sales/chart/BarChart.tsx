@@ -70,7 +70,7 @@ export function BarChart({
           selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
         onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => width > 0}
+        onStartShouldSetResponder={() => true}
         onResponderGrant={handleTouch}
         onResponderMove={handleTouch}
         style={styles.plot}>

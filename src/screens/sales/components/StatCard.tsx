@@ -17,7 +17,7 @@ interface ChangeProps {
 }
 
 function Change({changePct, dayCount}: ChangeProps): ReactElement {
-  const priorPeriod = dayCount === 1 ? 'prior day' : `prior ${dayCount} days`;
+  const priorPeriod = dayCount === 1 ? 'prior day' : `prior ${dayCount}\u00A0days`;
   if (!changePct) {
     return (
       <AppText variant="secondary" color="textMuted">
