@@ -77,6 +77,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /imports/{id}:
+    get:
+      operationId: getImport
+      description: An import runs in a worker. Poll it until its status is ready,
+        applied or failed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/{id}/apply:
+    post:
+      operationId: applyImport
+      description: An import runs in a worker. Poll it until its status is ready,
+        applied or failed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApplyImportInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/{id}/preview:
+    post:
+      operationId: previewImport
+      description: An import runs in a worker. Poll it until its status is ready,
+        applied or failed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - imports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportOptionsInputRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/template:
+    get:
+      operationId: getImportTemplate
+      description: An example file to fill in.
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - products
+          - machines
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - imports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /imports/upload:
+    post:
+      operationId: uploadImport
+      description: An import runs in a worker. Poll it until its status is ready,
+        applied or failed.
+      tags:
+      - imports
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportJob'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /invites:
     get:
       operationId: listInvites
@@ -1889,6 +2045,47 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
 components:
   schemas:
+    ApplyImportInputRequest:
+      type: object
+      properties:
+        skipRefusedRows:
+          type: boolean
+          default: false
+          description: Without it, a file with a refused row is not applied
+    ColumnAssignment:
+      type: object
+      properties:
+        field:
+          $ref: '#/components/schemas/ImportField'
+        columnIndexes:
+          type: array
+          items:
+            type: integer
+            maximum: 99
+            minimum: 0
+          description: The cells of several columns are joined with a space
+          maxItems: 5
+          minItems: 1
+      required:
+      - columnIndexes
+      - field
+    ColumnAssignmentRequest:
+      type: object
+      properties:
+        field:
+          $ref: '#/components/schemas/ImportField'
+        columnIndexes:
+          type: array
+          items:
+            type: integer
+            maximum: 99
+            minimum: 0
+          description: The cells of several columns are joined with a space
+          maxItems: 5
+          minItems: 1
+      required:
+      - columnIndexes
+      - field
     Correction:
       type: object
       properties:
@@ -1989,6 +2186,278 @@ components:
       - date
       - revenue
       - unitsSold
+    DecimalSeparator:
+      enum:
+      - .
+      - ','
+      type: string
+    ImportChange:
+      type: object
+      properties:
+        field:
+          $ref: '#/components/schemas/ImportField'
+        oldValue:
+          type: string
+        newValue:
+          type: string
+      required:
+      - field
+      - newValue
+      - oldValue
+    ImportColumn:
+      type: object
+      properties:
+        title:
+          type: string
+        example:
+          type: string
+      required:
+      - example
+      - title
+    ImportErrorCode:
+      enum:
+      - unreadable_file
+      - unbalanced_quote
+      - no_rows
+      - file_too_large
+      - too_many_rows
+      - too_many_records
+      - preview_outdated
+      - server_error
+      type: string
+    ImportField:
+      enum:
+      - product
+      - price
+      - cost
+      - barcode
+      - caseSize
+      - machine
+      - location
+      - accessNotes
+      - warehouse
+      - serviceInterval
+      - coordinates
+      - latitude
+      - longitude
+      - slot
+      - capacity
+      - par
+      - level
+      type: string
+    ImportInputRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ImportKind'
+        file:
+          type: string
+          format: binary
+          description: CSV or XLSX
+      required:
+      - file
+      - kind
+    ImportJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/ImportKind'
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/ImportStatus'
+          readOnly: true
+        progressPct:
+          type: integer
+          readOnly: true
+          description: Of the current status
+        fileName:
+          type: string
+          readOnly: true
+        sheetName:
+          type: string
+          readOnly: true
+        rowCount:
+          type: integer
+          readOnly: true
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ColumnAssignment'
+        decimalSeparator:
+          allOf:
+          - $ref: '#/components/schemas/DecimalSeparator'
+          readOnly: true
+          nullable: true
+        defaultPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        defaultCapacity:
+          type: integer
+          readOnly: true
+          nullable: true
+        defaultWarehouseName:
+          type: string
+          readOnly: true
+        report:
+          allOf:
+          - $ref: '#/components/schemas/ImportReport'
+          nullable: true
+        errorCode:
+          allOf:
+          - $ref: '#/components/schemas/ImportErrorCode'
+          readOnly: true
+          nullable: true
+        errorRowNumber:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - assignments
+      - columns
+      - decimalSeparator
+      - defaultCapacity
+      - defaultPrice
+      - defaultWarehouseName
+      - errorCode
+      - errorRowNumber
+      - fileName
+      - id
+      - kind
+      - progressPct
+      - report
+      - rowCount
+      - sheetName
+      - status
+    ImportKind:
+      enum:
+      - products
+      - machines
+      type: string
+    ImportOptionsInputRequest:
+      type: object
+      description: An option that is left out keeps its value.
+      properties:
+        assignments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ColumnAssignmentRequest'
+          maxItems: 17
+        decimalSeparator:
+          allOf:
+          - $ref: '#/components/schemas/DecimalSeparator'
+          nullable: true
+          description: Decides only amounts with two readings, such as 1,250
+        defaultPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        defaultCapacity:
+          type: integer
+          maximum: 99
+          minimum: 1
+          nullable: true
+        defaultWarehouseName:
+          type: string
+          minLength: 1
+          maxLength: 120
+    ImportReport:
+      type: object
+      properties:
+        rowCounts:
+          $ref: '#/components/schemas/ImportRowCounts'
+        totals:
+          $ref: '#/components/schemas/ImportTotals'
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+          description: At most 500 of each outcome, and no unchanged row
+      required:
+      - rowCounts
+      - rows
+      - totals
+    ImportRow:
+      type: object
+      properties:
+        number:
+          type: integer
+        outcome:
+          $ref: '#/components/schemas/RowOutcome'
+        name:
+          type: string
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChange'
+        cause:
+          allOf:
+          - $ref: '#/components/schemas/RefusalCause'
+          nullable: true
+      required:
+      - cause
+      - changes
+      - name
+      - number
+      - outcome
+    ImportRowCounts:
+      type: object
+      properties:
+        added:
+          type: integer
+        changed:
+          type: integer
+        unchanged:
+          type: integer
+        refused:
+          type: integer
+      required:
+      - added
+      - changed
+      - refused
+      - unchanged
+    ImportStatus:
+      enum:
+      - reading
+      - previewing
+      - ready
+      - applying
+      - applied
+      - failed
+      type: string
+    ImportTotals:
+      type: object
+      properties:
+        addedProductCount:
+          type: integer
+        addedWarehouseCount:
+          type: integer
+        addedMachineCount:
+          type: integer
+        addedSlotCount:
+          type: integer
+        keptProductCount:
+          type: integer
+          description: Visited slots that keep their product although their row names
+            another
+      required:
+      - addedMachineCount
+      - addedProductCount
+      - addedSlotCount
+      - addedWarehouseCount
+      - keptProductCount
     Invite:
       type: object
       properties:
@@ -3250,6 +3719,22 @@ components:
       required:
       - code
       - displayName
+    RefusalCause:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/RowErrorCode'
+        field:
+          allOf:
+          - $ref: '#/components/schemas/ImportField'
+          nullable: true
+        value:
+          type: string
+          description: The text of the field's cell
+      required:
+      - code
+      - field
+      - value
     RemovalReason:
       enum:
       - expired
@@ -3475,6 +3960,33 @@ components:
       - orgId
       - progress
       - weekdays
+    RowErrorCode:
+      enum:
+      - missing_value
+      - too_long
+      - invalid_number
+      - ambiguous_number
+      - out_of_range
+      - exceeds_capacity
+      - invalid_barcode
+      - scientific_notation
+      - formula_error
+      - extra_cells
+      - totals_row
+      - conflicting_rows
+      - ambiguous_name
+      - archived_record
+      - unknown_product
+      - duplicate_slot
+      - too_many_slots
+      type: string
+    RowOutcome:
+      enum:
+      - added
+      - changed
+      - unchanged
+      - refused
+      type: string
     SalesSummary:
       type: object
       properties:

@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from accounts.permissions import get_member
 from catalog.barcodes import BARCODE_MAX_LENGTH
-from catalog.models import MAX_CASE_SIZE, PriceRecord, Product, Warehouse
+from catalog.models import MAX_CASE_SIZE, Product, Warehouse
 from core.models import NAME_MAX_LENGTH
 from core.serializers import MoneyField
 
@@ -104,7 +104,7 @@ class MachinePricesInputSerializer(serializers.Serializer[None]):
     )
 
 
-class PriceOverrideSerializer(serializers.Serializer[PriceRecord]):
+class PriceOverrideSerializer(serializers.Serializer[Any]):
     machine_id = serializers.UUIDField()
     machine_name = serializers.CharField(source="machine.name")
     price = MoneyField()

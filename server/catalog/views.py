@@ -26,6 +26,7 @@ from catalog.serializers import (
     WarehouseSerializer,
     WarehouseSummarySerializer,
 )
+from core.pagination import PagePagination
 from core.scoping import ScopedViewSet
 from core.search import build_search_filter
 from core.serializers import validate_body, validate_query
@@ -70,10 +71,11 @@ class ProductViewSet(RetrieveModelMixin, ScopedViewSet[Product]):
     def list_price_overrides(self, request: Request, pk: UUID) -> Response:
         """The machines that have their own price for the product."""
         overrides = filter_current_overrides(self.get_object().price_records.all())
-        page = self.paginate_queryset(
-            overrides.select_related("machine").order_by(Lower("machine__name"), "id")
+        paginator = PagePagination()
+        page = paginator.paginate_queryset(
+            overrides.select_related("machine").order_by(Lower("machine__name"), "id"), request
         )
-        return self.get_paginated_response(PriceOverrideSerializer(page, many=True).data)
+        return paginator.get_paginated_response(PriceOverrideSerializer(page, many=True).data)
 
 
 class WarehouseViewSet(RetrieveModelMixin, ScopedViewSet[Warehouse]):

@@ -120,6 +120,7 @@ CELERY_BEAT_SCHEDULE = {
         ("notifications.tasks.send_morning_alerts", crontab(minute="*/5")),
         ("notifications.tasks.delete_old_notifications", crontab(minute="17", hour="3")),
         ("accounts.tasks.delete_expired_codes", crontab(minute="7")),
+        ("imports.tasks.delete_expired_imports", crontab(minute="37")),
     ]
 }
 
@@ -157,11 +158,18 @@ SPECTACULAR_SETTINGS = {
     ],
     "ENUM_NAME_OVERRIDES": {
         "CorrectionKind": "visits.models.CorrectionKind",
+        "DecimalSeparator": "imports.models.DecimalSeparator",
         "ErrorType": "core.errors.ERROR_TYPES",
+        "ImportErrorCode": "imports.errors.JobErrorCode",
+        "ImportField": "imports.fields.Field",
+        "ImportKind": "imports.fields.ImportKind",
+        "ImportStatus": "imports.models.ImportStatus",
         "KitStatus": "routes.models.KitStatus",
         "NotificationType": "notifications.models.NotificationType",
         "RemovalReason": "visits.models.RemovalReason",
         "Role": "accounts.models.Role",
+        "RowErrorCode": "imports.errors.RowErrorCode",
+        "RowOutcome": "imports.report.RowOutcome",
         "ServiceReason": "machines.rules.ServiceReason",
         "StopOutcome": "routes.models.StopOutcome",
         "VisitKind": "visits.models.VisitKind",

@@ -2,6 +2,7 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "auth",
   "health",
+  "imports",
   "invites",
   "kits",
   "machines",
@@ -57,6 +58,51 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({ url: `/imports/${queryArg.id}` }),
+        providesTags: ["imports"],
+      }),
+      applyImport: build.mutation<ApplyImportApiResponse, ApplyImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.id}/apply`,
+          method: "POST",
+          body: queryArg.applyImportInputRequest,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.id}/preview`,
+          method: "POST",
+          body: queryArg.importOptionsInputRequest,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      getImportTemplate: build.query<
+        GetImportTemplateApiResponse,
+        GetImportTemplateApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/template`,
+          params: {
+            kind: queryArg.kind,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      uploadImport: build.mutation<UploadImportApiResponse, UploadImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports/upload`,
+            method: "POST",
+            body: queryArg.importInputRequest,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
       listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
         query: (queryArg) => ({
           url: `/invites`,
@@ -607,6 +653,28 @@ export type VerifySignInLinkApiArg = {
 };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type GetImportApiResponse = /** status 200  */ ImportJob;
+export type GetImportApiArg = {
+  id: string;
+};
+export type ApplyImportApiResponse = /** status 200  */ ImportJob;
+export type ApplyImportApiArg = {
+  id: string;
+  applyImportInputRequest: ApplyImportInputRequest;
+};
+export type PreviewImportApiResponse = /** status 200  */ ImportJob;
+export type PreviewImportApiArg = {
+  id: string;
+  importOptionsInputRequest: ImportOptionsInputRequest;
+};
+export type GetImportTemplateApiResponse = /** status 200  */ string;
+export type GetImportTemplateApiArg = {
+  kind: "products" | "machines";
+};
+export type UploadImportApiResponse = /** status 201  */ ImportJob;
+export type UploadImportApiArg = {
+  importInputRequest: ImportInputRequest;
+};
 export type ListInvitesApiResponse = /** status 200  */ PaginatedInviteList;
 export type ListInvitesApiArg = {
   page?: number;
@@ -937,6 +1005,144 @@ export type VerifyInputRequest = {
   token: string;
   /** Delete a deactivated membership instead of answering 403 */
   leaveIfDeactivated?: boolean;
+};
+export type ImportKind = "products" | "machines";
+export type ImportStatus =
+  "reading" | "previewing" | "ready" | "applying" | "applied" | "failed";
+export type ImportColumn = {
+  title: string;
+  example: string;
+};
+export type ImportField =
+  | "product"
+  | "price"
+  | "cost"
+  | "barcode"
+  | "caseSize"
+  | "machine"
+  | "location"
+  | "accessNotes"
+  | "warehouse"
+  | "serviceInterval"
+  | "coordinates"
+  | "latitude"
+  | "longitude"
+  | "slot"
+  | "capacity"
+  | "par"
+  | "level";
+export type ColumnAssignment = {
+  field: ImportField;
+  /** The cells of several columns are joined with a space */
+  columnIndexes: number[];
+};
+export type DecimalSeparator = "." | ",";
+export type ImportRowCounts = {
+  added: number;
+  changed: number;
+  unchanged: number;
+  refused: number;
+};
+export type ImportTotals = {
+  addedProductCount: number;
+  addedWarehouseCount: number;
+  addedMachineCount: number;
+  addedSlotCount: number;
+  /** Visited slots that keep their product although their row names another */
+  keptProductCount: number;
+};
+export type RowOutcome = "added" | "changed" | "unchanged" | "refused";
+export type ImportChange = {
+  field: ImportField;
+  oldValue: string;
+  newValue: string;
+};
+export type RowErrorCode =
+  | "missing_value"
+  | "too_long"
+  | "invalid_number"
+  | "ambiguous_number"
+  | "out_of_range"
+  | "exceeds_capacity"
+  | "invalid_barcode"
+  | "scientific_notation"
+  | "formula_error"
+  | "extra_cells"
+  | "totals_row"
+  | "conflicting_rows"
+  | "ambiguous_name"
+  | "archived_record"
+  | "unknown_product"
+  | "duplicate_slot"
+  | "too_many_slots";
+export type RefusalCause = {
+  code: RowErrorCode;
+  field: ImportField | null;
+  /** The text of the field's cell */
+  value: string;
+};
+export type ImportRow = {
+  number: number;
+  outcome: RowOutcome;
+  name: string;
+  changes: ImportChange[];
+  cause: RefusalCause | null;
+};
+export type ImportReport = {
+  rowCounts: ImportRowCounts;
+  totals: ImportTotals;
+  /** At most 500 of each outcome, and no unchanged row */
+  rows: ImportRow[];
+};
+export type ImportErrorCode =
+  | "unreadable_file"
+  | "unbalanced_quote"
+  | "no_rows"
+  | "file_too_large"
+  | "too_many_rows"
+  | "too_many_records"
+  | "preview_outdated"
+  | "server_error";
+export type ImportJob = {
+  id: string;
+  kind: ImportKind;
+  status: ImportStatus;
+  /** Of the current status */
+  progressPct: number;
+  fileName: string;
+  sheetName: string;
+  rowCount: number;
+  columns: ImportColumn[];
+  assignments: ColumnAssignment[];
+  decimalSeparator: DecimalSeparator | null;
+  defaultPrice: string | null;
+  defaultCapacity: number | null;
+  defaultWarehouseName: string;
+  report: ImportReport | null;
+  errorCode: ImportErrorCode | null;
+  errorRowNumber: number | null;
+};
+export type ApplyImportInputRequest = {
+  /** Without it, a file with a refused row is not applied */
+  skipRefusedRows?: boolean;
+};
+export type ColumnAssignmentRequest = {
+  field: ImportField;
+  /** The cells of several columns are joined with a space */
+  columnIndexes: number[];
+};
+export type ImportOptionsInputRequest = {
+  assignments?: ColumnAssignmentRequest[];
+  /** Decides only amounts with two readings, such as 1,250 */
+  decimalSeparator?: DecimalSeparator | null;
+  defaultPrice?: string | null;
+  defaultCapacity?: number | null;
+  defaultWarehouseName?: string;
+};
+export type ImportInputRequest = {
+  kind: ImportKind;
+  /** CSV or XLSX */
+  file: Blob;
 };
 export type Invite = {
   id: string;
@@ -1580,6 +1786,11 @@ export const {
   useRevokeSessionMutation,
   useVerifySignInLinkMutation,
   useGetHealthQuery,
+  useGetImportQuery,
+  useApplyImportMutation,
+  usePreviewImportMutation,
+  useGetImportTemplateQuery,
+  useUploadImportMutation,
   useListInvitesQuery,
   useCreateInviteMutation,
   useDeleteInviteMutation,

@@ -1,14 +1,11 @@
 import pytest
 
 from core.tests.factories import ProductFactory
+from core.tests.responses import get_errors
 
 
 def list_names(client, **query):
     return [product["name"] for product in client.get("/products", query).json()["results"]]
-
-
-def get_errors(response):
-    return [(error["attr"], error["code"]) for error in response.json()["errors"]]
 
 
 def test_created_product_is_returned_with_its_fields(manager_client):
