@@ -5,8 +5,13 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-  // Only the entry point reads .env.
   overrides: [
+    // The Intl polyfills use static class blocks, which the preset does not transform either.
+    {
+      test: fileName => fileName?.includes('@formatjs'),
+      plugins: ['@babel/plugin-transform-class-static-block'],
+    },
+    // Only the entry point reads .env.
     {
       test: fileName => fileName === require.resolve('./index.js'),
       plugins: [['module:react-native-dotenv', {quiet: true}]],

@@ -1,4 +1,6 @@
-import './src/device/native/polyfills';
+// uuid needs crypto.getRandomValues.
+import 'react-native-get-random-values';
+import './src/device/native/intlPolyfills';
 
 import {API_URL, GOOGLE_MAPS_API_KEY} from '@env';
 import {AppRegistry} from 'react-native';

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
+import {runInNewContext} from 'node:vm';
 
 import {OUTPUT_DIRECTORY, PROJECT_DIRECTORY, runScript} from './environment';
 import {checkAndroidProject, checkIosProject} from './nativeProjects';
@@ -14,29 +15,37 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform ==
 const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
 
 function runCommand(command: string, args: string[]): string {
-  return execFileSync(command, args, {cwd: PROJECT_DIRECTORY, encoding: 'utf8', stdio: 'pipe'});
+  return execFileSync(command, args, {
+    cwd: PROJECT_DIRECTORY,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
 }
 
-/** Builds and compiles the release bundle, and returns the paths of its source files. */
-function buildBundle(platform: Platform): string[] {
-  const bundlePath = path.join(BUILD_DIRECTORY, `${platform}.bundle`);
+/** Builds a release bundle, compiles it with hermesc, and returns its path. */
+function buildBundle(platform: Platform, entryFile: string): string {
+  const bundlePath = path.join(BUILD_DIRECTORY, `${path.parse(entryFile).name}.${platform}.bundle`);
   runCommand('npx', [
     'react-native',
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
-    '--entry-file=index.js',
+    `--entry-file=${entryFile}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
   runCommand(HERMESC_PATH, ['-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath]);
+  return bundlePath;
+}
+
+function listSourceFiles(bundlePath: string): string[] {
   const {sources}: {sources: string[]} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   return sources.map(source => path.relative(PROJECT_DIRECTORY, source));
 }
 
 function checkBundle(platform: Platform): void {
-  const sources = buildBundle(platform);
+  const sources = listSourceFiles(buildBundle(platform, 'index.js'));
   const developmentSources = sources.filter(source =>
     /^(dev|e2e)\/|\.test\.|\/react-(dom|native-web)\//.test(source),
   );
@@ -50,6 +59,14 @@ function checkBundle(platform: Platform): void {
     assert.equal(platforms[platform] !== null, isExpected, `Autolinking of ${name} on ${platform}`);
     assert.ok(isExpected || !isBundled, `The ${platform} bundle imports the unlinked ${name}`);
   }
+}
+
+/** Runs the bundled polyfills on an Intl that has only what systemLocale.ts reads. */
+function checkIntlPolyfills(): void {
+  const bundle = readFileSync(buildBundle('android', 'dev/scripts/intlProbe.js'), 'utf8');
+  const minimalIntl = 'Intl = {DateTimeFormat: class { resolvedOptions() { return {}; } }};';
+  const output = runInNewContext(`${minimalIntl}\n${bundle}\nprobeOutput`);
+  assert.equal(output, '2027-01-10 | Jul 1, 5:30 PM | $1,234.50 | ¥1,500');
 }
 
 function checkCodegen(): void {
@@ -66,6 +83,7 @@ const CHECKS = {
   'iOS project': checkIosProject,
   'Android release bundle and autolinking': () => checkBundle('android'),
   'iOS release bundle and autolinking': () => checkBundle('ios'),
+  'Intl polyfills': checkIntlPolyfills,
   Codegen: checkCodegen,
 };
 

@@ -1,8 +1,6 @@
-// The order matters: each polyfill builds on those before it.
-import './systemLocale';
-// uuid needs crypto.getRandomValues.
-import 'react-native-get-random-values';
 // @date-fns/tz needs the time zone offsets that Hermes's Intl.DateTimeFormat lacks.
+// The order matters: each import builds on those before it.
+import './systemLocale';
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
