@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   '@shopify/flash-list',
+  'country-to-currency',
   'immer',
   'react-redux',
   'standard-navigation',

@@ -663,6 +663,11 @@ paths:
         name: active
         schema:
           type: boolean
+      - in: query
+        name: excludeSelf
+        schema:
+          type: boolean
+          default: false
       - name: page
         in: query
         required: false

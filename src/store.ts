@@ -9,8 +9,11 @@ import {
 import type {AxiosInstance} from 'axios';
 
 import type {DeviceServices} from './device/DeviceServices';
+import {signInLinkSlice} from './features/accounts/signInLinkSlice';
 import {EntryStorage} from './features/localEntries/EntryStorage';
 import {localEntriesSlice} from './features/localEntries/localEntriesSlice';
+import {pushSlice} from './features/notifications/pushSlice';
+import {runBackgroundFetch} from './features/notifications/pushThunks';
 import {sessionSlice} from './features/session/sessionSlice';
 import {restoreSession} from './features/session/sessionThunks';
 import {snapshotSlice} from './features/snapshot/snapshotSlice';
@@ -33,7 +36,9 @@ export interface StoreDependencies {
 const rootReducer = combineSlices(
   api,
   localEntriesSlice,
+  pushSlice,
   sessionSlice,
+  signInLinkSlice,
   snapshotSlice,
   syncStatusSlice,
 );
@@ -68,5 +73,6 @@ export function createStore(device: DeviceServices, apiBaseUrl: string): AppStor
   });
   store.dispatch(restoreSession());
   store.dispatch(watchConnectivity());
+  device.backgroundFetch.registerTask(() => store.dispatch(runBackgroundFetch()));
   return store;
 }

@@ -97,3 +97,4 @@ class MemberInputSerializer(serializers.Serializer[None]):
 class MemberQuerySerializer(serializers.Serializer[None]):
     search = NameField(required=False, allow_blank=True)
     active = serializers.BooleanField(required=False)
+    exclude_self = serializers.BooleanField(default=False)

@@ -1,16 +1,23 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {type ReactElement, useMemo} from 'react';
+import {type ReactElement, useEffect, useMemo} from 'react';
 
+import {linkDismissed} from '../features/accounts/signInLinkSlice';
+import {selectSessionPhase} from '../features/session/sessionSelectors';
 import {selectMembership} from '../features/snapshot/snapshotSelectors';
 import {MembershipContext} from '../hooks/useMembership';
-import {useAppSelector} from '../hooks/useStore';
+import {useAppDispatch, useAppSelector} from '../hooks/useStore';
+import {SignInLinkSheet} from '../screens/auth/SignInLinkSheet';
 import {useTheme} from '../theme/useTheme';
-import {signInScreens} from './flows/accountFlow';
+import {onboardingScreens, signInScreens} from './flows/accountFlow';
+import {watchSignInLinks} from './linking';
 import {MemberNavigator} from './MemberNavigator';
 import {RootStack} from './rootStack';
 
 export function RootNavigator(): ReactElement {
   const {colors, isDark} = useTheme();
+  const dispatch = useAppDispatch();
+  const phase = useAppSelector(selectSessionPhase);
+  const linkToken = useAppSelector(state => state.signInLink.pendingToken);
   const membership = useAppSelector(selectMembership);
   const theme = useMemo(
     () => ({
@@ -21,16 +28,26 @@ export function RootNavigator(): ReactElement {
     [colors, isDark],
   );
 
+  useEffect(() => dispatch(watchSignInLinks()), [dispatch]);
+
   return (
     <NavigationContainer theme={theme}>
       {membership ? (
         <MembershipContext value={membership}>
-          <MemberNavigator />
+          {/* A change of role closes the screens of the previous one. */}
+          <MemberNavigator key={membership.member.role} />
         </MembershipContext>
       ) : (
         <RootStack.Navigator screenOptions={{headerShown: false}}>
-          {signInScreens}
+          {phase === 'noOrganization' ? onboardingScreens : signInScreens}
         </RootStack.Navigator>
+      )}
+      {linkToken !== null && (
+        <SignInLinkSheet
+          key={linkToken}
+          token={linkToken}
+          onClose={() => dispatch(linkDismissed())}
+        />
       )}
     </NavigationContainer>
   );

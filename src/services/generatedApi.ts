@@ -235,6 +235,7 @@ const injectedRtkApi = api
           url: `/members`,
           params: {
             active: queryArg.active,
+            excludeSelf: queryArg.excludeSelf,
             page: queryArg.page,
             search: queryArg.search,
           },
@@ -741,6 +742,7 @@ export type DeleteMeApiArg = void;
 export type ListMembersApiResponse = /** status 200  */ PaginatedTeamMemberList;
 export type ListMembersApiArg = {
   active?: boolean;
+  excludeSelf?: boolean;
   page?: number;
   search?: string;
 };

@@ -9,7 +9,7 @@ from accounts.services.members import end_member_access, lock_member
 from core.errors import ConflictError
 from notifications.live import close_sockets
 from sync.versioning import publish_changes
-from visits.models import VisitPhoto
+from visits.models import VisitLine, VisitPhoto
 
 
 @transaction.atomic
@@ -42,6 +42,8 @@ def delete_organization(*, member: Member, name: str) -> None:
     photos = VisitPhoto.objects.filter(organization=organization)
     transaction.on_commit(partial(delete_files, list(photos.values_list("file", flat=True))))
     close_sockets("organization", organization.id)
+    # One statement. The cascade would load every line into memory to check its RESTRICT keys.
+    VisitLine.objects.filter(visit__organization=organization).delete()
     organization.delete()
 
 

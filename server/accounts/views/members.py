@@ -74,6 +74,8 @@ class MemberViewSet(mixins.RetrieveModelMixin, ScopedViewSet[Member]):
     def list(self, request: Request) -> Response:
         query = validate_query(MemberQuerySerializer, request)
         members = self.get_queryset().order_by(Lower("display_name"), "id")
+        if query["exclude_self"]:
+            members = members.exclude(id=self.member.id)
         if "active" in query:
             members = members.filter(active=query["active"])
         search_filter = build_search_filter(query.get("search", ""), "display_name", "user__email")

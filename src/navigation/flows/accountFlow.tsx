@@ -1,15 +1,32 @@
+import {CheckMailScreen} from '../../screens/auth/CheckMailScreen';
 import {SignInScreen} from '../../screens/auth/SignInScreen';
+import {CreateOrganizationScreen} from '../../screens/onboarding/CreateOrganizationScreen';
+import {JoinOrganizationScreen} from '../../screens/onboarding/JoinOrganizationScreen';
+import {WelcomeScreen} from '../../screens/onboarding/WelcomeScreen';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
 import {RootStack} from '../rootStack';
 
 export type AccountParamList = {
   SignIn: undefined;
+  CheckMail: {email: string};
+  Welcome: undefined;
+  CreateOrganization: undefined;
+  JoinOrganization: undefined;
   Settings: undefined;
 };
 
 export const signInScreens = (
   <RootStack.Group>
     <RootStack.Screen name="SignIn" component={SignInScreen} />
+    <RootStack.Screen name="CheckMail" component={CheckMailScreen} options={{animation: 'fade'}} />
+  </RootStack.Group>
+);
+
+export const onboardingScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Welcome" component={WelcomeScreen} />
+    <RootStack.Screen name="CreateOrganization" component={CreateOrganizationScreen} />
+    <RootStack.Screen name="JoinOrganization" component={JoinOrganizationScreen} />
   </RootStack.Group>
 );
 

@@ -1,7 +1,12 @@
+import {NotificationsScreen} from '../../screens/notifications/NotificationsScreen';
 import {RootStack} from '../rootStack';
 
 export type AlertParamList = {
   Notifications: undefined;
 };
 
-export const alertScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const alertScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+  </RootStack.Group>
+);

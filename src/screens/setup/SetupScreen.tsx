@@ -7,6 +7,7 @@ import {type Segment, SegmentedControl} from '../../components/SegmentedControl'
 import {useMembership} from '../../hooks/useMembership';
 import type {SetupTab, TabParamList} from '../../navigation/rootStack';
 import {MachinesTab} from '../machines/MachinesTab';
+import {DriversTab} from '../team/DriversTab';
 import {ProductsTab} from './components/ProductsTab';
 import {WarehousesTab} from './components/WarehousesTab';
 
@@ -38,6 +39,7 @@ export function SetupScreen({
       {activeTab === 'products' && <ProductsTab />}
       {activeTab === 'warehouses' && <WarehousesTab />}
       {activeTab === 'machines' && <MachinesTab />}
+      {activeTab === 'drivers' && <DriversTab />}
     </Screen>
   );
 }

@@ -1,0 +1,19 @@
+import {z} from 'zod';
+
+const LINK_CODE_LENGTH = 12;
+const INVITE_CODE_LENGTH = 6;
+
+function createCodeSchema(length: number): z.ZodType<string, string> {
+  return z
+    .string()
+    .transform(code => code.replace(/[\s-]/g, '').toUpperCase())
+    .pipe(z.string().length(length, `The code has ${length} letters and digits.`));
+}
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .pipe(z.email({pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/, error: 'Enter your e-mail address.'}));
+export const nameSchema = z.string().trim().min(1, 'Enter a name.');
+export const linkCodeSchema = createCodeSchema(LINK_CODE_LENGTH);
+export const inviteCodeSchema = createCodeSchema(INVITE_CODE_LENGTH);

@@ -1,0 +1,56 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {FieldValues, UseFormReturn} from 'react-hook-form';
+
+import {Button} from '../../../components/Button';
+import {DiscardGuard} from '../../../components/DiscardGuard';
+import {Footer} from '../../../components/Footer';
+import {Notice} from '../../../components/Notice';
+import {Screen} from '../../../components/Screen';
+import {ScrollBody} from '../../../components/ScrollBody';
+import {ACCOUNT_ERROR_MESSAGES} from '../../../features/accounts/accountErrors';
+import {useAppDispatch} from '../../../hooks/useStore';
+import {setFormErrors} from '../../../services/errorMessages';
+import {pullChanges} from '../../../sync/pullChanges';
+
+interface OnboardingFormProps<Values extends FieldValues, Input> {
+  title: string;
+  subtitle: string;
+  form: UseFormReturn<Values, unknown, Input>;
+  submitLabel: string;
+  sendRequest: (input: Input) => Promise<{error?: unknown}>;
+  children: ReactNode;
+}
+
+/** A form whose request makes the user a member. The pull after it opens the tabs. */
+export function OnboardingForm<Values extends FieldValues, Input>({
+  form,
+  submitLabel,
+  sendRequest,
+  children,
+  ...headerProps
+}: OnboardingFormProps<Values, Input>): ReactElement {
+  const dispatch = useAppDispatch();
+  const {errors, isDirty, isSubmitting} = form.formState;
+
+  const submitForm = form.handleSubmit(async input => {
+    const {error} = await sendRequest(input);
+    if (error) {
+      setFormErrors(form, error, ACCOUNT_ERROR_MESSAGES);
+    }
+    // Also after an error: the request may have succeeded and only its response been lost.
+    await dispatch(pullChanges());
+  });
+
+  return (
+    <Screen {...headerProps}>
+      <ScrollBody>
+        {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+        {children}
+      </ScrollBody>
+      <Footer>
+        <Button label={submitLabel} isFlexible isLoading={isSubmitting} onPress={submitForm} />
+      </Footer>
+      <DiscardGuard isDirty={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}
