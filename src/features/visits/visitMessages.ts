@@ -3,6 +3,8 @@ import {type LineQuantities, validateVisitLine} from '../../domain/visitLines';
 import type {Product, Slot} from '../../services/generatedApi';
 import {formatCount} from '../../utils/formatNumbers';
 
+type NamedSlot = Pick<Slot, 'code' | 'capacity'>;
+
 export const WRITE_FAILED_MESSAGE =
   'Couldn’t save on this phone. Free up some storage, then try again. What you entered is still here.';
 
@@ -15,11 +17,11 @@ export function getProgressLabel(draft: VisitDraft): string {
   return `${getDraftLines(draft).length} of ${formatCount(slotCount, 'slot')} counted`;
 }
 
-export function getCapacityMessage(slot: Slot): string {
+export function getCapacityMessage(slot: NamedSlot): string {
   return `${slot.code} holds only ${slot.capacity}.`;
 }
 
-export function getLineErrorMessage(slot: Slot, line: LineQuantities): string | null {
+export function getLineErrorMessage(slot: NamedSlot, line: LineQuantities): string | null {
   switch (validateVisitLine(line, slot.capacity)?.code) {
     case 'capacity_exceeded':
     case 'counted_exceeds_capacity':
