@@ -31,6 +31,7 @@ function buildBundle(platform: Platform, entryFile: string): string {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${BUILD_DIRECTORY}`,
     `--entry-file=${entryFile}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
@@ -40,8 +41,12 @@ function buildBundle(platform: Platform, entryFile: string): string {
 }
 
 function listSourceFiles(bundlePath: string): string[] {
-  const {sources}: {sources: string[]} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  return sources.map(source => path.relative(PROJECT_DIRECTORY, source));
+  const {sections}: {sections: {map: {sources: string[]}}[]} = JSON.parse(
+    readFileSync(`${bundlePath}.map`, 'utf8'),
+  );
+  return sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(PROJECT_DIRECTORY, source));
 }
 
 function checkBundle(platform: Platform): void {
