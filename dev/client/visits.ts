@@ -1,23 +1,28 @@
 import {subDays} from 'date-fns';
 
-import type {Machine} from '../../src/services/generatedApi';
+import type {
+  Machine,
+  VisitInputRequest,
+  VisitLineInputRequest,
+} from '../../src/services/generatedApi';
 import type {Account} from './Business';
 
 export function getTimestampDaysAgo(dayCount: number): string {
   return subDays(new Date(), dayCount).toISOString();
 }
 
-interface VisitOptions {
+interface VisitOptions extends Partial<Omit<VisitInputRequest, 'lines'>> {
   /** The count of each slot, in the order of `machine.slots`. Each is filled to its capacity. */
   counts: number[];
-  completedAt?: string;
+  /** Replaces fields of the line at each index. */
+  lineFields?: Record<number, Partial<VisitLineInputRequest>>;
 }
 
 /** Uploads a service visit and returns its id. */
 export async function uploadServiceVisit(
   driver: Account,
   machine: Machine,
-  {counts, completedAt = new Date().toISOString()}: VisitOptions,
+  {counts, lineFields = {}, completedAt = new Date().toISOString(), ...visitFields}: VisitOptions,
 ): Promise<string> {
   const visitId = crypto.randomUUID();
   const lines = machine.slots.flatMap((slot, index) => {
@@ -33,6 +38,7 @@ export async function uploadServiceVisit(
       filled: slot.capacity - counted,
       removed: 0,
       swappedFromProductId: null,
+      ...lineFields[index],
     };
   });
   await driver.api.put(`/visits/${visitId}`, {
@@ -41,6 +47,7 @@ export async function uploadServiceVisit(
     startedAt: completedAt,
     completedAt,
     lines,
+    ...visitFields,
   });
   return visitId;
 }

@@ -1,4 +1,5 @@
 import type {LocalVisit} from '../../features/localEntries/entryTypes';
+import {getProductName} from '../../features/visits/visitMessages';
 import type {Product, Visit, VisitLine} from '../../services/generatedApi';
 import {sumBy} from '../../utils/numbers';
 import {indexById} from '../../utils/records';
@@ -44,7 +45,6 @@ export function convertLocalVisit(
   productsById: Record<string, Product>,
 ): ShownVisit {
   const slotsById = indexById(visit.machine.slots);
-  const getProductName = (id: string): string => productsById[id]?.name ?? 'Unknown product';
   return {
     ...visit,
     machineName: visit.machine.name,
@@ -53,9 +53,9 @@ export function convertLocalVisit(
     lines: visit.lines.map(line => ({
       ...line,
       slotCode: slotsById[line.slotId]?.code ?? '',
-      productName: getProductName(line.productId),
+      productName: getProductName(productsById, line.productId),
       swappedFromProductName:
-        line.swappedFromProductId && getProductName(line.swappedFromProductId),
+        line.swappedFromProductId && getProductName(productsById, line.swappedFromProductId),
     })),
   };
 }

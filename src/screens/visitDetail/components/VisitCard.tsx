@@ -4,20 +4,18 @@ import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Divider} from '../../../components/Divider';
-import type {IconName} from '../../../components/Icon';
-import {IconTile} from '../../../components/IconTile';
 import {Column, Row} from '../../../components/Stack';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
+import {VisitKindTile} from '../../../components/visits/VisitKindTile';
 import type {SyncState} from '../../../features/localEntries/entryTypes';
 import type {VisitKind} from '../../../services/generatedApi';
-import type {Tone} from '../../../theme/colors';
 import type {ShownVisit} from '../shownVisit';
 import {VisitFigures} from './VisitFigures';
 
-const APPEARANCE_BY_KIND: Record<VisitKind, {label: string; icon: IconName; tone: Tone}> = {
-  service: {label: 'Service visit', icon: 'checkmark', tone: 'success'},
-  leveling: {label: 'Product leveling', icon: 'options-outline', tone: 'accent'},
-  skipped: {label: 'Skipped stop', icon: 'play-skip-forward', tone: 'warning'},
+const TITLE_BY_KIND: Record<VisitKind, string> = {
+  service: 'Service visit',
+  leveling: 'Product leveling',
+  skipped: 'Skipped stop',
 };
 
 function Remark({label, text}: {label: string; text?: string | null}): ReactElement | null {
@@ -44,13 +42,12 @@ interface VisitCardProps {
 }
 
 export function VisitCard({visit, syncState}: VisitCardProps): ReactElement {
-  const {label, icon, tone} = APPEARANCE_BY_KIND[visit.kind];
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} tone={visit.isVoided ? 'neutral' : tone} />
+        <VisitKindTile kind={visit.kind} />
         <Column isFlexible>
-          <AppText variant="bodyStrong">{label}</AppText>
+          <AppText variant="bodyStrong">{TITLE_BY_KIND[visit.kind]}</AppText>
           <AppText variant="secondary" color="textMuted">
             {visit.driverName ?? 'Former member'}
           </AppText>

@@ -4,10 +4,10 @@ import {AppText} from '../../../components/AppText';
 import {Notice} from '../../../components/Notice';
 import {Column, Row} from '../../../components/Stack';
 import {Stepper} from '../../../components/Stepper';
+import {MAX_CAPACITY} from '../../../domain/slotDrafts';
 import {getNewLevel, type LineQuantities, validateVisitLine} from '../../../domain/visitLines';
 import type {VisitKind, VisitLine} from '../../../services/generatedApi';
 
-const MAX_QUANTITY = 99;
 const LABEL_BY_FIELD = {counted: 'Counted', removed: 'Removed', filled: 'Filled'};
 
 function listFields(line: VisitLine, visitKind: VisitKind): (keyof LineQuantities)[] {
@@ -54,7 +54,7 @@ export function QuantityFields({
           <Stepper
             label={LABEL_BY_FIELD[field]}
             value={quantities[field]}
-            max={MAX_QUANTITY}
+            max={MAX_CAPACITY}
             onChange={value => onChange({[field]: value})}
           />
         </Row>
