@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from django.core.cache import cache
 
@@ -17,6 +19,14 @@ def isolate_from_redis(settings):
 @pytest.fixture(autouse=True)
 def isolate_media_root(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is reserved for the test and refuses connections."""
+    with socket.socket() as reservation:
+        reservation.bind(("127.0.0.1", 0))
+        yield reservation.getsockname()[1]
 
 
 @pytest.fixture

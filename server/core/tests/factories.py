@@ -22,6 +22,10 @@ def create_client(user):
     return APIClient(headers={"Authorization": f"Bearer {token}"})
 
 
+def get_session_token(client):
+    return client.defaults["HTTP_AUTHORIZATION"].removeprefix("Bearer ")
+
+
 class UserFactory(DjangoModelFactory):
     class Meta:
         model = User

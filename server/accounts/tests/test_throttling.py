@@ -1,0 +1,51 @@
+import pytest
+from rest_framework.throttling import SimpleRateThrottle
+
+from accounts.tests.links import request_link, verify_token
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture(autouse=True)
+def lower_throttle_rates(monkeypatch):
+    rates = {"auth": "3/day", "link": "2/day", "user": "5/day"}
+    monkeypatch.setattr(SimpleRateThrottle, "THROTTLE_RATES", rates)
+
+
+def test_guessing_link_tokens_is_throttled():
+    statuses = [verify_token("ABCDEFGHJKLM").status_code for _ in range(4)]
+
+    assert statuses == [400, 400, 400, 429]
+
+
+def test_guessing_invite_codes_is_throttled(new_user_client):
+    body = {"code": "ABCDEF", "displayName": "Diego"}
+
+    statuses = [new_user_client.post("/invites/redeem", body).status_code for _ in range(4)]
+
+    assert statuses == [400, 400, 400, 429]
+
+
+def test_mails_to_one_address_are_throttled_across_clients():
+    statuses = [
+        request_link(email, REMOTE_ADDR=f"192.0.2.{index}").status_code
+        for index, email in enumerate(["a@example.com", "A@example.com", " a@EXAMPLE.com"])
+    ]
+
+    assert statuses == [204, 204, 429]
+
+
+def test_forwarded_header_is_ignored_without_a_proxy():
+    statuses = [
+        request_link(f"{index}@example.com", HTTP_X_FORWARDED_FOR=f"192.0.2.{index}").status_code
+        for index in range(4)
+    ]
+
+    assert statuses == [204, 204, 204, 429]
+
+
+def test_other_calls_are_throttled_per_user(driver_client, manager_client):
+    statuses = [driver_client.get("/me").status_code for _ in range(6)]
+
+    assert statuses == [200, 200, 200, 200, 200, 429]
+    assert manager_client.get("/me").status_code == 200

@@ -1,0 +1,94 @@
+from datetime import timedelta
+
+import pytest
+
+from core.tests.factories import SlotFactory, create_client
+from machines.forecast import refresh_forecast
+from notifications.tasks import send_morning_alerts
+from notifications.tests.api import list_texts, register_push_token, upload_skip
+from visits.tests.uploads import upload_count
+
+
+@pytest.fixture(autouse=True)
+def start_in_the_morning(time_machine):
+    time_machine.move_to("2027-01-11T11:00:00Z")
+
+
+@pytest.fixture
+def phone(manager_client):
+    register_push_token(manager_client)
+    return manager_client
+
+
+def list_messages(client):
+    return client.get("/notifications/push-messages").json()["messages"]
+
+
+def test_skip_opens_the_machine_and_a_service_visit_opens_the_visit(slot, driver_client, phone):
+    upload_skip(driver_client, slot.machine)
+    visit = upload_count(driver_client, slot, 3)
+
+    targets = [(message["machineId"], message["visitId"]) for message in list_messages(phone)]
+
+    assert targets == [(str(slot.machine_id), None), (str(slot.machine_id), visit["id"])]
+
+
+@pytest.mark.parametrize(
+    ("notify_prefs", "expected"),
+    [
+        ({}, [("2 machines need service", "2 overdue, 1 with empty slots.")]),
+        ({"overdue": False}, [("1 machine needs service", "1 with empty slots.")]),
+        ({"overdue": False, "emptySlot": False}, []),
+    ],
+)
+def test_one_summary_covers_the_enabled_morning_alerts(machine, phone, notify_prefs, expected):
+    empty_slot = SlotFactory(machine__organization=machine.organization, level=0)
+    refresh_forecast(machine=empty_slot.machine, slots=[empty_slot])
+    phone.patch("/me", {"notifyPrefs": notify_prefs})
+
+    send_morning_alerts()
+
+    assert [(message["title"], message["body"]) for message in list_messages(phone)] == expected
+
+
+@pytest.mark.parametrize("changes", [{"notifyPrefs": {"routeSkipped": False}}, {"pushToken": None}])
+def test_list_fills_while_banners_are_off(machine, driver_client, phone, changes):
+    phone.patch("/me", changes)
+
+    upload_skip(driver_client, machine)
+
+    assert list_messages(phone) == []
+    assert list_texts(phone) == ["Skipped: Site closed"]
+
+
+def test_read_notification_has_no_banner(machine, driver_client, phone):
+    upload_skip(driver_client, machine)
+
+    phone.patch("/notifications", {"read": True})
+
+    assert list_messages(phone) == []
+
+
+def test_notification_has_no_banner_after_a_day(machine, driver_client, phone, time_machine):
+    upload_skip(driver_client, machine)
+
+    time_machine.shift(timedelta(days=1, minutes=1))
+
+    assert list_messages(phone) == []
+
+
+def test_new_session_gets_no_earlier_banners(machine, driver_client, manager):
+    upload_skip(driver_client, machine)
+
+    new_phone = create_client(manager.user)
+    register_push_token(new_phone)
+
+    assert list_messages(new_phone) == []
+
+
+def test_push_token_moves_to_the_phones_next_user(machine, driver_client, phone):
+    register_push_token(driver_client)
+
+    upload_skip(driver_client, machine)
+
+    assert list_messages(phone) == []
