@@ -1,10 +1,16 @@
-/** Operates the Stop screen, which must be open. */
+/** Operates the Stop screen. */
 import {expect, type Page} from '@playwright/test';
 
-import {tapButton} from './phone';
+import {tapButton, tapTab} from './phone';
 
 type CompletionAnswer =
   'Only what the kit held' | 'I filled up with spares' | 'These are full' | 'Leave uncounted';
+
+/** Opens Machine Detail, whose buttons start an unplanned visit or a leveling visit. */
+export async function openMachine(page: Page, name = 'Library lobby'): Promise<void> {
+  await tapTab(page, 'Machines');
+  await tapButton(page, new RegExp(name));
+}
 
 /** Taps one key a slot, from the slot that the pad points at. */
 export async function countSlots(page: Page, counts: number[]): Promise<void> {
