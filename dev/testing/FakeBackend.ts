@@ -61,6 +61,18 @@ export class FakeBackend {
     return () => this.setRoute(pattern, handler);
   }
 
+  /** Handles the route's next request at once, but answers only when the result is called. */
+  delayNextResponse(pattern: RoutePattern): () => void {
+    const {promise, resolve} = Promise.withResolvers<void>();
+    const restoreRoute = this.interceptRoute(pattern, async (request, handler) => {
+      restoreRoute();
+      const response = await handler(request);
+      await promise;
+      return response;
+    });
+    return resolve;
+  }
+
   /** Every later request with `token` gets a 401. */
   revokeToken(token: string): void {
     this.revokedTokens.add(token);

@@ -49,7 +49,9 @@ function getNeededKitIds(
   state: RootState,
   isRecent: (date: string) => boolean,
 ): Set<string | null> {
-  const kits = selectKits(state).filter(kit => kit.status === 'locked' || isRecent(kit.date));
+  const kits = selectKits(state).filter(
+    kit => (kit.status === 'locked' && kit.routeId in state.snapshot.routes) || isRecent(kit.date),
+  );
   const visits = Object.values(state.localEntries.visits).filter(visit =>
     isRecent(visit.completedAt),
   );
