@@ -10,6 +10,7 @@ from imports.errors import RowError, RowErrorCode
 MAX_AMOUNT = 999_999_999
 MAX_NUMBER_LENGTH = 40
 MONEY_PRECISION = Decimal("0.001")
+TYPOGRAPHIC_SIGNS = str.maketrans("\N{MINUS SIGN}\N{RIGHT SINGLE QUOTATION MARK}", "-'")
 
 # 1,250 and 1.250 each have two readings.
 AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
@@ -72,7 +73,7 @@ def _parse_decimal(text: str, decimal_separator: str | None) -> Decimal:
 def _normalize_number(text: str) -> str:
     if len(text) > MAX_NUMBER_LENGTH:
         raise RowError(RowErrorCode.INVALID_NUMBER)
-    return unicodedata.normalize("NFKC", text).replace("\N{RIGHT SINGLE QUOTATION MARK}", "'")
+    return unicodedata.normalize("NFKC", text).translate(TYPOGRAPHIC_SIGNS)
 
 
 def _check_range(number: Decimal, minimum: int, maximum: int) -> None:

@@ -24,6 +24,7 @@ from imports.xlsx_reader import ZIP_SIGNATURE, open_xlsx_sheets
 LEADING_ROW_COUNT = 30
 PROGRESS_INTERVAL_ROWS = 2000
 MAX_COLUMN_TEXT_LENGTH = 80
+WORD_CHARACTER = re.compile(r"[^\W_]")
 CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\u200b\ufeff]")
 
 
@@ -70,7 +71,8 @@ def clean_text(text: str) -> str:
 def _iterate_clean_rows(sheet: Sheet) -> Iterator[NumberedRow]:
     for number, raw_cells in enumerate(sheet.iterate_rows(), start=1):
         cells = [clean_text(cell) for cell in raw_cells[: limits.MAX_COLUMN_COUNT]]
-        if any(cells):
+        # A row without a letter or a digit is empty, or a divider such as "-----".
+        if any(map(WORD_CHARACTER.search, cells)):
             yield NumberedRow(number, cells)
 
 

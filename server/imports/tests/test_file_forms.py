@@ -28,6 +28,7 @@ CSV_BY_FORM = {
     "empty rows": CLEAN_CSV.replace("\n", "\n\n,,\n  \n"),
     "header case": CLEAN_CSV.replace("Name,Price,Barcode", "PRODUCT NAME, price ($) ,upc"),
     "decomposed accents": CLEAN_CSV.replace("é", "e\N{COMBINING ACUTE ACCENT}"),
+    "divider row": CLEAN_CSV + "-----,=====,\n",
     "repeated header": CLEAN_CSV + "Name,Price,Barcode\n",
 }
 

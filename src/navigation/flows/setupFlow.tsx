@@ -1,7 +1,13 @@
+import {ImportScreen} from '../../screens/imports/ImportScreen';
+import type {ImportKind} from '../../services/generatedApi';
 import {RootStack} from '../rootStack';
 
 export type SetupParamList = {
-  Import: {kind: 'products' | 'machines'};
+  Import: {kind: ImportKind};
 };
 
-export const setupScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const setupScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Import" component={ImportScreen} />
+  </RootStack.Group>
+);

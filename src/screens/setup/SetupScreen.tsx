@@ -8,6 +8,7 @@ import {useMembership} from '../../hooks/useMembership';
 import type {SetupTab, TabParamList} from '../../navigation/rootStack';
 import {MachinesTab} from '../machines/MachinesTab';
 import {DriversTab} from '../team/DriversTab';
+import {NextStepBanner} from './components/NextStepBanner';
 import {ProductsTab} from './components/ProductsTab';
 import {WarehousesTab} from './components/WarehousesTab';
 
@@ -36,6 +37,7 @@ export function SetupScreen({
           onChange={tab => navigation.setParams({tab})}
         />
       }>
+      <NextStepBanner activeTab={activeTab} />
       {activeTab === 'products' && <ProductsTab />}
       {activeTab === 'warehouses' && <WarehousesTab />}
       {activeTab === 'machines' && <MachinesTab />}

@@ -8,8 +8,11 @@ import {IconTile} from '../../../components/IconTile';
 import {ArchivableRow} from '../../../components/setup/ArchivableRow';
 import {ArchiveButton} from '../../../components/setup/ArchiveButton';
 import {SetupList} from '../../../components/setup/SetupList';
+import {findProductByBarcode} from '../../../domain/barcodes';
+import {selectProducts} from '../../../features/snapshot/snapshotSelectors';
 import {useArchiveWithUndo} from '../../../hooks/useArchiveWithUndo';
 import {useMembership} from '../../../hooks/useMembership';
+import {useAppSelector} from '../../../hooks/useStore';
 import {useToast} from '../../../hooks/useToast';
 import {useAppNavigation} from '../../../navigation/rootStack';
 import {api, type Product, useUpdateProductMutation} from '../../../services/generatedApi';
@@ -29,6 +32,7 @@ export function ProductsTab(): ReactElement {
   const navigation = useAppNavigation();
   const showToast = useToast();
   const {currency} = useMembership().organization;
+  const products = useAppSelector(selectProducts);
   const [editor, setEditor] = useState<{product?: Product; barcode?: string} | null>(null);
   const [updateProduct] = useUpdateProductMutation();
   const toggleArchived = useArchiveWithUndo(
@@ -45,7 +49,13 @@ export function ProductsTab(): ReactElement {
         noun="product"
         icon="fast-food-outline"
         emptyMessage={'Add what you sell, with its price.\nYou can scan the barcode.'}
-        searchAccessory={<ScanButton onScan={barcode => setEditor({barcode})} />}
+        searchAccessory={
+          <ScanButton
+            onScan={barcode =>
+              setEditor({barcode, product: findProductByBarcode(products, barcode)})
+            }
+          />
+        }
         onAdd={() => setEditor({})}
         onImport={() => navigation.navigate('Import', {kind: 'products'})}
         getKey={product => product.id}
