@@ -80,7 +80,7 @@ test('a copy of a 40-slot machine takes 9 taps', async ({page, business}) => {
   await startNewMachine(page, 'Gym entrance');
   await tapButton(page, 'Copy from a machine');
   await page.getByRole('radio', {name: /Library lobby/}).click();
-  await page.getByText('40 slots · 40 have a product').waitFor();
+  await page.getByText('40 of 40 slots set up').waitFor();
   const copy = await saveMachine(page, business, 'Gym entrance');
 
   expect(await getTapCount()).toBe(9);
@@ -131,5 +131,5 @@ test('saving keeps the level and the swap that a driver recorded while the edito
   expect(slots).toMatchObject([
     {productId: lemonade.id, plannedProductId: null, level: 7, capacity: 11},
   ]);
-  await expect(page.getByRole('button', {name: 'A1, Lemonade, 7 of 11'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'A1: 7 Lemonade, holds 11'})).toBeVisible();
 });

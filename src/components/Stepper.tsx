@@ -77,12 +77,13 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radius.field,
     backgroundColor: colors.surfaceRaised,
   },
-  button: {alignItems: 'center', justifyContent: 'center', width: BUTTON_WIDTH},
+  button: {flexShrink: 1, alignItems: 'center', justifyContent: 'center', width: BUTTON_WIDTH},
   input: {
     flexGrow: 1,
     flexShrink: 1,
     width: 48,
-    minWidth: 0,
+    // Fits two digits.
+    minWidth: 28,
     padding: 0,
     fontFamily: fonts.extraBold,
     fontSize: 18,

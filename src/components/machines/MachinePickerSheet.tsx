@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import type {MachineSummary} from '../../services/generatedApi';
+import {IconTile} from '../IconTile';
 import {OptionRow} from '../OptionRow';
 import {PagedList} from '../PagedList';
 import {SearchField} from '../SearchField';
@@ -35,7 +36,14 @@ export function MachinePickerSheet({
     <Sheet isFullHeight {...sheetProps}>
       <SearchField label="Search machines" value={searchText} onChangeText={setSearchText} />
       {children}
-      {onClear && <OptionRow title="All machines" isSelected={!selectedId} onPress={onClear} />}
+      {onClear && (
+        <OptionRow
+          title="All machines"
+          leading={<IconTile icon="apps-outline" />}
+          isSelected={!selectedId}
+          onPress={onClear}
+        />
+      )}
       <PagedList
         isFlush
         query={query}
@@ -44,6 +52,7 @@ export function MachinePickerSheet({
           <OptionRow
             title={machine.name}
             subtitle={machine.locationText}
+            leading={<IconTile icon="grid-outline" />}
             isSelected={machine.id === selectedId}
             onPress={() => onSelect(machine)}
           />

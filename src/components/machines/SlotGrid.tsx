@@ -8,7 +8,7 @@ import {Divider} from '../Divider';
 const CELL_PADDING = 3;
 const MIN_COLUMN_COUNT = 4;
 // The window width per column at which a tile is still a full touch target.
-const MIN_WIDTH_PER_COLUMN = 62;
+const MIN_WIDTH_PER_COLUMN = 60;
 
 interface SlotGridProps<Item> {
   /** In natural order. */

@@ -7,25 +7,29 @@ import {getMachinePin, PinView} from '../../../components/machines/PinView';
 import {Column, Row} from '../../../components/Stack';
 import type {Machine} from '../../../services/generatedApi';
 
-/** The access notes and the pin. Renders nothing for a machine that has neither. */
+/** The access notes, the whole location text and the pin, as far as the machine has them. */
 export function SiteCard({machine}: {machine: Machine}): ReactElement | null {
   const pin = getMachinePin(machine);
-  if (!machine.accessNotes && !pin) {
+  const rows = [
+    {title: 'Access', icon: 'key-outline', text: machine.accessNotes} as const,
+    {title: 'Location', icon: 'map-outline', text: machine.locationText} as const,
+  ].filter(({text}) => text !== '');
+  if (rows.length === 0 && !pin) {
     return null;
   }
   return (
     <Card>
-      {machine.accessNotes ? (
-        <Row gap="md">
-          <IconTile icon="key-outline" />
+      {rows.map(({title, icon, text}) => (
+        <Row key={title} gap="md">
+          <IconTile icon={icon} />
           <Column isFlexible>
-            <AppText variant="bodyStrong">Access</AppText>
+            <AppText variant="bodyStrong">{title}</AppText>
             <AppText selectable variant="secondary" color="textMuted">
-              {machine.accessNotes}
+              {text}
             </AppText>
           </Column>
         </Row>
-      ) : null}
+      ))}
       {pin && <PinView pin={pin} />}
     </Card>
   );

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
 import {COLOR_BY_STOCK_STATE} from '../../../components/machines/FillBar';
+import {SlotProductName} from '../../../components/machines/SlotProductName';
 import {Touchable} from '../../../components/Touchable';
 import type {SlotStatus} from '../../../domain/stock';
 import {selectProductsById} from '../../../features/snapshot/snapshotSelectors';
@@ -23,11 +24,12 @@ export function SlotLevelTile({status, onPress}: SlotLevelTileProps): ReactEleme
   const {slot, estimatedLevel, state} = status;
   const productName = useAppSelector(selectProductsById)[slot.productId ?? '']?.name ?? 'Unused';
   const getHeight = (units: number): `${number}%` => `${(100 * units) / slot.capacity}%`;
+  const levelText = state === 'unused' ? '–' : estimatedLevel;
   const swapLabel = slot.plannedProductId ? ', swap planned' : '';
 
   return (
     <Touchable
-      aria-label={`${slot.code}, ${productName}, ${estimatedLevel} of ${slot.capacity}${swapLabel}`}
+      aria-label={`${slot.code}: ${levelText} ${productName}, holds ${slot.capacity}${swapLabel}`}
       onPress={() => onPress()}
       style={styles.tile}>
       <View style={[styles.gauge, state === 'empty' && styles.empty]}>
@@ -47,13 +49,11 @@ export function SlotLevelTile({status, onPress}: SlotLevelTileProps): ReactEleme
           {slot.code}
         </AppText>
         <AppText variant="subtitle" color={state === 'empty' ? 'danger' : 'text'}>
-          {state === 'unused' ? '–' : estimatedLevel}
+          {levelText}
         </AppText>
         {slot.plannedProductId !== null && <Icon name="swap-horizontal" size={14} />}
       </View>
-      <AppText variant="caption" color="textMuted" align="center" numberOfLines={2}>
-        {productName}
-      </AppText>
+      <SlotProductName name={productName} color="textMuted" />
     </Touchable>
   );
 }

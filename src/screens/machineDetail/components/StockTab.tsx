@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {AddToTodayButton} from '../../../components/kits/AddToTodayButton';
 import {useMachineArchiving} from '../../../components/machines/useMachineArchiving';
 import {Notice} from '../../../components/Notice';
 import {ScrollBody} from '../../../components/ScrollBody';
@@ -22,6 +23,7 @@ export function StockTab({machine, onRefresh}: StockTabProps): ReactElement {
   const {isManager, organization} = useMembership();
   const toggleArchived = useMachineArchiving();
   const status = getMachineStatus(machine, organization, useToday());
+  const hasSlots = machine.slots.length > 0;
   return (
     <ScrollBody onRefresh={onRefresh}>
       {machine.archived && (
@@ -34,12 +36,9 @@ export function StockTab({machine, onRefresh}: StockTabProps): ReactElement {
         />
       )}
       <StatusCard machine={machine} status={status} />
-      {isManager && <ManagerActions machine={machine} />}
-      {status.slots.length > 0 ? (
-        <SlotLevelGrid slots={status.slots} />
-      ) : (
-        <NoSlots machineId={machine.id} />
-      )}
+      {!machine.archived && <AddToTodayButton machineId={machine.id} />}
+      {isManager && hasSlots && <ManagerActions machine={machine} />}
+      {hasSlots ? <SlotLevelGrid slots={status.slots} /> : <NoSlots machineId={machine.id} />}
       <SiteCard machine={machine} />
     </ScrollBody>
   );

@@ -1,29 +1,20 @@
 import type {ReactElement} from 'react';
 
 import {Badge} from '../../../components/Badge';
-import type {IconName} from '../../../components/Icon';
-import {IconTile} from '../../../components/IconTile';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
+import {VisitKindTile} from '../../../components/visits/VisitKindTile';
 import {getDaysSince, getLocalDate} from '../../../domain/dates';
 import {useMembership} from '../../../hooks/useMembership';
 import {useToday} from '../../../hooks/useToday';
 import {useAppNavigation} from '../../../navigation/rootStack';
-import type {VisitKind} from '../../../services/generatedApi';
-import type {Tone} from '../../../theme/colors';
 import {formatTimestamp} from '../../../utils/formatDates';
 import {formatInteger} from '../../../utils/formatNumbers';
 import type {HistoryVisit} from '../history';
 
-// An older visit shows its year instead of its time.
+// An older visit shows its year instead of its weekday.
 const MAX_RECENT_DAYS = 180;
-
-const TILE_BY_KIND: Record<VisitKind, {icon: IconName; tone: Tone}> = {
-  service: {icon: 'checkmark', tone: 'success'},
-  leveling: {icon: 'options-outline', tone: 'accent'},
-  skipped: {icon: 'play-skip-forward', tone: 'neutral'},
-};
 
 function describeOutcome({kind, unitsFilled, skipReason}: HistoryVisit): string {
   switch (kind) {
@@ -40,14 +31,15 @@ export function VisitRow({visit}: {visit: HistoryVisit}): ReactElement {
   const navigation = useAppNavigation();
   const {timeZone} = useMembership().organization;
   const ageInDays = getDaysSince(getLocalDate(visit.completedAt, timeZone), useToday());
-  const dateStyle = ageInDays > MAX_RECENT_DAYS ? 'dayWithYear' : 'dayWithTime';
-  const summary = `${describeOutcome(visit)} · ${visit.driverName ?? 'Former member'}`;
+  const dateStyle = ageInDays > MAX_RECENT_DAYS ? 'dayWithYear' : 'dayWithWeekday';
+  const time = formatTimestamp(visit.completedAt, 'time', timeZone);
+  const summary = `${time} · ${describeOutcome(visit)} · ${visit.driverName ?? 'Former member'}`;
   return (
     <ListGroup>
       <ListRow
         title={formatTimestamp(visit.completedAt, dateStyle, timeZone)}
         subtitle={visit.note ? `${summary}\n“${visit.note}”` : summary}
-        leading={<IconTile {...TILE_BY_KIND[visit.kind]} />}
+        leading={<VisitKindTile kind={visit.kind} />}
         trailing={
           visit.isVoided ? (
             <Badge label="Voided" tone="neutral" icon="ban-outline" />

@@ -38,11 +38,9 @@ interface MachineEditorProps {
 }
 
 function describeSlots(slots: readonly SlotDraft[]): string {
-  if (slots.length === 0) {
-    return 'No slots yet';
-  }
-  const assigned = formatCount(countAssignedSlots(slots), 'has a product', 'have a product');
-  return `${formatCount(slots.length, 'slot')} · ${assigned}`;
+  return slots.length === 0
+    ? 'No slots yet'
+    : `${countAssignedSlots(slots)} of ${formatCount(slots.length, 'slot')} set up`;
 }
 
 export function MachineEditor({

@@ -57,5 +57,5 @@ export function ProductChips({slot, products, onPick, onCreate}: ProductChipsPro
 
 const styles = StyleSheet.create({
   // Cuts the fourth line of chips, which shows that the list scrolls.
-  list: {flexGrow: 0, height: 148},
+  list: {flexGrow: 0, height: 152},
 });

@@ -49,7 +49,6 @@ export function ProductPicker({slots, slot, onPick}: ProductPickerProps): ReactE
     <>
       <SearchField
         label="Search products"
-        placeholder="Search or add a product"
         value={searchText}
         onChangeText={setSearchText}
         accessory={<ScanButton onScan={handleScan} />}

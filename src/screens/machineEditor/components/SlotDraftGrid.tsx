@@ -13,6 +13,7 @@ import {isSwapPlanned, type SlotDraft} from '../../../domain/slotDrafts';
 import {selectProductsById} from '../../../features/snapshot/snapshotSelectors';
 import {useAppSelector} from '../../../hooks/useStore';
 import {spacing} from '../../../theme/metrics';
+import {clampNumber} from '../../../utils/numbers';
 import type {SlotEditor} from '../useSlotEditor';
 import {SlotDraftTile} from './SlotDraftTile';
 
@@ -21,20 +22,25 @@ interface SlotDraftGridProps {
   toolbar: ReactNode;
 }
 
-/** The editor's slots, which scroll to keep the selected one in the middle. */
+/** The editor's slots, which scroll to keep the selected one in view. */
 export function SlotDraftGrid({editor, toolbar}: SlotDraftGridProps): ReactElement {
   const productsById = useAppSelector(selectProductsById);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
   const selectedTileRef = useRef<ComponentRef<typeof View>>(null);
+  const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const selectedCode = editor.selectedSlot?.code;
 
   useEffect(() => {
     if (contentRef.current && viewportHeight > 0) {
-      selectedTileRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) =>
-        scrollViewRef.current?.scrollTo({y: Math.max(top + (height - viewportHeight) / 2, 0)}),
-      );
+      selectedTileRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const margin = Math.min(height, viewportHeight - height) / 2;
+        const minOffset = top + height + margin - viewportHeight;
+        scrollViewRef.current?.scrollTo({
+          y: clampNumber(offsetRef.current, minOffset, top - margin),
+        });
+      });
     }
   }, [selectedCode, viewportHeight]);
 
@@ -61,6 +67,10 @@ export function SlotDraftGrid({editor, toolbar}: SlotDraftGridProps): ReactEleme
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      scrollEventThrottle={100}
+      onScroll={event => {
+        offsetRef.current = event.nativeEvent.contentOffset.y;
+      }}
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}>
       <View ref={contentRef} style={styles.content}>
         {toolbar}

@@ -2,6 +2,7 @@ import {memo, type ReactElement} from 'react';
 
 import {AppText} from '../../../components/AppText';
 import {Icon} from '../../../components/Icon';
+import {SlotProductName} from '../../../components/machines/SlotProductName';
 import {Column, Row} from '../../../components/Stack';
 import {Touchable} from '../../../components/Touchable';
 import {radius, spacing} from '../../../theme/metrics';
@@ -54,9 +55,7 @@ export const SlotDraftTile = memo(function MemoizedSlotDraftTile({
         {productName === null ? (
           <Icon name="add" color={mutedColor} />
         ) : (
-          <AppText variant="caption" color={color} align="center" numberOfLines={2}>
-            {productName}
-          </AppText>
+          <SlotProductName name={productName} color={color} />
         )}
       </Column>
       <AppText variant="caption" color={mutedColor}>
@@ -71,7 +70,6 @@ const useStyles = createStylesHook(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     minHeight: 72,
-    paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.field,

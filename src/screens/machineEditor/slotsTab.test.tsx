@@ -1,0 +1,196 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import type {TestPhone} from '../../../dev/testing/createTestPhone';
+import {createErrorResponse, createJsonResponse} from '../../../dev/testing/FakeBackend';
+import {buildProduct} from '../../../dev/testing/records';
+import {
+  pressControl,
+  renderMachineEditor,
+  renderNewMachine,
+  saveMachine,
+} from '../../../dev/testing/renderMachines';
+
+/** Creates the slots A1, A2, B1 and B2. */
+async function renderNewGrid() {
+  const phone = await renderNewMachine();
+  await pressControl('tab', 'Slots');
+  await fireEvent.changeText(screen.getByLabelText('Rows'), '2');
+  await fireEvent.changeText(screen.getByLabelText('Columns'), '2');
+  await pressControl('button', 'Create 4 slots');
+  return phone;
+}
+
+async function renderVisitedSlot() {
+  const phone = await renderMachineEditor();
+  await pressControl('tab', 'Slots');
+  return phone;
+}
+
+async function scanBarcode({controls}: TestPhone, barcode: string) {
+  await pressControl('button', 'Scan barcode');
+  await screen.findByLabelText('Simulated barcode');
+  await act(() => controls.barcodeScans.emit(barcode));
+}
+
+test('picking a product advances to the next slot', async () => {
+  await renderNewGrid();
+
+  await pressControl('button', 'Lemonade');
+
+  expect(screen.getByRole('radio', {name: 'A1, Lemonade, holds 10'})).not.toBeChecked();
+  expect(screen.getByRole('radio', {name: 'A2, no product, holds 10'})).toBeChecked();
+});
+
+test('a new slot is saved with its capacity, par and opening level', async () => {
+  const phone = await renderNewGrid();
+
+  await fireEvent.changeText(screen.getByLabelText('Capacity'), '12');
+  await pressControl('button', 'Decrease Par');
+  await pressControl('button', 'Increase In it now');
+  await pressControl('button', 'Lemonade');
+
+  expect(await saveMachine(phone)).toHaveProperty('slots.0', {
+    code: 'A1',
+    productId: 'product-2',
+    capacity: 12,
+    par: 11,
+    level: 1,
+  });
+});
+
+test('applying a product to its row continues at the next row', async () => {
+  await renderNewGrid();
+  await pressControl('button', 'Lemonade');
+  await pressControl('radio', /^A1/);
+
+  await pressControl('button', 'Apply to row');
+  await pressControl('button', /Product and numbers/);
+
+  expect(screen.getByRole('radio', {name: /^A2, Lemonade/})).toBeOnTheScreen();
+  expect(screen.getByRole('radio', {name: /^B1, no product/})).toBeChecked();
+});
+
+test('a scanned barcode fills the slot', async () => {
+  await scanBarcode(await renderNewGrid(), '0049000028911');
+
+  expect(screen.getByRole('radio', {name: /^A1, Lemonade/})).toBeOnTheScreen();
+});
+
+test('an unknown barcode creates the slot’s product', async () => {
+  const phone = await renderNewGrid();
+  phone.backend.setRoute('POST /products', () => createJsonResponse(buildProduct({id: 'mints'})));
+  await scanBarcode(phone, '96385074');
+
+  await pressControl('button', 'Add product');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Mints');
+  await fireEvent.changeText(screen.getByLabelText(/^Price/), '1');
+  await pressControl('button', 'Save product');
+
+  expect(await saveMachine(phone)).toHaveProperty('slots.0.productId', 'mints');
+  expect(phone.backend.getRequests('POST /products')[0]?.body.barcode).toBe('96385074');
+});
+
+test('a search without a match names the new product', async () => {
+  await renderNewGrid();
+
+  await fireEvent.changeText(screen.getByLabelText('Search products'), 'Mints');
+  await pressControl('button', 'New product');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mints');
+});
+
+test('a code that differs only in case is refused at its field', async () => {
+  await renderNewGrid();
+
+  await pressControl('button', 'Rename slot A1');
+  await fireEvent.changeText(screen.getByLabelText('Code'), 'b1');
+  await pressControl('button', 'Rename');
+
+  expect(await screen.findByText('Another slot has this code.')).toBeOnTheScreen();
+});
+
+test('an added slot continues the selected slot’s row', async () => {
+  const phone = await renderNewGrid();
+
+  await pressControl('button', 'Add slot');
+  await fireEvent(screen.getByLabelText('Code'), 'submitEditing');
+
+  expect(await saveMachine(phone)).toHaveProperty('slots.2.code', 'A3');
+});
+
+test('changing a visited slot’s product announces a planned swap', async () => {
+  const phone = await renderVisitedSlot();
+
+  await pressControl('button', 'Lemonade');
+
+  expect(screen.getByText('The driver swaps out Cola 330 ml at the next visit.')).toBeOnTheScreen();
+  expect(await saveMachine(phone)).toEqual({
+    slots: [{id: 'slot-1', code: 'A1', productId: 'product-2', capacity: 10, par: 10}],
+  });
+});
+
+test('a swap that is cancelled before saving changes nothing', async () => {
+  const phone = await renderVisitedSlot();
+  await pressControl('button', 'Lemonade');
+
+  await pressControl('button', 'Cancel swap');
+
+  expect(await saveMachine(phone)).toEqual({});
+});
+
+test('a saved slot is removed after a confirmation', async () => {
+  const phone = await renderVisitedSlot();
+
+  await pressControl('button', 'Remove slot A1');
+  await pressControl('button', 'Remove slot');
+
+  expect(await saveMachine(phone)).toEqual({slots: []});
+});
+
+test('leaving with an edited slot asks first', async () => {
+  await renderVisitedSlot();
+  await pressControl('button', 'Increase Capacity');
+
+  await pressControl('button', 'Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+describe('a slot that the server refuses', () => {
+  const MESSAGE = 'This was archived meanwhile. Choose another.';
+
+  async function renderRefusedSlot() {
+    const {backend} = await renderNewGrid();
+    backend.setRoute('POST /machines', () =>
+      createErrorResponse(400, 'does_not_exist', 'slots.3.productId'),
+    );
+    await pressControl('tab', 'Details');
+    await pressControl('button', 'Save');
+    await screen.findByText(MESSAGE);
+  }
+
+  test('is selected', async () => {
+    await renderRefusedSlot();
+
+    expect(screen.getByRole('radio', {name: /^B2/})).toBeChecked();
+  });
+
+  test('loses its error once it is changed', async () => {
+    await renderRefusedSlot();
+
+    await pressControl('button', 'Lemonade');
+
+    expect(screen.queryByText(MESSAGE)).not.toBeOnTheScreen();
+  });
+});
+
+test('a copy that fails to load offers Retry', async () => {
+  const {backend} = await renderNewMachine();
+  backend.setRoute('GET /machines/:id', () => ({status: 500}));
+  await pressControl('tab', 'Slots');
+
+  await pressControl('button', 'Copy from a machine');
+  await pressControl('radio', /Library lobby/);
+
+  expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+});
