@@ -1,9 +1,8 @@
-import type {Machine} from '../../src/services/generatedApi';
 import {createRange} from '../../src/utils/numbers';
 import type {Account, Business, SlotOptions} from '../client/Business';
 import {getTimestampDaysAgo} from '../client/visits';
 import {DRINKS, type ProductRow, SNACKS} from './catalog';
-import {HISTORY_DAYS, uploadHistory} from './history';
+import {type DemoStop, HISTORY_DAYS} from './history';
 import type {Assortment, SiteRow} from './sites';
 
 const COLUMN_COUNT = 6;
@@ -54,52 +53,39 @@ function buildSlots(catalog: Catalog, assortment: Assortment, levelAt: string): 
   );
 }
 
-/** The first stops were served a week ago and are due; the rest spread over the days since. */
-function getDaysSinceLastVisit(stopIndex: number, dueStopCount: number): number {
-  return stopIndex < dueStopCount ? 7 : 1 + ((stopIndex - dueStopCount) % 6);
-}
-
-export interface DemoRoute {
+interface DemoRoute {
   name: string;
   driver: Account;
   sites: SiteRow[];
-  dueStopCount: number;
 }
 
-/** Creates a daily route with its machines and their history. */
+/** Creates a daily route with its machines. */
 export async function createRoute(
   business: Business,
   catalog: Catalog,
-  route: DemoRoute,
-): Promise<void> {
+  {name, driver, sites}: DemoRoute,
+): Promise<DemoStop[]> {
   const products = [...catalog.drinks, ...catalog.snacks];
-  const stops: {machine: Machine; traffic: number; daysSinceLastVisit: number}[] = [];
-  for (const [
-    stopIndex,
-    [name, locationText, assortment, traffic, accessNotes],
-  ] of route.sites.entries()) {
-    const daysSinceLastVisit = getDaysSinceLastVisit(stopIndex, route.dueStopCount);
+  const stops: DemoStop[] = [];
+  for (const [stopIndex, site] of sites.entries()) {
+    const [machineName, locationText, assortment, traffic, daysSinceLastVisit, accessNotes] = site;
     const slots = buildSlots(
       catalog,
       assortment,
       getTimestampDaysAgo(HISTORY_DAYS + daysSinceLastVisit),
     );
-    const machine = await business.addMachine({name, locationText, accessNotes, slots});
-    stops.push({machine, traffic, daysSinceLastVisit});
-  }
-  await business.addRoute(
-    route.driver,
-    stops.map(stop => stop.machine),
-    {name: route.name},
-  );
-
-  for (const [stopIndex, {traffic, ...stop}] of stops.entries()) {
-    await uploadHistory({
-      ...stop,
-      stopIndex,
-      driver: route.driver,
-      getDailyUnits: productId =>
-        (products.find(({id}) => id === productId)?.dailyUnits ?? 0) * traffic,
+    const machine = await business.addMachine({
+      name: machineName,
+      locationText,
+      accessNotes,
+      slots,
     });
+    const dailyUnitsByProductId = new Map(
+      products.map(({id, dailyUnits}) => [id, dailyUnits * traffic]),
+    );
+    stops.push({driver, machine, stopIndex, daysSinceLastVisit, dailyUnitsByProductId});
   }
+  const machines = stops.map(stop => stop.machine);
+  await business.addRoute(driver, machines, {name});
+  return stops;
 }

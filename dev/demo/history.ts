@@ -1,47 +1,45 @@
-/** Simulates the sales of one machine and uploads its weekly visits. */
+/** Simulates the sales of machines and uploads their weekly visits. */
 import {tz} from '@date-fns/tz';
 import {addMinutes, startOfDay, subDays} from 'date-fns';
+import {daysInWeek} from 'date-fns/constants';
 
 import type {Machine} from '../../src/services/generatedApi';
 import type {Account} from '../client/Business';
 import {uploadServiceVisit} from '../client/visits';
 
-export const HISTORY_DAYS = 91;
 export const TIME_ZONE = 'America/New_York';
-const DAYS_BETWEEN_VISITS = 7;
+// One factor for each week of the history, oldest first.
+const WEEKLY_DEMAND = [0.8, 0.84, 0.82, 0.87, 0.9, 0.86, 0.91, 0.95, 0.9, 0.94, 0.97, 0.92, 1.1];
+export const HISTORY_DAYS = WEEKLY_DEMAND.length * daysInWeek;
 const FIRST_STOP_MINUTE = 8 * 60;
 const MINUTES_PER_STOP = 27;
 
-interface HistoryOptions {
+export interface DemoStop {
   driver: Account;
   machine: Machine;
   stopIndex: number;
   daysSinceLastVisit: number;
-  getDailyUnits: (productId: string | null) => number;
+  dailyUnitsByProductId: Map<string | null, number>;
 }
 
-export async function uploadHistory({
-  driver,
-  machine,
-  stopIndex,
-  daysSinceLastVisit,
-  getDailyUnits,
-}: HistoryOptions): Promise<void> {
+function uploadVisit(stop: DemoStop, weeksAgo: number, demandFactor: number): Promise<string> {
+  const counts = stop.machine.slots.map(slot => {
+    const weeklyUnits = (stop.dailyUnitsByProductId.get(slot.productId) ?? 0) * daysInWeek;
+    const noiseFactor = 0.7 + Math.random() * 0.6;
+    return Math.max(slot.capacity - Math.round(weeklyUnits * demandFactor * noiseFactor), 0);
+  });
   const today = startOfDay(new Date(), {in: tz(TIME_ZONE)});
-  const firstVisitAge = daysSinceLastVisit + HISTORY_DAYS - DAYS_BETWEEN_VISITS;
-  for (let age = firstVisitAge; age > 0; age -= DAYS_BETWEEN_VISITS) {
-    // Sales grow by about a fifth over the whole history.
-    const growthFactor = 1 - (0.2 * age) / HISTORY_DAYS;
-    const counts = machine.slots.map(slot => {
-      const noiseFactor = 0.7 + Math.random() * 0.6;
-      const demand =
-        getDailyUnits(slot.productId) * DAYS_BETWEEN_VISITS * growthFactor * noiseFactor;
-      return Math.max(slot.capacity - Math.round(demand), 0);
-    });
-    const completedAt = addMinutes(
-      subDays(today, age),
-      FIRST_STOP_MINUTE + stopIndex * MINUTES_PER_STOP,
-    );
-    await uploadServiceVisit(driver, machine, {counts, completedAt: completedAt.toISOString()});
+  const day = subDays(today, stop.daysSinceLastVisit + weeksAgo * daysInWeek);
+  const completedAt = addMinutes(day, FIRST_STOP_MINUTE + stop.stopIndex * MINUTES_PER_STOP);
+  return uploadServiceVisit(stop.driver, stop.machine, {
+    counts,
+    completedAt: completedAt.toISOString(),
+  });
+}
+
+export async function uploadHistory(stops: DemoStop[]): Promise<void> {
+  for (const [weekIndex, demandFactor] of WEEKLY_DEMAND.entries()) {
+    const weeksAgo = WEEKLY_DEMAND.length - 1 - weekIndex;
+    await Promise.all(stops.map(stop => uploadVisit(stop, weeksAgo, demandFactor)));
   }
 }

@@ -2,7 +2,7 @@ import {ApiClient} from '../client/ApiClient';
 import {Business} from '../client/Business';
 import {requestLinkToken, type ServerUrls} from '../client/signIn';
 import {createCatalog, createRoute} from './fleet';
-import {TIME_ZONE} from './history';
+import {TIME_ZONE, uploadHistory} from './history';
 import {DEMO_LOGINS} from './logins';
 import {CAMPUS_SITES, DOWNTOWN_SITES, INDUSTRIAL_SITES, OPERATOR_SITES} from './sites';
 
@@ -22,34 +22,25 @@ async function createFleetBusiness(urls: ServerUrls): Promise<void> {
     email: 'priya@harbor.example',
     displayName: 'Priya Nair',
   });
-  await createRoute(business, catalog, {
-    name: 'Downtown',
-    driver,
-    sites: DOWNTOWN_SITES,
-    dueStopCount: 5,
-  });
-  await createRoute(business, catalog, {
-    name: 'Industrial park',
-    driver: secondDriver,
-    sites: INDUSTRIAL_SITES,
-    dueStopCount: 1,
-  });
-  await createRoute(business, catalog, {
-    name: 'Campus',
-    driver: secondDriver,
-    sites: CAMPUS_SITES,
-    dueStopCount: 1,
-  });
+  const stopsByRoute = await Promise.all([
+    createRoute(business, catalog, {name: 'Downtown', driver, sites: DOWNTOWN_SITES}),
+    createRoute(business, catalog, {name: 'Docks', driver: secondDriver, sites: INDUSTRIAL_SITES}),
+    createRoute(business, catalog, {name: 'Campus', driver: secondDriver, sites: CAMPUS_SITES}),
+  ]);
+  await uploadHistory(stopsByRoute.flat());
+  await markOlderNotificationsRead(business.manager.api);
+}
+
+async function markOlderNotificationsRead(api: ApiClient): Promise<void> {
+  const {results} = await api.get<{results: {id: string}[]}>('/notifications');
+  await api.patch('/notifications', {read: true});
+  await api.patch('/notifications', {ids: results.slice(0, 3).map(({id}) => id), read: false});
 }
 
 async function createSingleOperator(urls: ServerUrls): Promise<void> {
   const business = await createBusiness(urls, 'Sidekick Snacks', DEMO_LOGINS.operator);
-  await createRoute(business, await createCatalog(business), {
-    name: 'My route',
-    driver: business.manager,
-    sites: OPERATOR_SITES,
-    dueStopCount: 2,
-  });
+  const route = {name: 'My route', driver: business.manager, sites: OPERATOR_SITES};
+  await uploadHistory(await createRoute(business, await createCatalog(business), route));
 }
 
 export async function isDemoDataLoaded(urls: ServerUrls): Promise<boolean> {

@@ -80,11 +80,11 @@ runScript(async () => {
   await startProcesses(serverPort, metroPort);
   try {
     await waitUntilHealthy(urls.apiUrl);
+    await preview.listen();
     if (!(await isDemoDataLoaded(urls))) {
       console.log('Loading the demo business…');
       await loadDemoData(urls);
     }
-    await preview.listen();
     console.log(`\nFillrun is ready: http://127.0.0.1:${previewPort}\n`);
   } catch (error) {
     console.error(error);

@@ -23,10 +23,15 @@ function getOffsetMinutes(timeZone: string, instant: Date): number {
   return hasClockChange ? tzOffset(timeZone, instant) : offset;
 }
 
-export function getLocalDate(timestamp: string | number, timeZone: string): LocalDate {
+/** The date and time on the clocks of `timeZone`, as YYYY-MM-DDTHH:mm. */
+export function getLocalDateTime(timestamp: string | number, timeZone: string): string {
   const instant = new Date(timestamp);
   const offsetMs = getOffsetMinutes(timeZone, instant) * millisecondsInMinute;
-  return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 10);
+  return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 16);
+}
+
+export function getLocalDate(timestamp: string | number, timeZone: string): LocalDate {
+  return getLocalDateTime(timestamp, timeZone).slice(0, 10);
 }
 
 /** Calendar days from `date` to `today`, never below 0. */

@@ -1,7 +1,6 @@
-import {tz} from '@date-fns/tz';
 import {format, parseISO} from 'date-fns';
 
-import type {LocalDate} from '../domain/dates';
+import {getLocalDateTime, type LocalDate} from '../domain/dates';
 
 const PATTERNS = {
   time: 'h:mm a',
@@ -23,5 +22,5 @@ export function formatLocalDate(date: LocalDate, style: DateStyle): string {
 }
 
 export function formatTimestamp(timestamp: string, style: DateStyle, timeZone: string): string {
-  return format(timestamp, PATTERNS[style], {in: tz(timeZone)});
+  return format(parseISO(getLocalDateTime(timestamp, timeZone)), PATTERNS[style]);
 }
