@@ -4,6 +4,7 @@ import type {Machine, Visit} from '../src/services/generatedApi';
 import {expect, test} from './support/fixtures';
 import {launchAppAs, tapButton} from './support/phone';
 import {startRoute} from './support/routes';
+import {expectFigure} from './support/sales';
 import {completeVisit, countSlots, openMachine} from './support/stop';
 
 /** Adds a machine of "Cola 330 ml" at 2.00 to a route of `driver`. */
@@ -120,8 +121,8 @@ test('acceptance 9: leveling changes the levels and not the sales', async ({
   expect(await waitForVisit(business.manager, machine, 2)).toMatchObject({kind: 'leveling'});
   expect(await getLevels(business.manager, machine)).toEqual([6, 1]);
   await launchAppAs(secondPage, business.manager);
-  await expect(secondPage.getByRole('group', {name: 'Revenue: $10.00'})).toBeVisible();
-  await expect(secondPage.getByRole('group', {name: 'Units sold: 5', exact: true})).toBeVisible();
+  await expectFigure(secondPage, 'Revenue: $10.00');
+  await expectFigure(secondPage, 'Units sold: 5');
 });
 
 for (const viewport of [
@@ -175,6 +176,6 @@ test('cash collected at a stop shows beside the revenue in Sales', async ({
 
   await waitForVisit(business.manager, machine);
   await launchAppAs(secondPage, business.manager);
-  await expect(secondPage.getByRole('group', {name: 'Revenue: $10.00'})).toBeVisible();
+  await expectFigure(secondPage, 'Revenue: $10.00');
   await expect(secondPage.getByText('$9.50', {exact: true})).toBeVisible();
 });

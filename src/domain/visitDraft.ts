@@ -1,4 +1,4 @@
-import type {Machine, Slot} from '../services/generatedApi';
+import type {Machine, RemovalReason, Slot} from '../services/generatedApi';
 import {sortSlots} from './slotCodes';
 import {validateVisitLine} from './visitLines';
 
@@ -20,7 +20,7 @@ export interface DraftLine {
   expected: number;
   counted: number;
   removed: number;
-  removalReason: 'expired' | 'damaged' | null;
+  removalReason: RemovalReason | null;
   filled: number;
   /** Null while `filled` is the default. */
   fillChoice: FillChoice | null;
@@ -96,6 +96,15 @@ export function findInvalidSlot(draft: VisitDraft): Slot | undefined {
   });
 }
 
+/** Whether the draft fixes a visit that the server refused. */
+export function isResend(draft: VisitDraft): boolean {
+  return draft.completedAt !== null;
+}
+
+export function getLastEditedSlotId(draft: VisitDraft): string | undefined {
+  return draft.undoStack.at(-1)?.slotId;
+}
+
 export function hasDraftInput(draft: VisitDraft): boolean {
   return (
     getDraftLines(draft).length > 0 ||
@@ -141,7 +150,7 @@ export function applyDraftEdit(
   edit: (draft: VisitDraft) => VisitDraft,
   timestamp: string,
 ): VisitDraft {
-  const hasStarted = draft.completedAt !== null || hasDraftInput(draft);
+  const hasStarted = isResend(draft) || hasDraftInput(draft);
   return {
     ...edit(draft),
     startedAt: hasStarted ? draft.startedAt : timestamp,

@@ -1,11 +1,13 @@
 import {millisecondsInHour} from 'date-fns/constants';
 
-import type {CompletedVisit, CompletedVisitLine} from '../features/localEntries/entryTypes';
+import type {CompletedVisit} from '../features/localEntries/entryTypes';
+import type {VisitLineInputRequest} from '../services/generatedApi';
 import {
   createDraft,
   type DraftLine,
   getDraftLines,
   hasDraftInput,
+  isResend,
   type VisitDraft,
 } from './visitDraft';
 
@@ -14,7 +16,7 @@ const STALE_DRAFT_AGE_MS = 4 * millisecondsInHour;
 /** Whether the draft has been left for so long that the driver is no longer at the machine. */
 export function isDraftStale(draft: VisitDraft, nowMs: number): boolean {
   const ageMs = nowMs - Date.parse(draft.updatedAt);
-  return draft.completedAt === null && hasDraftInput(draft) && ageMs > STALE_DRAFT_AGE_MS;
+  return !isResend(draft) && hasDraftInput(draft) && ageMs > STALE_DRAFT_AGE_MS;
 }
 
 /** A stale draft is dated by its last edit, so that its counts do not override a later visit. */
@@ -25,7 +27,7 @@ export function getCompletionTime(draft: VisitDraft, nowMs: number): string {
   return draft.completedAt ?? new Date(nowMs).toISOString();
 }
 
-function createVisitLine(line: DraftLine): CompletedVisitLine {
+function createVisitLine(line: DraftLine): VisitLineInputRequest {
   return {
     slotId: line.slotId,
     productId: line.productId,
@@ -71,10 +73,11 @@ export function createSkippedVisit(
   };
 }
 
-function createDraftLine(line: CompletedVisitLine): DraftLine {
+function createDraftLine(line: VisitLineInputRequest): DraftLine {
   return {
     ...line,
-    isSwap: line.isSwap ?? line.swappedFromProductId !== null,
+    isSwap: line.isSwap ?? Boolean(line.swappedFromProductId),
+    swappedFromProductId: line.swappedFromProductId ?? null,
     removalReason: line.removalReason ?? null,
     // The driver has left the machine, so a corrected count must not change what was loaded.
     fillChoice: {figure: 'added', value: line.filled},

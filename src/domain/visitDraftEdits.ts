@@ -4,6 +4,7 @@ import {
   type DraftLine,
   type FillChoice,
   findSlot,
+  getLastEditedSlotId,
   getUncountedSlots,
   MAX_PHOTO_COUNT,
   type VisitDraft,
@@ -12,8 +13,8 @@ import {setLine, setStockAnswer} from './visitDraftFills';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
-export type Removal = Pick<DraftLine, 'removed' | 'removalReason'>;
-export type Swap = Pick<DraftLine, 'productId' | 'removed'>;
+type Removal = Pick<DraftLine, 'removed' | 'removalReason'>;
+type Swap = Pick<DraftLine, 'productId' | 'removed'>;
 
 function createLine(draft: VisitDraft, slot: Slot, productId: string): DraftLine {
   return {
@@ -35,7 +36,7 @@ function createLine(draft: VisitDraft, slot: Slot, productId: string): DraftLine
 function applyStep(draft: VisitDraft, slot: Slot, line: DraftLine): VisitDraft {
   const step = {slotId: slot.id, line: draft.linesBySlotId[slot.id] ?? null};
   const undoStack =
-    draft.undoStack.at(-1)?.slotId === slot.id
+    getLastEditedSlotId(draft) === slot.id
       ? draft.undoStack
       : [...draft.undoStack, step].slice(-MAX_UNDO_STEP_COUNT);
   return setLine({...draft, undoStack}, slot, line);
@@ -142,6 +143,11 @@ export function swapProduct(draft: VisitDraft, slot: Slot, {productId, removed}:
   });
 }
 
+/** The expired or damaged units, which stay removed whether or not the slot is swapped. */
+export function getWasteUnits(line: DraftLine | undefined): number {
+  return line?.removalReason ? line.removed : 0;
+}
+
 /** Restores the slot's original product. Its count and its waste stay. */
 export function cancelSwap(draft: VisitDraft, slot: Slot): VisitDraft {
   const line = draft.linesBySlotId[slot.id];
@@ -153,7 +159,7 @@ export function cancelSwap(draft: VisitDraft, slot: Slot): VisitDraft {
     productId,
     isSwap: false,
     swappedFromProductId: null,
-    removed: line?.removalReason ? line.removed : 0,
+    removed: getWasteUnits(line),
     fillChoice: null,
   });
 }

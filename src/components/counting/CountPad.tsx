@@ -11,6 +11,7 @@ import {Icon} from '../Icon';
 import {CountKeys} from './CountKeys';
 import {PadHeader} from './PadHeader';
 import {TwoDigitEntry} from './TwoDigitEntry';
+import {useIsCompact} from './useIsCompact';
 
 interface CountPadProps {
   editor: DraftEditor;
@@ -22,6 +23,7 @@ interface CountPadProps {
 /** Asks for the count of the draft's active slot. Its parent sets the gap between its parts. */
 export function CountPad({editor, onCount, action}: CountPadProps): ReactElement {
   const {haptics} = useDevice();
+  const isCompact = useIsCompact();
   const productsById = useAppSelector(selectProductsById);
   const [typedSlotId, setTypedSlotId] = useState<string | null>(null);
   const {draft} = editor;
@@ -51,7 +53,10 @@ export function CountPad({editor, onCount, action}: CountPadProps): ReactElement
       {slot ? (
         <PadHeader
           title={title}
-          subtitle={`${getProductName(productsById, slot.productId)} · ${slot.level} ${slot.hasVisits ? 'after last visit' : 'at setup'}`}>
+          subtitle={getProductName(productsById, slot.productId)}
+          detail={
+            isCompact || !slot.hasVisits ? `was ${slot.level}` : `${slot.level} after last visit`
+          }>
           {action}
         </PadHeader>
       ) : (

@@ -44,17 +44,17 @@ function KeyButton({label, text, icon, variant, isDisabled, onPress}: PadKey): R
   );
 }
 
-/** Lays `keys` out in rows of six. The last key always takes the bottom right corner. */
-export function KeyGrid({keys}: {keys: PadKey[]}): ReactElement {
+/** Lays `keys` out in rows of six. The last takes the bottom right corner; `footer`, a whole row. */
+export function KeyGrid({keys, footer}: {keys: PadKey[]; footer?: PadKey}): ReactElement {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const rowStyle = [styles.row, useIsCompact() && styles.compactRow];
   const rowCount = Math.ceil(keys.length / KEY_COLUMN_COUNT);
   const emptyCells = createRange(rowCount * KEY_COLUMN_COUNT - keys.length).map(() => undefined);
   const cells = [...keys.slice(0, -1), ...emptyCells, keys.at(-1)];
   return (
     <View style={styles.grid}>
       {createRange(rowCount).map(rowIndex => (
-        <View key={rowIndex} style={[styles.row, isCompact && styles.compactRow]}>
+        <View key={rowIndex} style={rowStyle}>
           {cells
             .slice(rowIndex * KEY_COLUMN_COUNT, (rowIndex + 1) * KEY_COLUMN_COUNT)
             .map((padKey, columnIndex) => (
@@ -64,6 +64,11 @@ export function KeyGrid({keys}: {keys: PadKey[]}): ReactElement {
             ))}
         </View>
       ))}
+      {footer && (
+        <View style={rowStyle}>
+          <KeyButton {...footer} />
+        </View>
+      )}
     </View>
   );
 }
@@ -80,6 +85,6 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radius.field,
     backgroundColor: colors.surfaceRaised,
   },
-  outlined: {borderWidth: 1.5, borderColor: colors.accent, backgroundColor: colors.accentTint},
+  outlined: {borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentTint},
   primary: {backgroundColor: colors.primary},
 }));

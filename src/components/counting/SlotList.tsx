@@ -1,8 +1,8 @@
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {groupSlotsByRow} from '../../domain/slotCodes';
-import type {VisitDraft} from '../../domain/visitDraft';
+import {getDraftLines, getLastEditedSlotId, type VisitDraft} from '../../domain/visitDraft';
 import {isOutOfStock} from '../../domain/visitDraftFills';
 import {selectProductsById} from '../../features/snapshot/snapshotSelectors';
 import {useAppSelector} from '../../hooks/useStore';
@@ -13,7 +13,7 @@ import {Row} from '../Stack';
 import {type SlotControl, SlotControlTitles} from './SlotControls';
 import {SlotRow} from './SlotRow';
 import {useIsCompact} from './useIsCompact';
-import {useScrollToActiveRow} from './useScrollToActiveRow';
+import {useScrollToRow} from './useScrollToRow';
 
 const CODE_COLUMN_MAX_LENGTH = 3;
 
@@ -44,23 +44,25 @@ export function SlotList({
     useIsCompact() || slots.some(slot => slot.code.length > CODE_COLUMN_MAX_LENGTH);
   const activeSlotId = fillSlotId ?? draft.activeSlotId;
   const activeControl = fillSlotId ? 'fill' : 'count';
-  const {scrollRef, contentRef, activeRowRef, ...scrollHandlers} =
-    useScrollToActiveRow(activeSlotId);
+  // A new visit stays at the top until the first tap, so that the header can be read.
+  const [initialUpdatedAt] = useState(draft.updatedAt);
+  const isUntouched = draft.updatedAt === initialUpdatedAt && getDraftLines(draft).length === 0;
+  const visibleSlotId = isUntouched ? undefined : (activeSlotId ?? getLastEditedSlotId(draft));
+  const {scrollRef, contentRef, rowRef, ...scrollHandlers} = useScrollToRow(visibleSlotId);
 
   function renderRow(slot: Slot, index: number, shelfSlots: Slot[]): ReactElement {
     const line = draft.linesBySlotId[slot.id];
-    const isActive = slot.id === activeSlotId;
     return (
       <SlotRow
         key={slot.id}
-        ref={isActive ? activeRowRef : undefined}
+        ref={slot.id === visibleSlotId ? rowRef : undefined}
         kind={draft.kind}
         slot={slot}
         line={line}
         expected={draft.expectedLevels[slot.id] ?? 0}
         isOutOfStock={isOutOfStock(draft, line?.productId ?? slot.productId)}
         productsById={productsById}
-        activeControl={isActive ? activeControl : null}
+        activeControl={slot.id === activeSlotId ? activeControl : null}
         isFirst={index === 0}
         isLast={index === shelfSlots.length - 1}
         isCodeInline={isCodeInline}

@@ -46,7 +46,7 @@ export function TwoDigitEntry({slot, title, onCount, onCancel}: TwoDigitEntryPro
           {digits.padEnd(MAX_DIGIT_COUNT, '_')}
         </AppText>
       </PadHeader>
-      <KeyGrid keys={[...digitKeys, {label: 'Cancel', icon: 'close', onPress: onCancel}]} />
+      <KeyGrid keys={digitKeys} footer={{label: 'Cancel', text: 'Cancel', onPress: onCancel}} />
     </>
   );
 }

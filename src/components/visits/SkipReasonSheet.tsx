@@ -30,7 +30,12 @@ export function SkipReasonSheet({
   onSkip,
   onClose,
 }: SkipReasonSheetProps): ReactElement {
-  const form = useForm({resolver: zodResolver(skipSchema), defaultValues: {reason: ''}});
+  const form = useForm({
+    resolver: zodResolver(skipSchema),
+    defaultValues: {reason: ''},
+    // The keyboard would cover the chips, which are the quicker answer.
+    shouldFocusError: false,
+  });
   const {errors, isDirty, isSubmitting} = form.formState;
   const currentReason = useWatch({control: form.control, name: 'reason'});
 
@@ -63,7 +68,7 @@ export function SkipReasonSheet({
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder="Choose one above or type your own"
+        placeholder="Or type your own"
         maxLength={REASON_MAX_LENGTH}
         enterKeyHint="done"
       />

@@ -2,6 +2,7 @@ import {type ReactElement, useCallback} from 'react';
 
 import {CountPad} from '../../components/counting/CountPad';
 import {SlotList} from '../../components/counting/SlotList';
+import {Divider} from '../../components/Divider';
 import {FormSheet} from '../../components/FormSheet';
 import {Notice} from '../../components/Notice';
 import {Column} from '../../components/Stack';
@@ -59,16 +60,19 @@ export function LevelingDraftSheet({initialDraft, onClose}: LevelingDraftSheetPr
         onPress: saveLevels,
       }}
       onClose={discardDraft}>
-      <SlotList
-        draft={draft}
-        onPress={activateSlot}
-        header={
-          <Notice
-            tone="accent"
-            message="Leveling records no sales and adds no stock. Slots you don’t count stay as they are."
-          />
-        }
-      />
+      <Column isFlexible>
+        <SlotList
+          draft={draft}
+          onPress={activateSlot}
+          header={
+            <Notice
+              tone="accent"
+              message="Leveling records no sales and adds no stock. Slots you don’t count stay as they are."
+            />
+          }
+        />
+        <Divider />
+      </Column>
       <Column gap="sm">
         <CountPad
           editor={editor}

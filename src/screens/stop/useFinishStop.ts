@@ -1,6 +1,7 @@
 import {useStore} from 'react-redux';
 
 import {getNextStop} from '../../domain/kitStops';
+import {isResend} from '../../domain/visitDraft';
 import type {CompletedVisit} from '../../features/localEntries/entryTypes';
 import {selectKit} from '../../features/snapshot/snapshotSelectors';
 import type {DraftEditor} from '../../features/visits/useDraftEditor';
@@ -18,8 +19,8 @@ export function useFinishStop({draft, submitVisit}: DraftEditor): FinishStop {
   const showToast = useToast();
 
   function leaveStop(): void {
-    const isResend = draft.completedAt !== null;
-    const kit = draft.kitId && !isResend ? selectKit(store.getState(), draft.kitId) : undefined;
+    const kit =
+      draft.kitId && !isResend(draft) ? selectKit(store.getState(), draft.kitId) : undefined;
     const nextStop = kit && getNextStop(kit, draft.machine.id);
     if (!kit) {
       navigation.goBack();

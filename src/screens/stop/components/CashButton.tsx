@@ -58,7 +58,7 @@ export function CashButton({editor, size}: {editor: DraftEditor; size: number}):
             : 'Cash collected'
         }
         size={size}
-        badgeCount={cashCollected ? 1 : 0}
+        variant={cashCollected ? 'primary' : 'secondary'}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <CashSheet editor={editor} onClose={() => setIsEditing(false)} />}

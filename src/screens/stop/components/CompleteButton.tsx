@@ -1,7 +1,12 @@
 import {type ReactElement, useState} from 'react';
 
 import {Button} from '../../../components/Button';
-import {findInvalidSlot, getUncountedSlots, type VisitDraft} from '../../../domain/visitDraft';
+import {
+  findInvalidSlot,
+  getUncountedSlots,
+  isResend,
+  type VisitDraft,
+} from '../../../domain/visitDraft';
 import {createVisitFromDraft, getCompletionTime} from '../../../domain/visitDraftConversion';
 import {getShortages} from '../../../domain/visitDraftFills';
 import type {DraftEditor} from '../../../features/visits/useDraftEditor';
@@ -44,7 +49,7 @@ export function CompleteButton({editor, actions, isCompact}: CompleteButtonProps
   return (
     <>
       <Button
-        label={draft.completedAt === null ? 'Complete visit' : 'Resend visit'}
+        label={isResend(draft) ? 'Resend visit' : 'Complete visit'}
         isFlexible
         isCompact={isCompact}
         isDisabled={submitStatus === 'submitting'}

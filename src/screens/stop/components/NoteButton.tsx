@@ -19,7 +19,7 @@ export function NoteButton({editor, size}: {editor: DraftEditor; size: number}):
         icon={hasNote ? 'create' : 'create-outline'}
         label={hasNote ? 'Edit note' : 'Add note'}
         size={size}
-        badgeCount={Number(hasNote)}
+        variant={hasNote ? 'primary' : 'secondary'}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (

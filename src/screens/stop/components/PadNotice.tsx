@@ -1,18 +1,16 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import {AppText} from '../../../components/AppText';
-import {Chip} from '../../../components/Chip';
 import {Notice} from '../../../components/Notice';
-import {Column, Row} from '../../../components/Stack';
-import {findSlot, type VisitDraft} from '../../../domain/visitDraft';
-import {isOutOfStock, setStockAnswer, type StockAnswer} from '../../../domain/visitDraftFills';
-import {getNewLevel} from '../../../domain/visitLines';
+import type {VisitDraft} from '../../../domain/visitDraft';
+import {isDraftStale} from '../../../domain/visitDraftConversion';
 import type {DraftEditor} from '../../../features/visits/useDraftEditor';
 import {WRITE_FAILED_MESSAGE} from '../../../features/visits/visitMessages';
-import type {Slot} from '../../../services/generatedApi';
-import {radius, spacing} from '../../../theme/metrics';
-import {createStylesHook} from '../../../theme/useTheme';
+import {useDevice} from '../../../hooks/useDevice';
+import {useMembership} from '../../../hooks/useMembership';
+import {formatTimestamp} from '../../../utils/formatDates';
 import type {SlotActions} from '../useSlotActions';
+import {DiscardDraftSheet} from './DiscardDraftSheet';
+import {StockNotice} from './StockNotice';
 
 const NEXT_STEP_BY_ACTION = {
   fill: 'then set its fill',
@@ -20,10 +18,19 @@ const NEXT_STEP_BY_ACTION = {
   remove: 'bad ones included',
 };
 
-/** The counted slot that the pad points at, or else the slot that was edited last. */
-function findLatestSlot(draft: VisitDraft): Slot | undefined {
-  const isActiveSlotCounted = draft.activeSlotId && draft.linesBySlotId[draft.activeSlotId];
-  return findSlot(draft, isActiveSlotCounted ? draft.activeSlotId : draft.undoStack.at(-1)?.slotId);
+function StaleDraftNotice({draft}: {draft: VisitDraft}): ReactElement {
+  const {timeZone} = useMembership().organization;
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="warning"
+        message={`Unfinished visit from ${formatTimestamp(draft.updatedAt, 'dayWithTime', timeZone)}.`}
+        action={{label: 'Discard', onPress: () => setIsConfirming(true)}}
+      />
+      {isConfirming && <DiscardDraftSheet draft={draft} onCancel={() => setIsConfirming(false)} />}
+    </>
+  );
 }
 
 interface PadNoticeProps {
@@ -31,48 +38,9 @@ interface PadNoticeProps {
   actions: SlotActions;
 }
 
-function StockNotice({editor: {draft, editDraft}, actions}: PadNoticeProps): ReactElement | null {
-  const styles = useStyles();
-  const slot = findLatestSlot(draft);
-  const line = slot && draft.linesBySlotId[slot.id];
-  if (!slot || !line) {
-    return null;
-  }
-
-  if (line.shortage > 0) {
-    const saveAnswer = (answer: StockAnswer): VisitDraft =>
-      editDraft(current => setStockAnswer(current, line.productId, answer));
-    return (
-      <Row gap="xs" style={styles.shortage}>
-        <Column isFlexible role="alert">
-          <AppText variant="badge" color="warning">
-            Running out
-          </AppText>
-          <AppText variant="caption" color="warning">
-            {slot.code}: kit has {line.filled - line.shortage} of {line.filled}
-          </AppText>
-        </Column>
-        <Chip label="None left" onPress={() => saveAnswer('noneLeft')} />
-        <Chip label="Got more" onPress={() => saveAnswer('hasSpares')} />
-      </Row>
-    );
-  }
-
-  const level = getNewLevel(line);
-  if (isOutOfStock(draft, line.productId) && level < slot.capacity) {
-    return (
-      <Notice
-        tone="warning"
-        message={`${slot.code} stays at ${level} of ${slot.capacity}.`}
-        action={{label: 'Swap it', onPress: () => actions.startAction(slot, 'swap')}}
-      />
-    );
-  }
-  return null;
-}
-
 /** The one message above the pad. */
 export function PadNotice({editor, actions}: PadNoticeProps): ReactElement | null {
+  const {clock} = useDevice();
   const {openAction, pendingAction} = actions;
   if (pendingAction) {
     const {slot, type} = pendingAction;
@@ -83,14 +51,8 @@ export function PadNotice({editor, actions}: PadNoticeProps): ReactElement | nul
   if (editor.submitStatus === 'failed') {
     return <Notice tone="danger" message={WRITE_FAILED_MESSAGE} />;
   }
+  if (isDraftStale(editor.draft, clock.getTime())) {
+    return <StaleDraftNotice draft={editor.draft} />;
+  }
   return openAction?.type === 'fill' ? null : <StockNotice editor={editor} actions={actions} />;
 }
-
-const useStyles = createStylesHook(colors => ({
-  shortage: {
-    padding: spacing.xs,
-    paddingLeft: spacing.md,
-    borderRadius: radius.field,
-    backgroundColor: colors.warningTint,
-  },
-}));

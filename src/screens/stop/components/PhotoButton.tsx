@@ -19,6 +19,7 @@ export function PhotoButton({editor, size}: {editor: DraftEditor; size: number})
         icon={photoCount > 0 ? 'camera' : 'camera-outline'}
         label={photoCount > 0 ? `Photos: ${photoCount}` : 'Photos'}
         size={size}
+        variant={photoCount > 0 ? 'primary' : 'secondary'}
         badgeCount={photoCount}
         onPress={() => setOpenView('camera')}
       />

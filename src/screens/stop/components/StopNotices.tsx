@@ -1,38 +1,42 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Notice} from '../../../components/Notice';
 import {Column} from '../../../components/Stack';
 import type {VisitDraft} from '../../../domain/visitDraft';
-import {isDraftStale} from '../../../domain/visitDraftConversion';
 import {selectMachine} from '../../../features/snapshot/snapshotSelectors';
-import {useDevice} from '../../../hooks/useDevice';
+import {selectLocalVisit} from '../../../features/uploads/uploadSelectors';
 import {useMembership} from '../../../hooks/useMembership';
 import {useAppSelector} from '../../../hooks/useStore';
 import {spacing} from '../../../theme/metrics';
-import {formatTimestamp} from '../../../utils/formatDates';
-import {DiscardButton} from './DiscardButton';
+import {describeRefusal} from '../../uploads/refusalReasons';
 
 /** What the driver should read before the first slot. */
-export function StopNotices({initialDraft}: {initialDraft: VisitDraft}): ReactElement | null {
-  const {clock} = useDevice();
-  const {isManager, organization} = useMembership();
-  const {machine, updatedAt} = initialDraft;
-  const [isStale] = useState(() => isDraftStale(initialDraft, clock.getTime()));
+export function StopNotices({draft: {id, machine}}: {draft: VisitDraft}): ReactElement | null {
+  const {isManager} = useMembership();
+  const visit = useAppSelector(state => selectLocalVisit(state, id));
+  const isRefused = visit?.syncState === 'failed';
+  // A manager may visit any machine, so for them only an archived one is off the route.
   const isOffRoute = useAppSelector(
     state => selectMachine(state, machine.id)?.archived ?? !isManager,
   );
   const hasSlots = machine.slots.length > 0;
 
-  if (hasSlots && !isStale && !isOffRoute && !machine.accessNotes) {
+  if (hasSlots && !isRefused && !isOffRoute && !machine.accessNotes) {
     return null;
   }
   return (
     <Column gap="sm" style={styles.notices}>
+      {isRefused && (
+        <Notice
+          tone="warning"
+          message={describeRefusal({collection: 'visits', id, entry: visit})}
+        />
+      )}
       {machine.accessNotes ? (
         <Notice tone="accent" icon="key" message={machine.accessNotes} />
       ) : null}
-      {isOffRoute && (
+      {isOffRoute && !isRefused && (
         <Notice
           tone="warning"
           message="This machine is no longer on your route. You can still complete this visit."
@@ -43,15 +47,6 @@ export function StopNotices({initialDraft}: {initialDraft: VisitDraft}): ReactEl
           tone="accent"
           message="This machine has no slots yet. You can still record photos, a note and cash."
         />
-      )}
-      {isStale && (
-        <>
-          <Notice
-            tone="warning"
-            message={`These entries are from ${formatTimestamp(updatedAt, 'dayWithTime', organization.timeZone)}. Complete that visit as it is, or discard it to count again.`}
-          />
-          <DiscardButton draft={initialDraft} />
-        </>
       )}
     </Column>
   );

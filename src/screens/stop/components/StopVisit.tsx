@@ -8,37 +8,22 @@ import {
   getCountableSlots,
   getDraftLines,
   hasDraftInput,
+  isResend,
   type VisitDraft,
 } from '../../../domain/visitDraft';
-import {selectKit} from '../../../features/snapshot/snapshotSelectors';
 import {useDraftEditor} from '../../../features/visits/useDraftEditor';
 import {getProgressLabel} from '../../../features/visits/visitMessages';
-import {useMembership} from '../../../hooks/useMembership';
-import {useAppSelector} from '../../../hooks/useStore';
 import {spacing} from '../../../theme/metrics';
-import {formatTimestamp} from '../../../utils/formatDates';
 import {formatInteger} from '../../../utils/formatNumbers';
 import {sumBy} from '../../../utils/numbers';
 import {useSlotActions} from '../useSlotActions';
+import {useStopSubtitle} from '../useStopSubtitle';
 import {DiscardButton} from './DiscardButton';
 import {RemoveSheet} from './RemoveSheet';
 import {SkipButton} from './SkipButton';
 import {StopNotices} from './StopNotices';
 import {StopPanel} from './StopPanel';
 import {SwapSheet} from './SwapSheet';
-
-function useStopSubtitle({machine, kitId, completedAt}: VisitDraft): string {
-  const {timeZone} = useMembership().organization;
-  const stops = useAppSelector(state => (kitId ? selectKit(state, kitId)?.stops : undefined)) ?? [];
-  if (completedAt) {
-    return `Fixing the visit of ${formatTimestamp(completedAt, 'dayWithTime', timeZone)}`;
-  }
-  const stopIndex = stops.findIndex(stop => stop.machineId === machine.id);
-  const position = stopIndex < 0 ? 'Unplanned' : `Stop ${stopIndex + 1} of ${stops.length}`;
-  return machine.lastVisitAt
-    ? `${position} · last visit ${formatTimestamp(machine.lastVisitAt, 'day', timeZone)}`
-    : `${position} · first visit`;
-}
 
 export function StopVisit({initialDraft}: {initialDraft: VisitDraft}): ReactElement {
   const editor = useDraftEditor(initialDraft);
@@ -53,7 +38,7 @@ export function StopVisit({initialDraft}: {initialDraft: VisitDraft}): ReactElem
     <Screen
       title={draft.machine.name}
       subtitle={subtitle}
-      actions={draft.completedAt === null && <SkipButton editor={editor} />}
+      actions={!isResend(draft) && <SkipButton editor={editor} />}
       headerContent={
         <HeaderProgress
           label={getProgressLabel(draft)}
@@ -67,7 +52,7 @@ export function StopVisit({initialDraft}: {initialDraft: VisitDraft}): ReactElem
         fillSlotId={openAction?.type === 'fill' ? openAction.slot.id : undefined}
         onPress={startAction}
         gutter={gutter}
-        header={<StopNotices initialDraft={initialDraft} />}
+        header={<StopNotices draft={draft} />}
         footer={hasDraftInput(draft) && <DiscardButton draft={draft} />}
       />
       <StopPanel editor={editor} actions={actions} />

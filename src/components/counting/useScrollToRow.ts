@@ -9,20 +9,20 @@ const PREVIOUS_ROW_HEIGHT = 100;
 
 type ViewRef = RefObject<ComponentRef<typeof View> | null>;
 
-interface ActiveRowScroll {
+interface RowScroll {
   scrollRef: RefObject<ComponentRef<typeof ScrollView> | null>;
   contentRef: ViewRef;
-  activeRowRef: ViewRef;
+  rowRef: ViewRef;
   onLayout: (event: LayoutChangeEvent) => void;
   onContentSizeChange: (width: number, height: number) => void;
 }
 
-/** Keeps the row with `activeRowRef` in view when `activeKey` or the list's size changes. */
-export function useScrollToActiveRow(activeKey: string | null): ActiveRowScroll {
+/** Keeps the row with `rowRef` in view when `rowKey` or the list's size changes. */
+export function useScrollToRow(rowKey: string | undefined): RowScroll {
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef: ViewRef = useRef(null);
-  const activeRowRef: ViewRef = useRef(null);
+  const rowRef: ViewRef = useRef(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
@@ -30,18 +30,18 @@ export function useScrollToActiveRow(activeKey: string | null): ActiveRowScroll 
     if (!contentRef.current || viewportHeight === 0) {
       return;
     }
-    activeRowRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    rowRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const freeHeight = Math.max(viewportHeight - height, 0);
       const heightAbove = Math.min(Math.max(freeHeight / 2, PREVIOUS_ROW_HEIGHT), freeHeight);
       const y = clampNumber(top - heightAbove, 0, contentHeight);
       scrollRef.current?.scrollTo({y, animated: !isMotionReduced});
     });
-  }, [activeKey, contentHeight, isMotionReduced, viewportHeight]);
+  }, [rowKey, contentHeight, isMotionReduced, viewportHeight]);
 
   return {
     scrollRef,
     contentRef,
-    activeRowRef,
+    rowRef,
     onLayout: event => setViewportHeight(event.nativeEvent.layout.height),
     onContentSizeChange: (_width, height) => setContentHeight(height),
   };
