@@ -1,9 +1,9 @@
-from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import Member
@@ -30,7 +30,8 @@ def create_route(*, organization_id: UUID, name: str, weekdays: list[int], **fie
 def update_route(*, route: Route, machine_ids: list[UUID] | None = None, **fields: Any) -> Route:
     """Save the route, and force a full sync for each driver who gains or loses machines."""
     # Members are locked before routes, the order in which a deactivation locks them.
-    _lock_members([route.driver_id, fields.get("driver_id")])
+    drivers = _get_drivers(route.driver_id, fields.get("driver_id"))
+    list(drivers.select_for_update(no_key=True).order_by("id"))
     route = Route.objects.select_for_update(no_key=True).get(id=route.id)
     previous = _get_assignment(route)
 
@@ -47,7 +48,7 @@ def update_route(*, route: Route, machine_ids: list[UUID] | None = None, **field
     publish_changes(
         route.organization_id,
         Route.objects.filter(id=route.id),
-        Member.objects.filter(id__in=affected_driver_ids),
+        _get_drivers(*affected_driver_ids),
     )
     return route
 
@@ -62,8 +63,8 @@ def unassign_driver(*, member: Member) -> None:
     member.routes.update(driver=None)
 
 
-def _lock_members(member_ids: Iterable[UUID | None]) -> None:
-    list(Member.objects.filter(id__in=member_ids).select_for_update(no_key=True).order_by("id"))
+def _get_drivers(*driver_ids: UUID | None) -> QuerySet[Member]:
+    return Member.objects.filter(id__in=[driver_id for driver_id in driver_ids if driver_id])
 
 
 def _get_assignment(route: Route) -> Assignment:

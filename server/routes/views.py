@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db.models import Q
 from django.db.models.functions import Lower
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -9,6 +8,7 @@ from rest_framework.response import Response
 
 from accounts.permissions import IsManagerOrReadOnly, IsMember
 from core.scoping import ScopedViewSet
+from core.search import build_search_filter
 from core.serializers import validate_body, validate_query
 from routes.kits import save_kit
 from routes.models import Kit, Route
@@ -33,7 +33,7 @@ class RouteViewSet(ScopedViewSet[Route]):
     def list(self, request: Request) -> Response:
         query = validate_query(RouteQuerySerializer, request)
         routes = self.get_queryset().filter(
-            Q(name__icontains=query["search"]) | Q(driver__display_name__icontains=query["search"]),
+            build_search_filter(query["search"], "name", "driver__display_name"),
             archived=query["archived"],
         )
         routes = prefetch_route_summaries(routes, self.member.organization.get_today())

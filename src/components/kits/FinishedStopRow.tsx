@@ -5,11 +5,11 @@ import {useMembership} from '../../hooks/useMembership';
 import {useAppNavigation} from '../../navigation/rootStack';
 import {formatTimestamp} from '../../utils/formatDates';
 import {formatInteger} from '../../utils/formatNumbers';
-import {IconTile} from '../IconTile';
 import {ListRow} from '../ListRow';
 import type {ListSection} from '../SectionedList';
 import {SyncBadge} from '../sync/SyncBadge';
 import {Touchable} from '../Touchable';
+import {VisitKindTile} from '../visits/VisitKindTile';
 
 function describeStop({outcome, visit}: FinishedStop, timeZone: string): string {
   if (outcome === 'skipped') {
@@ -33,7 +33,7 @@ function FinishedStopRow({stop}: {stop: FinishedStop}): ReactElement {
       navigation.navigate('Uploads');
     } else if (isSkipped) {
       navigation.navigate('Stop', {machineId, kitId});
-    } else if (visit?.syncState === 'synced') {
+    } else if (visit) {
       navigation.navigate('VisitDetail', {visitId: visit.id});
     } else {
       navigation.navigate('MachineDetail', {machineId});
@@ -45,13 +45,7 @@ function FinishedStopRow({stop}: {stop: FinishedStop}): ReactElement {
       <ListRow
         title={machine?.name ?? 'Machine no longer on this route'}
         subtitle={describeStop(stop, timeZone)}
-        leading={
-          isSkipped ? (
-            <IconTile icon="play-skip-forward" tone="neutral" />
-          ) : (
-            <IconTile icon="checkmark" tone="success" />
-          )
-        }
+        leading={<VisitKindTile kind={isSkipped ? 'skipped' : 'service'} />}
         trailing={visit && <SyncBadge syncState={visit.syncState} />}
       />
     </Touchable>

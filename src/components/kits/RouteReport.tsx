@@ -69,12 +69,14 @@ function TotalsCard({progress}: {progress: KitProgress}): ReactElement {
   );
 }
 
-function buildStockSection({remainingStock}: KitProgress): ListSection {
+function buildStockSection({finishedStops, remainingStock}: KitProgress): ListSection {
+  // The fills of a visit from another phone are unknown here.
+  const isStockKnown = finishedStops.every(stop => stop.outcome === 'skipped' || stop.visit);
   return {
     key: 'stock',
     title: 'Left in your kit',
     isGrouped: true,
-    rows: remainingStock.map(({product, qty}) => ({
+    rows: (isStockKnown ? remainingStock : []).map(({product, qty}) => ({
       key: product.id,
       render: () => (
         <ListRow

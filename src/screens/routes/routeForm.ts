@@ -1,13 +1,18 @@
+import {shallowEqual} from 'react-redux';
 import {z} from 'zod';
 
-import type {RouteDetail, RouteInputRequest} from '../../services/generatedApi';
+import type {
+  PatchedRouteInputRequest,
+  RouteDetail,
+  RouteInputRequest,
+} from '../../services/generatedApi';
 
 const MAX_ROUTE_MACHINES = 500;
 
 export const routeSchema = z.object({
   name: z.string().trim().min(1, 'Enter a name.'),
   driver: z.object({uid: z.string(), displayName: z.string()}).nullable(),
-  weekdays: z.array(z.number()).min(1, 'Choose at least one day.'),
+  weekdays: z.array(z.number()),
   machines: z
     .array(
       z.object({id: z.string(), name: z.string(), locationText: z.string(), archived: z.boolean()}),
@@ -36,4 +41,17 @@ export function getRouteInput(values: RouteFormValues): RouteInputRequest {
     weekdays: values.weekdays,
     machineIds: values.machines.map(machine => machine.id),
   };
+}
+
+/** Leaves out what was not edited, so that a save keeps another manager's change to it. */
+export function getRouteChanges(
+  initialValues: RouteFormValues,
+  values: RouteFormValues,
+): PatchedRouteInputRequest {
+  const initialInput: Record<string, unknown> = getRouteInput(initialValues);
+  return Object.fromEntries(
+    Object.entries(getRouteInput(values)).filter(
+      ([key, value]) => !shallowEqual(value, initialInput[key]),
+    ),
+  );
 }

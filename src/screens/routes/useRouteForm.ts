@@ -11,7 +11,7 @@ import {
   useCreateRouteMutation,
   useUpdateRouteMutation,
 } from '../../services/generatedApi';
-import {getRouteInput, type RouteFormValues, routeSchema} from './routeForm';
+import {getRouteChanges, getRouteInput, type RouteFormValues, routeSchema} from './routeForm';
 
 const ERROR_MESSAGES = {does_not_exist: 'That driver is no longer active. Choose another one.'};
 
@@ -22,13 +22,16 @@ interface RouteFormState {
   toggleArchived: (route: RouteDetail) => Promise<void>;
 }
 
-/** Closes the editor after a save, an archive or a restore. Without `route`, a save creates one. */
+/** Closes the editor once a request leaves nothing unsaved. Without `route`, a save creates one. */
 export function useRouteForm(defaultValues: RouteFormValues, route?: RouteDetail): RouteFormState {
   const navigation = useAppNavigation();
   const showToast = useToast();
   const [createRoute] = useCreateRouteMutation();
   const [updateRoute] = useUpdateRouteMutation();
+  // A refetch changes `defaultValues`, but the form keeps those of its first render.
+  const [initialValues] = useState(defaultValues);
   const form = useForm({resolver: zodResolver(routeSchema), defaultValues});
+  const {isDirty} = form.formState;
   const [isSaved, setIsSaved] = useState(false);
 
   // Navigates after the render that turns the DiscardGuard off.
@@ -39,10 +42,12 @@ export function useRouteForm(defaultValues: RouteFormValues, route?: RouteDetail
   }, [isSaved, navigation]);
 
   const submitForm = form.handleSubmit(async values => {
-    const input = getRouteInput(values);
     const {error} = await (route
-      ? updateRoute({id: route.id, patchedRouteInputRequest: input})
-      : createRoute({routeInputRequest: input}));
+      ? updateRoute({
+          id: route.id,
+          patchedRouteInputRequest: getRouteChanges(initialValues, values),
+        })
+      : createRoute({routeInputRequest: getRouteInput(values)}));
     if (error) {
       form.setError('root', {message: getErrorMessage(error, ERROR_MESSAGES)});
       return;
@@ -53,8 +58,8 @@ export function useRouteForm(defaultValues: RouteFormValues, route?: RouteDetail
 
   const toggleArchived = useArchiveWithUndo(async (id, archived) => {
     await updateRoute({id, patchedRouteInputRequest: {archived}}).unwrap();
-    setIsSaved(true);
+    setIsSaved(!isDirty);
   });
 
-  return {form, hasUnsavedChanges: form.formState.isDirty && !isSaved, submitForm, toggleArchived};
+  return {form, hasUnsavedChanges: isDirty && !isSaved, submitForm, toggleArchived};
 }

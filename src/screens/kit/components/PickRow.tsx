@@ -44,10 +44,7 @@ export const PickRow = memo(
           style={styles.checkbox}>
           <CheckMark isChecked={line.picked} />
           <Column isFlexible>
-            <AppText
-              variant="bodyStrong"
-              color={line.picked ? 'textMuted' : 'text'}
-              numberOfLines={3}>
+            <AppText variant="bodyStrong" color={line.picked ? 'textMuted' : 'text'}>
               {product.name}
             </AppText>
             {description ? (

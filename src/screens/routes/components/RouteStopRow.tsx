@@ -28,7 +28,7 @@ export function RouteStopRow({machine, stopNumber, onPress}: RouteStopRowProps):
     <Card style={styles.card}>
       <Animated.View style={[styles.dragOutline, dragOpacity]} />
       <Touchable
-        aria-label={`Stop ${stopNumber}: ${machine.name}`}
+        accessibilityHint="Moves or removes this stop"
         onPress={() => onPress()}
         style={styles.button}>
         <IconTile text={String(stopNumber)} />

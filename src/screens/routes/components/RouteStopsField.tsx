@@ -59,7 +59,7 @@ export function RouteStopsField({control, scrollRef}: RouteStopsFieldProps): Rea
       <AppText variant="secondary" color="textMuted" align="center">
         {machines.length === 0
           ? 'No stops yet. Add machines in the order that you drive to them.'
-          : 'Drag a handle to reorder. Tap a stop to move or remove it.'}
+          : 'Drag to reorder, or tap a stop to move or remove it.'}
       </AppText>
       {isPickerOpen && (
         <MachineMultiPickerSheet

@@ -6,7 +6,6 @@ import {Notice} from '../../../components/Notice';
 import {PagedList} from '../../../components/PagedList';
 import {Sheet} from '../../../components/Sheet';
 import type {PagedQuery} from '../../../hooks/usePagedQuery';
-import {useAppNavigation} from '../../../navigation/rootStack';
 import type {MachineSummary} from '../../../services/generatedApi';
 import {formatCount} from '../../../utils/formatNumbers';
 import {AddToRouteSheet} from './AddToRouteSheet';
@@ -16,16 +15,9 @@ interface UnroutedMachinesNoticeProps {
 }
 
 export function UnroutedMachinesNotice({machines}: UnroutedMachinesNoticeProps): ReactElement {
-  const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const [selectedMachine, setSelectedMachine] = useState<MachineSummary | null>(null);
   const subject = formatCount(machines.items.length, 'machine is', 'machines are');
-
-  function openNewRoute(): void {
-    setSelectedMachine(null);
-    setIsOpen(false);
-    navigation.navigate('RouteEditor', {});
-  }
 
   return (
     <>
@@ -54,11 +46,7 @@ export function UnroutedMachinesNotice({machines}: UnroutedMachinesNoticeProps):
             emptyState={<NoMachinesFound searchText="" />}
           />
           {selectedMachine && (
-            <AddToRouteSheet
-              machine={selectedMachine}
-              onAddRoute={openNewRoute}
-              onClose={() => setSelectedMachine(null)}
-            />
+            <AddToRouteSheet machine={selectedMachine} onClose={() => setSelectedMachine(null)} />
           )}
         </Sheet>
       )}

@@ -18,9 +18,13 @@ function toggleWeekday(weekdays: number[], weekday: number): number[] {
 
 export function WeekdaysField({control}: {control: Control<RouteFormValues>}): ReactElement {
   const styles = useStyles();
-  const {field, fieldState} = useController({control, name: 'weekdays'});
+  const {field} = useController({control, name: 'weekdays'});
   return (
-    <Field label="Days" error={fieldState.error?.message}>
+    <Field
+      label="Days"
+      hint={
+        field.value.length === 0 ? 'With no fixed day, the driver opens it when needed.' : undefined
+      }>
       <Row gap="xs">
         {WEEKDAY_NAMES.map((name, index) => {
           const weekday = index + 1;

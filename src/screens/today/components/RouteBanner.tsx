@@ -46,14 +46,14 @@ export function RouteBanner({day, today, onPress}: RouteBannerProps): ReactEleme
           {description}
         </AppText>
       </Column>
-      {onPress && <Icon name="chevron-expand" color="onHeader" />}
+      {onPress && <Icon name="chevron-down" color="onHeader" />}
     </Row>
   );
   if (!onPress) {
     return banner;
   }
   return (
-    <Touchable aria-label={`Switch route. ${day.route.name}: ${description}`} onPress={onPress}>
+    <Touchable accessibilityHint="Switches to another route" onPress={onPress}>
       {banner}
     </Touchable>
   );

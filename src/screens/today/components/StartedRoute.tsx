@@ -7,21 +7,22 @@ import {FloatingSpacer} from '../../../components/FloatingSpacer';
 import {IconTile} from '../../../components/IconTile';
 import {buildFinishedSection} from '../../../components/kits/FinishedStopRow';
 import {MachineCard} from '../../../components/machines/MachineCard';
+import {Notice} from '../../../components/Notice';
 import {type ListSection, SectionedList} from '../../../components/SectionedList';
 import {Row} from '../../../components/Stack';
 import {TextButton} from '../../../components/TextButton';
-import {TotalBar} from '../../../components/TotalBar';
 import type {LocalDate} from '../../../domain/dates';
 import {getPendingStops} from '../../../domain/kitStops';
 import {selectRouteMachines} from '../../../features/kits/kitSelectors';
 import {useKitProgress} from '../../../features/kits/useKitProgress';
-import {saveKit} from '../../../features/uploads/uploadThunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {useAppNavigation} from '../../../navigation/rootStack';
 import type {Kit} from '../../../services/generatedApi';
 import {syncNow} from '../../../sync/syncNow';
 import {spacing} from '../../../theme/metrics';
+import {formatLocalDate} from '../../../utils/formatDates';
 import {EndRouteSheet} from './EndRouteSheet';
+import {NextStopBar} from './NextStopBar';
 
 interface StartedRouteProps {
   kit: Kit;
@@ -37,16 +38,6 @@ export function StartedRoute({kit, today, onSwitchRoute}: StartedRouteProps): Re
   const {finishedStops} = useKitProgress(kit);
   const routeMachines = useAppSelector(state => selectRouteMachines(state, kit.routeId, today));
   const pendingStops = getPendingStops(kit, routeMachines);
-  const [nextStop] = pendingStops;
-
-  function openStop(machineId: string): void {
-    navigation.navigate('Stop', {machineId, kitId: kit.id});
-  }
-
-  function finishRoute(): void {
-    dispatch(saveKit({...kit, status: 'done'}));
-    navigation.navigate('RouteSummary', {kitId: kit.id});
-  }
 
   const pendingSection: ListSection = {
     key: 'pending',
@@ -65,7 +56,7 @@ export function StartedRoute({kit, today, onSwitchRoute}: StartedRouteProps): Re
           machine={machine}
           status={status}
           leading={<IconTile text={String(stopNumber)} />}
-          onPress={() => openStop(machine.id)}
+          onPress={() => navigation.navigate('Stop', {machineId: machine.id, kitId: kit.id})}
         />
       ),
     })),
@@ -75,6 +66,14 @@ export function StartedRoute({kit, today, onSwitchRoute}: StartedRouteProps): Re
     <>
       <SectionedList
         sections={[pendingSection, buildFinishedSection('Done', finishedStops)]}
+        header={
+          kit.date < today ? (
+            <Notice
+              tone="warning"
+              message={`Started on ${formatLocalDate(kit.date, 'dayWithWeekday')}. Finish or end it to get a new list.`}
+            />
+          ) : undefined
+        }
         emptyState={
           <EmptyState
             icon="map-outline"
@@ -93,7 +92,7 @@ export function StartedRoute({kit, today, onSwitchRoute}: StartedRouteProps): Re
                   onPress={onSwitchRoute}
                 />
               )}
-              {nextStop && (
+              {pendingStops.length > 0 && (
                 <Button
                   label="End route"
                   variant="danger"
@@ -107,19 +106,7 @@ export function StartedRoute({kit, today, onSwitchRoute}: StartedRouteProps): Re
         }
         onRefresh={() => dispatch(syncNow())}
       />
-      {nextStop ? (
-        <TotalBar
-          title={`Stop ${nextStop.stopNumber}`}
-          subtitle={nextStop.machine.name}
-          action={{label: 'Continue', onPress: () => openStop(nextStop.machine.id)}}
-        />
-      ) : (
-        <TotalBar
-          title="All done"
-          subtitle="No stops left"
-          action={{label: 'Finish route', onPress: finishRoute}}
-        />
-      )}
+      <NextStopBar kit={kit} pendingStops={pendingStops} />
       {isEnding && (
         <EndRouteSheet
           kitId={kit.id}

@@ -1,0 +1,194 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {pressControl} from '../../../dev/testing/actions';
+import {
+  createErrorResponse,
+  createJsonResponse,
+  createPageResponse,
+  type FakeBackend,
+  type RoutePattern,
+} from '../../../dev/testing/FakeBackend';
+import {buildMachine, buildMember} from '../../../dev/testing/records';
+import {renderApp} from '../../../dev/testing/renderApp';
+import {createSalesBackend} from '../../../dev/testing/renderSales';
+import {buildRouteDetail, buildRouteSummary} from '../../../dev/testing/routeRecords';
+import type {Machine, RouteProgress, RouteSummary} from '../../services/generatedApi';
+
+const MANAGER = buildMember({role: 'manager'});
+const OTHER_DRIVER = buildMember({uid: 'member-2', displayName: 'Priya Nair'});
+const PIER_MACHINE = buildMachine({id: 'machine-4', name: 'Pier kiosk'});
+const PROGRESS: RouteProgress = {
+  status: 'locked',
+  date: '2027-01-11',
+  completedStopCount: 2,
+  skippedStopCount: 1,
+  pendingStopCount: 2,
+};
+
+async function openRoutes({
+  routes = [buildRouteSummary()],
+  members = [MANAGER, OTHER_DRIVER],
+  machines = [] as Machine[],
+} = {}) {
+  const backend = createSalesBackend();
+  backend.setRoute('GET /routes', () => createPageResponse(routes));
+  backend.setRoute('GET /members', () => createPageResponse(members));
+  backend.setRoute('GET /machines', () => createPageResponse(machines));
+  for (const pattern of ['GET /routes/:id', 'PATCH /routes/:id', 'POST /routes'] as const) {
+    backend.setRoute(pattern, () => createJsonResponse(buildRouteDetail()));
+  }
+  await renderApp({backend});
+  await pressControl('tab', 'Routes');
+  return backend;
+}
+
+async function openEditor() {
+  const backend = await openRoutes({machines: [PIER_MACHINE]});
+  await pressControl('button', /Downtown/);
+  await screen.findByLabelText('Name');
+  return backend;
+}
+
+function getBodies(backend: FakeBackend, pattern: RoutePattern = 'PATCH /routes/:id') {
+  return backend.getRequests(pattern).map(request => request.body);
+}
+
+async function saveRoute() {
+  await pressControl('button', 'Save');
+  await screen.findByRole('heading', {name: 'Routes'});
+}
+
+describe('the list', () => {
+  test.each<[RegExp, Partial<RouteSummary>]>([
+    [/On the road.*3 of 5 stops · 1 skipped/, {progress: PROGRESS}],
+    [/Open since Jan 8/, {progress: {...PROGRESS, date: '2027-01-08'}}],
+    [/Finished/, {progress: {...PROGRESS, status: 'done'}}],
+    [/Not started/, {weekdays: [1]}],
+    [/Not today/, {weekdays: [2]}],
+    [/No driver.*Unassigned/, {driverUid: null, driverName: null}],
+  ])('shows %s', async (expected, fields) => {
+    await openRoutes({routes: [buildRouteSummary(fields)]});
+
+    expect(await screen.findByRole('button', {name: /Downtown/})).toHaveTextContent(expected);
+  });
+
+  test('points out a machine on no route and appends it to a route', async () => {
+    const backend = await openRoutes({machines: [PIER_MACHINE]});
+    await screen.findByText('1 machine is on no route.');
+
+    await pressControl('button', 'Review');
+    await pressControl('button', /Pier kiosk/);
+    await pressControl('radio', /Downtown/);
+
+    await waitFor(() =>
+      expect(getBodies(backend)).toEqual([
+        {machineIds: ['machine-1', 'machine-2', 'machine-3', 'machine-4']},
+      ]),
+    );
+  });
+});
+
+describe('a new route', () => {
+  test('goes to the sole member, with the chosen days and machines', async () => {
+    const backend = await openRoutes({routes: [], members: [MANAGER], machines: [PIER_MACHINE]});
+    await pressControl('button', 'Add first route');
+
+    await fireEvent.changeText(await screen.findByLabelText('Name'), ' Harbor ');
+    await pressControl('checkbox', 'Sunday');
+    await pressControl('button', 'Add machines');
+    await pressControl('checkbox', /Pier kiosk/);
+    await pressControl('button', 'Add 1 machine');
+    await saveRoute();
+
+    expect(getBodies(backend, 'POST /routes')).toEqual([
+      {
+        name: 'Harbor',
+        driverUid: 'member-1',
+        weekdays: [1, 2, 3, 4, 5, 6],
+        machineIds: ['machine-4'],
+      },
+    ]);
+  });
+
+  test('has no driver in an organization with several members', async () => {
+    await openRoutes();
+
+    await pressControl('button', 'Add route');
+
+    expect(await screen.findByRole('button', {name: 'Driver: No driver'})).toBeOnTheScreen();
+  });
+
+  test('needs a name', async () => {
+    await openRoutes();
+    await pressControl('button', 'Add route');
+
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name.');
+  });
+});
+
+describe('the editor', () => {
+  test('saves only the edited field', async () => {
+    const backend = await openEditor();
+
+    await pressControl('button', 'Driver: Diego Alvarez');
+    await pressControl('radio', /Priya Nair/);
+    await saveRoute();
+
+    expect(getBodies(backend)).toEqual([{driverUid: 'member-2'}]);
+  });
+
+  test('moves a stop without dragging', async () => {
+    const backend = await openEditor();
+
+    await pressControl('button', /Clinic hall/);
+    await pressControl('button', 'Decrease Stop number');
+    await pressControl('button', 'Done');
+    await saveRoute();
+
+    expect(getBodies(backend)).toEqual([{machineIds: ['machine-1', 'machine-3', 'machine-2']}]);
+  });
+
+  test('removes a stop', async () => {
+    const backend = await openEditor();
+
+    await pressControl('button', /Gym entrance/);
+    await pressControl('button', 'Remove from route');
+    await saveRoute();
+
+    expect(getBodies(backend)).toEqual([{machineIds: ['machine-1', 'machine-3']}]);
+  });
+
+  test('keeps the input when the server refuses the driver', async () => {
+    const backend = await openEditor();
+    backend.setRoute('PATCH /routes/:id', () =>
+      createErrorResponse(400, 'does_not_exist', 'driverUid'),
+    );
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'Uptown');
+
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/no longer active/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Uptown');
+  });
+
+  test('asks before discarding an edit', async () => {
+    await openEditor();
+    await pressControl('checkbox', 'Sunday');
+
+    await pressControl('button', 'Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('archives a route and restores it with Undo', async () => {
+    const backend = await openEditor();
+
+    await pressControl('button', 'Archive route');
+    await pressControl('button', 'Undo');
+
+    await screen.findByText('Downtown restored');
+    expect(getBodies(backend)).toEqual([{archived: true}, {archived: false}]);
+  });
+});

@@ -1,0 +1,136 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {millisecondsInDay} from 'date-fns/constants';
+
+import {pressControl} from '../../../dev/testing/actions';
+import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
+import {buildRoute} from '../../../dev/testing/records';
+import {renderApp} from '../../../dev/testing/renderApp';
+import {renderToday} from '../../../dev/testing/renderToday';
+import {buildKitWithOutcomes} from '../../../dev/testing/routeRecords';
+
+const LOCKED_KIT = buildKitWithOutcomes(['pending', 'pending']);
+
+async function completeFirstStop() {
+  await pressControl('button', 'Continue');
+  await pressControl('button', 'Count 3');
+  await pressControl('button', 'Complete visit');
+}
+
+async function endRoute(reason: string) {
+  await pressControl('button', 'End route');
+  await pressControl('radio', reason);
+  await pressControl('button', 'End route');
+}
+
+test('stops open in any order', async () => {
+  await renderToday({kits: [LOCKED_KIT]});
+
+  await pressControl('button', /Gym entrance/);
+
+  expect(await screen.findByText(/^Stop 2 of 2/)).toBeOnTheScreen();
+});
+
+test('Continue leads to the stop with an unfinished count', async () => {
+  await renderToday({kits: [LOCKED_KIT]});
+  await pressControl('button', /Gym entrance/);
+  await pressControl('button', 'Count 5');
+
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByText('Stop 2')).toBeOnTheScreen();
+});
+
+test('a stop completed offline shows under Done as Local, then as Synced', async () => {
+  const {controls} = await renderToday({kits: [LOCKED_KIT]});
+  await act(() => controls.updateSettings({isAirplaneMode: true}));
+  await completeFirstStop();
+  await screen.findByText(/^Stop 2 of 2/);
+  await pressControl('button', 'Back');
+
+  expect(screen.getByRole('button', {name: /Library lobby/})).toHaveTextContent(
+    /9:41 AM · 7 filled.*Local/,
+  );
+  await act(() => controls.updateSettings({isAirplaneMode: false}));
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
+test('a route started offline survives midnight and a restart', async () => {
+  const {backend, controls, disk} = await renderToday({routes: [buildRoute({weekdays: [1]})]});
+  await act(() => controls.updateSettings({isAirplaneMode: true}));
+  await pressControl('button', 'Build kit');
+  await pressControl('button', 'Start route');
+  await act(waitUntilIdle);
+  await screen.unmount();
+
+  const clockOffsetMs = controls.settings.clockOffsetMs + millisecondsInDay;
+  await renderApp({backend, disk, settings: {isAirplaneMode: true, clockOffsetMs}});
+
+  expect(await screen.findByText(/^Started on Mon, Jan 11/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Continue'})).toBeOnTheScreen();
+});
+
+test('End route skips each remaining stop with one reason', async () => {
+  const {backend} = await renderToday({
+    kits: [buildKitWithOutcomes(['completed', 'pending', 'pending'])],
+  });
+
+  await endRoute('Out of time');
+
+  expect(await screen.findByRole('heading', {name: 'Route summary'})).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(backend.getRequests('PUT /kits/:id').at(-1)?.body.status).toBe('done'),
+  );
+  expect(backend.getRequests('PUT /visits/:id').map(request => request.body)).toMatchObject([
+    {machineId: 'machine-2', kind: 'skipped', skipReason: 'Out of time'},
+    {machineId: 'machine-3', kind: 'skipped', skipReason: 'Out of time'},
+  ]);
+});
+
+test('End route reports a full disk and leaves the stops pending', async () => {
+  const {controls} = await renderToday({kits: [LOCKED_KIT]});
+  await act(() => controls.updateSettings({isStorageFull: true}));
+
+  await endRoute('Out of time');
+
+  expect(await screen.findByRole('alert')).toBeOnTheScreen();
+  expect(screen.getByText('This skips 2 remaining stops.')).toBeOnTheScreen();
+});
+
+test('a route can finish after its last stop was taken off it', async () => {
+  await renderToday({
+    routes: [buildRoute({machineIds: ['machine-1']})],
+    kits: [buildKitWithOutcomes(['completed', 'pending'])],
+  });
+
+  await pressControl('button', 'Finish route');
+
+  expect(await screen.findByLabelText('Serviced: 1')).toBeOnTheScreen();
+});
+
+test('the summary follows the last stop, with the units filled and left', async () => {
+  await renderToday({kits: [buildKitWithOutcomes(['pending'])]});
+
+  await completeFirstStop();
+
+  await screen.findByRole('heading', {name: 'Route summary'});
+  expect(screen.getByLabelText('Units filled: 7')).toBeOnTheScreen();
+  expect(screen.getByText('3 singles')).toBeOnTheScreen();
+});
+
+test('a stop added after a finished route starts a kit without the skipped stops', async () => {
+  await renderToday({kits: [buildKitWithOutcomes(['skipped', 'skipped'], {status: 'done'})]});
+
+  await pressControl('button', 'Add a stop');
+  await pressControl('button', /Clinic hall/);
+
+  expect(screen.getByRole('checkbox', {checked: true})).toHaveTextContent(/Clinic hall/);
+});
+
+test('a stop can be added on the road', async () => {
+  await renderToday({kits: [LOCKED_KIT]});
+
+  await pressControl('button', 'Add a stop');
+  await pressControl('button', /Clinic hall/);
+
+  expect(screen.getByText('0 of 3 stops done · Downtown')).toBeOnTheScreen();
+});
