@@ -9,7 +9,10 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 http_application = get_asgi_application()
 
+from core.body_limits import BodySizeLimitMiddleware  # noqa: E402 (needs Django's setup)
 from notifications.consumers import LiveConsumer  # noqa: E402 (needs Django's setup)
 
 socket_routes = [path("live", LiveConsumer.as_asgi()), re_path("", WebsocketDenier.as_asgi())]
-application = ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(socket_routes)})
+application = ProtocolTypeRouter(
+    {"http": BodySizeLimitMiddleware(http_application), "websocket": URLRouter(socket_routes)}
+)

@@ -62,6 +62,11 @@ MEDIA_ROOT = env.str("MEDIA_ROOT")
 
 ALLOWED_HOSTS = ["*"] if DEBUG else [urlsplit(PUBLIC_URL).hostname]
 
+# Request body sizes in bytes, which core.body_limits enforces
+
+DATA_UPLOAD_MAX_MEMORY_SIZE = 2_000_000
+MAX_BODY_BYTES_BY_PATH = {"/visits/*/photos": 10_000_000, "/imports/upload": 31_000_000}
+
 # Database
 
 DATABASES = {"default": env.db("DATABASE_URL")}

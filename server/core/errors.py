@@ -29,8 +29,11 @@ class CamelCaseExceptionFormatter(ExceptionFormatter):
         return errors
 
 
+def build_client_error(code: str, detail: str) -> dict[str, object]:
+    """Return the error shape for a response that is sent outside a DRF view."""
+    return {"type": "client_error", "errors": [{"code": code, "detail": detail, "attr": None}]}
+
+
 def handle_unknown_path(request: HttpRequest, exception: Exception) -> JsonResponse:
-    error = {"code": "not_found", "detail": "No endpoint matches the path.", "attr": None}
-    return JsonResponse(
-        {"type": "client_error", "errors": [error]}, status=status.HTTP_404_NOT_FOUND
-    )
+    error = build_client_error("not_found", "No endpoint matches the path.")
+    return JsonResponse(error, status=status.HTTP_404_NOT_FOUND)

@@ -1,8 +1,8 @@
 from io import BytesIO
+from typing import BinaryIO
 from uuid import UUID
 
 from django.core.files.base import ContentFile
-from django.core.files.uploadedfile import UploadedFile
 from django.db import transaction
 from PIL import Image, ImageOps
 from rest_framework.exceptions import PermissionDenied, ValidationError
@@ -10,6 +10,7 @@ from rest_framework.exceptions import PermissionDenied, ValidationError
 from accounts.models import Member
 from core.errors import ConflictError
 from routes.access import can_upload_for_machine
+from sync.versioning import publish_changes
 from visits.models import Visit, VisitPhoto
 
 MAX_PHOTOS_PER_VISIT = 5
@@ -19,7 +20,7 @@ JPEG_QUALITY = 85
 
 
 def add_photo(
-    *, member: Member, visit: Visit, photo_id: UUID, file: UploadedFile
+    *, member: Member, visit: Visit, photo_id: UUID, file: BinaryIO
 ) -> tuple[VisitPhoto, bool]:
     """Store the photo once per photo_id. Return it and whether this call created it."""
     is_author = member.is_manager or visit.driver_id == member.id
@@ -40,10 +41,11 @@ def add_photo(
                     f"The visit already has {MAX_PHOTOS_PER_VISIT} photos.", "too_many_photos"
                 )
             photo.file.save(f"{photo_id}.jpg", ContentFile(content))
+            publish_changes(visit.organization_id)
     return photo, is_created
 
 
-def _reencode_jpeg(file: UploadedFile) -> bytes:
+def _reencode_jpeg(file: BinaryIO) -> bytes:
     """Return file as an upright JPEG of at most MAX_EDGE_PIXELS, without metadata."""
     output = BytesIO()
     try:

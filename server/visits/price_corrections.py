@@ -1,9 +1,11 @@
 """Corrects a mistyped price in the price history and on every line that was priced from it."""
 
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 from itertools import groupby
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -99,7 +101,7 @@ def correct_price(*, member: Member, visit: Visit, slot_id: UUID, price: Decimal
 
 def _get_price_period(record: PriceRecord) -> PricePeriod:
     history = PriceRecord.objects.filter(
-        product_id=record.product_id, machine_id=record.machine_id
+        product_id=record.product_id, machine=record.machine
     ).order_by("effective_at", "id")
     groups = [list(group) for _, group in groupby(history, key=lambda entry: entry.price)]
     records = next(group for group in groups if record in group)
@@ -113,9 +115,9 @@ def _reprice_lines(lines: QuerySet[VisitLine], price: Decimal) -> list[DailyDelt
         "revenue": revenue,
         "uncosted_revenue": Case(When(unit_cost=None, then=revenue), default=Decimal(0)),
     }
-    daily_rows = lines.values("local_date", "sold_product_id").annotate(
-        **{f"{name}_delta": Sum(value - F(name)) for name, value in figures.items()}
-    )
+    daily_rows: Iterable[Mapping[str, Any]] = lines.values(
+        "local_date", "sold_product_id"
+    ).annotate(**{f"{name}_delta": Sum(value - F(name)) for name, value in figures.items()})
     deltas: list[DailyDelta] = [
         (
             row["local_date"],

@@ -1,0 +1,58 @@
+"""Refuses oversized request bodies in front of Django, which spools a body before it checks it."""
+
+import json
+from collections.abc import Awaitable, Callable
+from fnmatch import fnmatchcase
+from typing import Any
+
+from django.conf import settings
+from rest_framework import status
+
+from core.errors import build_client_error
+
+Message = dict[str, Any]
+Receive = Callable[[], Awaitable[Message]]
+Send = Callable[[Message], Awaitable[None]]
+
+
+class BodySizeLimitMiddleware:
+    """ASGI middleware for DATA_UPLOAD_MAX_MEMORY_SIZE and MAX_BODY_BYTES_BY_PATH."""
+
+    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
+        self.application = application
+
+    async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
+        max_bytes = get_max_body_bytes(scope["path"])
+        received_bytes = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            # On a disconnect, Django discards the body and sends no response.
+            return {"type": "http.disconnect"} if received_bytes > max_bytes else message
+
+        declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))
+        if declared_bytes <= max_bytes:
+            await self.application(scope, receive_within_limit, send)
+        if max(declared_bytes, received_bytes) > max_bytes:
+            await send_refusal(send, max_bytes)
+
+
+def get_max_body_bytes(path: str) -> int:
+    for pattern, max_bytes in settings.MAX_BODY_BYTES_BY_PATH.items():
+        if fnmatchcase(path, pattern):
+            return max_bytes
+    return settings.DATA_UPLOAD_MAX_MEMORY_SIZE
+
+
+async def send_refusal(send: Send, max_bytes: int) -> None:
+    error = build_client_error("request_too_large", f"The request body exceeds {max_bytes} bytes.")
+    await send(
+        {
+            "type": "http.response.start",
+            "status": status.HTTP_413_REQUEST_ENTITY_TOO_LARGE,
+            "headers": [(b"content-type", b"application/json")],
+        }
+    )
+    await send({"type": "http.response.body", "body": json.dumps(error).encode()})
