@@ -8,7 +8,8 @@ import {Button, type ButtonProps} from './Button';
 interface SwipeRowProps {
   /** Revealed by a swipe to the left. The row's editor must offer the same action by tap. */
   action: ButtonProps;
-  children: ReactNode;
+  /** As a function, it can ignore a press while the action is revealed. */
+  children: ReactNode | ((isRevealed: boolean) => ReactNode);
 }
 
 export function SwipeRow({action, children}: SwipeRowProps): ReactElement {
@@ -32,7 +33,7 @@ export function SwipeRow({action, children}: SwipeRowProps): ReactElement {
           )}
         </View>
       )}>
-      {children}
+      {typeof children === 'function' ? children(isRevealed) : children}
     </Swipeable>
   );
 }

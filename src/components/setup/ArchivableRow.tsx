@@ -6,12 +6,14 @@ import {SwipeRow} from '../SwipeRow';
 
 interface ArchivableRowProps extends ListRowProps {
   isArchived: boolean;
+  onPress: () => void;
   onToggleArchived: () => void;
 }
 
 /** A card of a SetupList that reveals Archive or Restore when swiped. */
 export function ArchivableRow({
   isArchived,
+  onPress,
   onToggleArchived,
   ...rowProps
 }: ArchivableRowProps): ReactElement {
@@ -22,9 +24,11 @@ export function ArchivableRow({
         variant: isArchived ? 'secondary' : 'danger',
         onPress: onToggleArchived,
       }}>
-      <ListGroup>
-        <ListRow {...rowProps} />
-      </ListGroup>
+      {isRevealed => (
+        <ListGroup>
+          <ListRow {...rowProps} onPress={() => !isRevealed && onPress()} />
+        </ListGroup>
+      )}
     </SwipeRow>
   );
 }

@@ -26,9 +26,6 @@ export function NextStepBanner({activeTab}: {activeTab: SetupTab}): ReactElement
           {label}
         </AppText>
       </Column>
-      <AppText variant="secondaryStrong" color="accent">
-        {steps.indexOf(nextStep) + 1} of {steps.length}
-      </AppText>
       <Icon name="arrow-forward" color="accent" />
     </Touchable>
   );
