@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {
   buildStopData,
@@ -116,6 +116,15 @@ describe('running out', () => {
     await pressButtons('Count 4');
 
     expect(screen.getByText('A1: kit has 1 of 6')).toBeVisible();
+  });
+
+  test('a double tap on the shortage answer does not answer for uncounted slots', async () => {
+    await renderStop(data);
+
+    await pressButtons('Count 0', 'Complete visit', 'Only what the kit held');
+
+    expect(screen.getByRole('button', {name: 'These are full'})).toBeDisabled();
+    await waitFor(() => expect(screen.getByRole('button', {name: 'These are full'})).toBeEnabled());
   });
 
   test.each([

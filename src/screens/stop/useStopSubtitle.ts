@@ -19,8 +19,6 @@ export function useStopSubtitle({machine, kitId, completedAt}: VisitDraft): stri
   if (stopNumber === 0) {
     return lastDay ? `Last visit ${lastDay}` : 'First visit';
   }
-  const position = isCompact
-    ? `${stopNumber}/${stops.length}`
-    : `Stop ${stopNumber} of ${stops.length}`;
+  const position = isCompact ? `#${stopNumber}` : `Stop ${stopNumber} of ${stops.length}`;
   return `${position} · ${lastDay ? `last visit ${lastDay}` : 'first visit'}`;
 }

@@ -9,6 +9,7 @@ import {countRemainingAsFull} from '../../../domain/visitDraftEdits';
 import {getShortages, resolveShortages, type StockAnswer} from '../../../domain/visitDraftFills';
 import {selectProductsById} from '../../../features/snapshot/snapshotSelectors';
 import {getProductName} from '../../../features/visits/visitMessages';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {useAppSelector} from '../../../hooks/useStore';
 import {formatCount} from '../../../utils/formatNumbers';
 
@@ -70,6 +71,8 @@ export function CompletionSheet({
     ],
   };
   const question = shortages.length > 0 ? shortageQuestion : uncountedQuestion;
+  // The second question's buttons replace the first's, so a double tap must not answer both.
+  const isQuestionNew = useDebouncedValue(question.title) !== question.title;
 
   return (
     <Sheet
@@ -78,7 +81,7 @@ export function CompletionSheet({
       footer={
         <Column gap="sm" isFlexible>
           {question.answers.map(answer => (
-            <Button key={answer.label} variant="secondary" {...answer} />
+            <Button key={answer.label} variant="secondary" isDisabled={isQuestionNew} {...answer} />
           ))}
           <Button label="Go back" variant="neutral" onPress={onClose} />
         </Column>
