@@ -1,9 +1,11 @@
 import {subDays} from 'date-fns';
 
 import type {
+  ListVisitsApiResponse,
   Machine,
   VisitInputRequest,
   VisitLineInputRequest,
+  VisitSummary,
 } from '../../src/services/generatedApi';
 import type {Account} from './Business';
 
@@ -50,4 +52,10 @@ export async function uploadServiceVisit(
     ...visitFields,
   });
   return visitId;
+}
+
+/** Returns every visit that `account` may see, newest first. */
+export async function listVisits(account: Account, page = 1): Promise<VisitSummary[]> {
+  const {results, next} = await account.api.get<ListVisitsApiResponse>(`/visits?page=${page}`);
+  return next ? [...results, ...(await listVisits(account, page + 1))] : results;
 }

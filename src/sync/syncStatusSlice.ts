@@ -5,7 +5,7 @@ import type {ApiError} from '../services/apiError';
 import {isServerUnreachable} from './retryPolicy';
 
 export interface SyncStatusState {
-  /** The device reports no connection, or the last pull or upload did not reach the server. */
+  /** The device reports no connection, or the last pull did not reach the server. */
   isOffline: boolean;
   pullError: ApiError | null;
   /** Consecutive failures, which set the retry delay. */
@@ -30,9 +30,8 @@ export const syncStatusSlice = createSlice({
       state.pullError = error;
       state.pullFailureCount = error ? state.pullFailureCount + 1 : 0;
     },
-    uploadsFinished(state, {payload: error}: PayloadAction<ApiError | null>) {
-      state.isOffline ||= isServerUnreachable(error);
-      state.uploadFailureCount = error ? state.uploadFailureCount + 1 : 0;
+    uploadsFinished(state, {payload}: PayloadAction<{needsRetry: boolean}>) {
+      state.uploadFailureCount = payload.needsRetry ? state.uploadFailureCount + 1 : 0;
     },
     writeFinished(state, {payload}: PayloadAction<{isWritten: boolean}>) {
       state.hasWriteFailed = !payload.isWritten;

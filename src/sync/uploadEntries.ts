@@ -42,27 +42,30 @@ function isCurrent(state: RootState, {collection, id, entry}: Upload): boolean {
   return state.localEntries[collection][id] === entry;
 }
 
-function findNextUpload(state: RootState, postponedIds: Set<string>): Upload | undefined {
+function findNextUpload(state: RootState, postponedIds?: Set<string>): Upload | undefined {
+  if (selectSessionPhase(state) !== 'member') {
+    return undefined;
+  }
   return selectUploads(state).find(
     ({collection, id, entry}) =>
       entry.syncState === 'local' &&
-      !postponedIds.has(id) &&
+      !postponedIds?.has(id) &&
       (collection !== 'photos' || selectLocalVisit(state, entry.visitId)?.syncState === 'synced'),
   );
 }
 
-/** Resolves to null if the outcome no longer applies to the entry in the state. */
-function sendUpload(upload: Upload): AppThunk<Promise<UploadOutcome | null>> {
+/** Sends the entry and stores the outcome. Resolves to the error if the entry needs a retry. */
+function sendUpload(upload: Upload): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState, {device}) => {
     const request = await createUploadRequest(upload, device.photoFiles);
     if (!isCurrent(getState(), upload)) {
-      return null;
+      return undefined;
     }
     const outcome: UploadOutcome = request
       ? getOutcome(upload, await dispatch(sendAuthorizedRequest(request)))
       : {syncState: 'failed', errors: [UNREADABLE_FILE]};
     if (!isCurrent(getState(), upload)) {
-      return null;
+      return undefined;
     }
 
     const {collection, id, entry} = upload;
@@ -71,32 +74,25 @@ function sendUpload(upload: Upload): AppThunk<Promise<UploadOutcome | null>> {
     } else if (!outcome.retryError) {
       await dispatch(saveEntries({[collection]: {[id]: {...entry, ...outcome}}}));
     }
-    return outcome;
+    return outcome.retryError;
   };
 }
 
-function sendWaitingUploads(): AppThunk<
-  Promise<{hasResponse: boolean; retryError: ApiError | null}>
-> {
+/** Resolves to whether any entry needs a retry. */
+function sendWaitingUploads(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const postponedIds = new Set<string>();
-    let hasResponse = false;
-    let retryError = null;
     let upload;
     while ((upload = findNextUpload(getState(), postponedIds))) {
-      const outcome = await dispatch(sendUpload(upload));
-      if (!outcome?.retryError) {
-        hasResponse = true;
-        continue;
-      }
-      retryError = outcome.retryError;
+      const retryError = await dispatch(sendUpload(upload));
       // A 500 can be specific to one entry. Any other failure would hit the rest as well.
-      if (getErrorStatus(retryError) !== HttpStatusCode.InternalServerError) {
-        break;
+      if (getErrorStatus(retryError) === HttpStatusCode.InternalServerError) {
+        postponedIds.add(upload.id);
+      } else if (retryError) {
+        return true;
       }
-      postponedIds.add(upload.id);
     }
-    return {hasResponse, retryError};
+    return postponedIds.size > 0;
   };
 }
 
@@ -105,16 +101,15 @@ export function uploadEntries(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {scheduler}) => {
     await scheduler.uploadQueue.runCoalescedTask(async () => {
       scheduler.uploadTimer.cancel();
-      if (selectSessionPhase(getState()) !== 'member') {
-        return;
-      }
-      const {hasResponse, retryError} = await dispatch(sendWaitingUploads());
-      dispatch(uploadsFinished(retryError));
-      if (retryError) {
+      const hasUploads = findNextUpload(getState()) !== undefined;
+      const needsRetry = await dispatch(sendWaitingUploads());
+      dispatch(uploadsFinished({needsRetry}));
+      if (needsRetry) {
         const delayMs = getRetryDelayMs(getState().syncStatus.uploadFailureCount);
         scheduler.uploadTimer.start(delayMs, () => dispatch(uploadEntries()));
       }
-      if (hasResponse) {
+      if (hasUploads) {
+        // Fetches what the uploads changed, or finds out that the app is offline.
         dispatch(pullChanges());
       }
     });

@@ -31,9 +31,9 @@ async function openRefusedVisit(code, attr, visitFields) {
   return phone;
 }
 
-test('the offline banner leads to the waiting visit, which uploads on request', async () => {
+test('the banner leads to the waiting visit, which uploads on request', async () => {
   await renderWithVisit({status: 502});
-  await pressButton(/Offline. 1 visit is saved on this phone/);
+  await pressButton(/1 visit is saved on this phone/);
   expect(screen.getByText('7 filled · Jan 11, 9:41 AM')).toBeOnTheScreen();
 
   await pressButton('Upload now');

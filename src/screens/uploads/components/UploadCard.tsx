@@ -7,12 +7,23 @@ import {IconTile} from '../../../components/IconTile';
 import {Notice} from '../../../components/Notice';
 import {Column, Row} from '../../../components/Stack';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
+import {VisitKindTile} from '../../../components/visits/VisitKindTile';
 import type {Upload} from '../../../features/uploads/uploadSelectors';
 import {useMembership} from '../../../hooks/useMembership';
 import {useAppSelector} from '../../../hooks/useStore';
 import {describeRefusal} from '../refusalReasons';
 import {selectUploadSummary} from '../uploadSummary';
 import {RefusalActions} from './RefusalActions';
+
+function UploadTile({upload}: {upload: Upload}): ReactElement {
+  if (upload.entry.syncState === 'failed') {
+    return <IconTile icon="alert" tone="danger" />;
+  }
+  if (upload.collection === 'visits') {
+    return <VisitKindTile kind={upload.entry.kind} />;
+  }
+  return <IconTile icon={upload.collection === 'kits' ? 'cube-outline' : 'image-outline'} />;
+}
 
 interface UploadCardProps {
   upload: Upload;
@@ -21,7 +32,7 @@ interface UploadCardProps {
 
 export function UploadCard({upload, onDiscard}: UploadCardProps): ReactElement {
   const {timeZone} = useMembership().organization;
-  const {icon, title, subtitle} = useAppSelector(
+  const {title, subtitle} = useAppSelector(
     state => selectUploadSummary(state, upload, timeZone),
     shallowEqual,
   );
@@ -30,7 +41,7 @@ export function UploadCard({upload, onDiscard}: UploadCardProps): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={isRefused ? 'alert' : icon} tone={isRefused ? 'danger' : 'accent'} />
+        <UploadTile upload={upload} />
         <Column isFlexible>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
