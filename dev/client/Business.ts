@@ -36,7 +36,7 @@ export interface SlotOptions {
 
 type MachineOptions = Partial<Omit<Machine, 'slots'>> & {slots: SlotOptions[]};
 
-function createEmail(): string {
+export function createEmail(): string {
   return `${crypto.randomUUID().slice(0, 8)}@example.com`;
 }
 

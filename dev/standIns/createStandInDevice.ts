@@ -28,7 +28,7 @@ export function createStandInDevice({
     backgroundFetch: {registerTask: controls.backgroundFetches.subscribe},
     camera: createCamera(disk, fileHost, controls),
     clock: {getTime: () => Date.now() + settings.clockOffsetMs},
-    deepLinks: {getInitialUrl: async () => null, onUrl: controls.links.subscribe},
+    deepLinks: {getInitialUrl: async () => settings.launchUrl, onUrl: controls.links.subscribe},
     haptics: {playFeedback: type => controls.hapticFeedback.push(type)},
     keyValueStorage: createKeyValueStorage(disk, settings),
     location: {

@@ -10,6 +10,8 @@ export const DEFAULT_SETTINGS = {
   isStorageFull: false,
   /** Added to the system time. */
   clockOffsetMs: 0,
+  /** The link that starts the app. */
+  launchUrl: null as string | null,
 };
 
 export type DeviceSettings = typeof DEFAULT_SETTINGS;

@@ -1,6 +1,8 @@
 import type {AxiosAdapter} from 'axios';
 
+import type {Network} from '../../src/device/DeviceServices';
 import type {ErrorResponse} from '../../src/services/generatedApi';
+import {FakeSocket} from './FakeSocket';
 
 /** A method and a path, where `:id` matches one segment: 'PUT /visits/:id'. */
 export type RoutePattern = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
@@ -39,6 +41,8 @@ export function createErrorResponse(
 
 /** A route table that answers in place of the server, as the app's axios adapter. */
 export class FakeBackend {
+  /** Every socket that the app has opened, oldest first. */
+  readonly sockets: FakeSocket[] = [];
   private readonly handlers = new Map<RoutePattern, RouteHandler>();
   private readonly requests = new Map<RoutePattern, FakeRequest[]>();
   private readonly revokedTokens = new Set<string | undefined>();
@@ -81,6 +85,12 @@ export class FakeBackend {
   getRequests(pattern: RoutePattern): FakeRequest[] {
     return this.requests.get(pattern) ?? [];
   }
+
+  readonly openSocket: Network['openSocket'] = (url, handlers) => {
+    const socket = new FakeSocket(url, handlers);
+    this.sockets.push(socket);
+    return socket;
+  };
 
   readonly httpAdapter: AxiosAdapter = async config => {
     const response = await this.handleRequest(`${config.method?.toUpperCase()} ${config.url}`, {

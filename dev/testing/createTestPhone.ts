@@ -52,7 +52,7 @@ export function createTestPhone({
     controls,
     disk,
     fileHost,
-    transport: {httpAdapter: backend.httpAdapter, openSocket: () => ({send() {}, close() {}})},
+    transport: {httpAdapter: backend.httpAdapter, openSocket: backend.openSocket},
   });
   return {backend, controls, device, disk, store: createStore(device, 'https://api.example.com')};
 }

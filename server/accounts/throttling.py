@@ -1,12 +1,13 @@
+from functools import partial
 from typing import TYPE_CHECKING
 
 from django.core.cache import caches
-from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import SimpleRateThrottle, UserRateThrottle
 
 from accounts.input_serializers import SignInLinkInputSerializer
 from accounts.tokens import hash_token
+from core.circuit_breaker import call_redis
 from core.serializers import validate_body
 
 if TYPE_CHECKING:
@@ -18,11 +19,12 @@ class FallbackThrottle(SimpleRateThrottle):
     """Counts requests in this process's memory while Redis is unreachable."""
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
-        try:
-            return super().allow_request(request, view)
-        except RedisError:
+        check_rate = partial(super().allow_request, request, view)
+        is_allowed = call_redis(check_rate)
+        if is_allowed is None:
             self.cache = caches["fallback"]
-            return super().allow_request(request, view)
+            return check_rate()
+        return is_allowed
 
     def build_cache_key(self, identifier: str) -> str:
         return self.cache_format % {"scope": self.scope, "ident": hash_token(identifier)}

@@ -1,18 +1,15 @@
-import logging
 from functools import partial
 from uuid import UUID
 
 from django.db import transaction
-from kombu.exceptions import OperationalError
 
 from accounts.models import Member, Role
+from core.circuit_breaker import call_redis
 from notifications.live import send_to_sockets
 from notifications.models import Notification, NotificationType
 from notifications.tasks import send_visit_push
 from notifications.texts import describe_visit
 from visits.models import Visit, VisitKind
-
-logger = logging.getLogger(__name__)
 
 
 def notify_visit_recorded(*, visit: Visit, filled_units: int) -> None:
@@ -38,10 +35,7 @@ def notify_visit_recorded(*, visit: Visit, filled_units: int) -> None:
 
 
 def queue_visit_push(visit_id: UUID) -> None:
-    try:
-        send_visit_push.delay(visit_id)
-    except OperationalError as error:
-        logger.warning("Dropped the push for visit %s: %r", visit_id, error)
+    call_redis(lambda: send_visit_push.delay(visit_id))
 
 
 def mark_notifications(*, member: Member, read: bool, ids: list[UUID] | None = None) -> None:
