@@ -4382,7 +4382,6 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Correction'
-          readOnly: true
       required:
       - cashCollected
       - completedAt

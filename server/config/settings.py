@@ -134,8 +134,8 @@ CELERY_BEAT_SCHEDULE = {
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceSessionAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["accounts.permissions.IsManager"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
-    "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["core.camel_case.CamelCaseRenderer"],
+    "DEFAULT_PARSER_CLASSES": ["core.camel_case.CamelCaseParser"],
     "DEFAULT_PAGINATION_CLASS": "core.pagination.PagePagination",
     "DEFAULT_SCHEMA_CLASS": "core.schema.ApiSchema",
     "DEFAULT_THROTTLE_CLASSES": ["accounts.throttling.UserThrottle"],

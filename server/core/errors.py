@@ -3,10 +3,11 @@
 from typing import get_args
 
 from django.http import HttpRequest, JsonResponse
-from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from drf_standardized_errors.formatter import ExceptionFormatter
 from drf_standardized_errors.types import Error, ErrorType
 from rest_framework import exceptions, status
+
+from core.camel_case import camelize_key
 
 ERROR_TYPES = list(get_args(ErrorType))
 
@@ -25,7 +26,7 @@ class CamelCaseExceptionFormatter(ExceptionFormatter):
         errors = super().get_errors()
         for error in errors:
             if error.attr:
-                error.attr = camelize_re.sub(underscore_to_camel, error.attr)
+                error.attr = camelize_key(error.attr)
         return errors
 
 

@@ -17,25 +17,29 @@ PRODUCT_FIELDS = ["product_id", "swapped_from_product_id"]
 def build_lines(
     *, visit: Visit, line_inputs: list[dict[str, Any]], slots: list[Slot]
 ) -> list[VisitLine]:
-    """Return unsaved lines, or raise one ValidationError that names each refused line's index."""
+    """Return unsaved lines in the order of slots. A ValidationError names each refused index."""
     slots_by_id = {slot.id: slot for slot in slots}
-    prices = _get_prices(visit, line_inputs)
+    product_names = _get_product_names(visit, line_inputs)
+    prices = get_prices_at(
+        machine_id=visit.machine_id, product_ids=product_names, timestamp=visit.completed_at
+    )
     previous_capacities = _get_previous_capacities(visit)
-    lines = []
+    lines_by_slot_id = {}
     errors: dict[str, Any] = {}
     for index, fields in enumerate(line_inputs):
         try:
             _validate_ids(fields, slots_by_id, prices)
             line = _build_line(visit, fields, prices)
             line.slot = slots_by_id[line.slot_id]
+            _set_labels(line, product_names)
             line.capacity = previous_capacities.get(line.slot_id, line.slot.capacity)
             validate_quantities(line)
-            lines.append(line)
+            lines_by_slot_id[line.slot_id] = line
         except ValidationError as error:
             errors[str(index)] = error.detail
     if errors:
         raise ValidationError({"lines": errors})
-    return lines
+    return [lines_by_slot_id[slot.id] for slot in slots if slot.id in lines_by_slot_id]
 
 
 def validate_quantities(line: VisitLine) -> None:
@@ -81,17 +85,20 @@ def _build_line(visit: Visit, fields: dict[str, Any], prices: dict[UUID, UnitPri
     )
 
 
-def _get_prices(visit: Visit, line_inputs: list[dict[str, Any]]) -> dict[UUID, UnitPrice]:
-    """Return a price for each named product that belongs to the visit's organization."""
+def _set_labels(line: VisitLine, product_names: dict[UUID, str]) -> None:
+    old_product_id = line.swapped_from_product_id
+    line.slot_code = line.slot.code
+    line.product_name = product_names[line.product_id]
+    line.swapped_from_product_name = product_names[old_product_id] if old_product_id else None
+
+
+def _get_product_names(visit: Visit, line_inputs: list[dict[str, Any]]) -> dict[UUID, str]:
+    """Return the name of each product in line_inputs that belongs to the visit's organization."""
     products = Product.objects.filter(
         organization_id=visit.organization_id,
         id__in={fields[name] for fields in line_inputs for name in PRODUCT_FIELDS},
     )
-    return get_prices_at(
-        machine_id=visit.machine_id,
-        product_ids=products.values_list("id", flat=True),
-        timestamp=visit.completed_at,
-    )
+    return dict(products.values_list("id", "name"))
 
 
 def _get_previous_capacities(visit: Visit) -> dict[UUID, int]:

@@ -1,45 +1,18 @@
 from uuid import UUID
 
-from django.db.models import F, OuterRef, Prefetch, Q, QuerySet, Subquery, Sum
+from django.db.models import OuterRef, Prefetch, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 from rest_framework.exceptions import ValidationError
 
 from core.errors import ConflictError
-from machines.slot_codes import get_natural_order
-from visits.models import Correction, Visit, VisitLine, VisitPhoto
+from visits.models import Visit, VisitLine
 
 
 def load_summaries(visits: QuerySet[Visit]) -> QuerySet[Visit]:
-    """Add what VisitSummarySerializer reads."""
+    """Preload the cached properties that VisitSummarySerializer reads."""
     lines = VisitLine.objects.filter(visit=OuterRef("id")).values("visit")
-    photos = VisitPhoto.objects.order_by("created_at")
-    return visits.prefetch_related(Prefetch("photos", photos)).annotate(
-        machine_name=F("machine__name"),
-        driver_name=F("driver__display_name"),
-        units_filled=Coalesce(Subquery(lines.annotate(total=Sum("filled")).values("total")), 0),
-    )
-
-
-def load_details(visits: QuerySet[Visit]) -> QuerySet[Visit]:
-    """Add what VisitSerializer reads."""
-    lines = VisitLine.objects.order_by(*get_natural_order("slot__code")).annotate(
-        slot_code=F("slot__code"),
-        product_name=F("product__name"),
-        swapped_from_product_name=F("swapped_from_product__name"),
-    )
-    return load_summaries(visits).prefetch_related(Prefetch("lines", lines))
-
-
-def get_corrections(visit: Visit) -> QuerySet[Correction]:
-    """Return the corrections that changed the visit, oldest first."""
-    is_price_of_visit = Q(
-        price_record__in={line.price_record_id for line in visit.lines.all()},
-        created_at__gte=visit.received_at,
-    )
-    return (
-        Correction.objects.filter(Q(visit=visit) | is_price_of_visit)
-        .prefetch_related("corrected_by", "slot", "price_record__product")
-        .order_by("created_at")
+    return visits.prefetch_related(Prefetch("photos", to_attr="photo_list")).annotate(
+        units_filled=Coalesce(Subquery(lines.annotate(total=Sum("filled")).values("total")), 0)
     )
 
 

@@ -1,15 +1,11 @@
 """Response bodies. They hold no cost, because drivers read them too."""
 
-from typing import Any
-
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.reverse import reverse
 
 from core.serializers import MoneyField
 from visits.models import Correction, Visit, VisitLine, VisitPhoto
 from visits.price_corrections import PriceCorrectionPreview
-from visits.queries import get_corrections
 
 
 class VisitLineSerializer(serializers.ModelSerializer[VisitLine]):
@@ -94,13 +90,15 @@ class CorrectionSerializer(serializers.ModelSerializer[Correction]):
 class VisitSummarySerializer(serializers.ModelSerializer[Visit]):
     org_id = serializers.UUIDField(source="organization_id")
     machine_id = serializers.UUIDField()
-    machine_name = serializers.CharField()
+    machine_name = serializers.CharField(source="machine.name")
     driver_uid = serializers.UUIDField(source="driver_id", allow_null=True)
-    driver_name = serializers.CharField(allow_null=True, help_text="Null for a deleted account")
+    driver_name = serializers.CharField(
+        source="driver.display_name", allow_null=True, help_text="Null for a deleted account"
+    )
     units_filled = serializers.IntegerField()
     revenue = MoneyField()
     cash_collected = MoneyField(allow_null=True)
-    photos = VisitPhotoSerializer(many=True)
+    photos = VisitPhotoSerializer(many=True, source="photo_list")
 
     class Meta:
         model = Visit
@@ -129,15 +127,11 @@ class VisitSummarySerializer(serializers.ModelSerializer[Visit]):
 
 
 class VisitSerializer(VisitSummarySerializer):
-    lines = VisitLineSerializer(many=True)
-    corrections = serializers.SerializerMethodField()
+    lines = VisitLineSerializer(many=True, source="line_list")
+    corrections = CorrectionSerializer(many=True, source="correction_list")
 
     class Meta(VisitSummarySerializer.Meta):
         fields = [*VisitSummarySerializer.Meta.fields, "lines", "corrections"]
-
-    @extend_schema_field(CorrectionSerializer(many=True))
-    def get_corrections(self, visit: Visit) -> Any:
-        return CorrectionSerializer(get_corrections(visit), many=True).data
 
 
 class PriceCorrectionPreviewSerializer(serializers.Serializer[PriceCorrectionPreview]):

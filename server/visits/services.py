@@ -11,6 +11,7 @@ from accounts.models import Member
 from core.errors import ConflictError
 from machines.forecast import refresh_forecast
 from machines.models import Machine
+from machines.slot_codes import get_natural_order
 from notifications.services import notify_visit_recorded
 from routes.access import can_upload_for_machine
 from sync.versioning import publish_changes
@@ -30,33 +31,32 @@ def lock_machine(machine_id: UUID) -> Machine:
 
 def record_visit(
     *, member: Member, visit_id: UUID, fields: dict[str, Any], request_hash: str
-) -> bool:
-    """Store the visit once per visit_id. Return False for a repeat of a stored upload."""
-    if _is_repeat(member, visit_id, request_hash):
-        return False
+) -> tuple[Visit, bool]:
+    """Store the visit once per visit_id. Return it and whether this call created it."""
+    if stored_visit := _find_stored_upload(member, visit_id, request_hash):
+        return stored_visit, False
     if not can_upload_for_machine(member=member, machine_id=fields["machine_id"]):
         raise ValidationError(
             {"machine_id": f"Machine {fields['machine_id']} is not assigned to the member."},
             code="unknown_machine",
         )
+    visit = _build_visit(member, visit_id, fields, request_hash)
     try:
-        _create_visit(_build_visit(member, visit_id, fields, request_hash), fields["lines"])
+        _create_visit(visit, fields["lines"])
     except IntegrityError:
         # A concurrent request inserted visit_id after the first check.
-        if _is_repeat(member, visit_id, request_hash):
-            return False
+        if stored_visit := _find_stored_upload(member, visit_id, request_hash):
+            return stored_visit, False
         raise
-    return True
+    return visit, True
 
 
-def _is_repeat(member: Member, visit_id: UUID, request_hash: str) -> bool:
-    """Return whether visit_id holds this upload. Raise a conflict if it holds another."""
-    stored = Visit.objects.filter(id=visit_id).values_list("driver_id", "request_hash").first()
-    if stored is None:
-        return False
-    if stored != (member.id, request_hash):
+def _find_stored_upload(member: Member, visit_id: UUID, request_hash: str) -> Visit | None:
+    """Return the visit with visit_id, if any. Raise a conflict if it is another upload."""
+    visit = Visit.objects.filter(id=visit_id).first()
+    if visit and (visit.driver_id, visit.request_hash) != (member.id, request_hash):
         raise ConflictError(f"Visit {visit_id} is stored with other content.", "visit_conflict")
-    return True
+    return visit
 
 
 def _build_visit(
@@ -84,15 +84,17 @@ def _build_visit(
 def _create_visit(visit: Visit, line_inputs: list[dict[str, Any]]) -> None:
     machine = visit.machine = lock_machine(visit.machine_id)
     visit.save(force_insert=True)
-    slots = list(machine.slots.all())
+    slots = list(machine.slots.order_by(*get_natural_order()))
     lines = build_lines(visit=visit, line_inputs=line_inputs, slots=slots)
     deltas = apply_visit(visit=visit, lines=lines)
+    # Spares the response three queries for what is already known.
+    visit.line_list, visit.photo_list, visit.correction_list = lines, [], []
 
     is_latest = machine.last_visit_at is None or machine.last_visit_at < visit.completed_at
     if visit.kind == VisitKind.SERVICE and is_latest:
         machine.last_visit_at = visit.completed_at
         machine.save(update_fields=["last_visit_at"])
     refresh_forecast(machine=machine, slots=slots)
-    notify_visit_recorded(visit=visit, filled_units=sum(line.filled for line in lines))
+    notify_visit_recorded(visit=visit, filled_units=visit.units_filled)
     update_daily_sales(organization_id=visit.organization_id, deltas=deltas)
     publish_changes(visit.organization_id, Machine.objects.filter(id=machine.id))

@@ -1,20 +1,35 @@
 """Keeps the stored totals, on visits and in DailyProductSales, equal to the sums of their lines."""
 
-from collections import defaultdict
+import json
 from datetime import date
 from decimal import Decimal
 from typing import TypeAlias
 from uuid import UUID
 
-from django.db.models import Q
+from django.db import connection
 
 from sales.models import DailyProductSales
 from visits.models import FIGURE_FIELDS, SalesFigures
 
-# Maps each name in FIGURE_FIELDS to a value, or to the change of a value.
+# Maps names in FIGURE_FIELDS to a value, or to the change of a value.
 Figures: TypeAlias = dict[str, int | Decimal]
 # A local date, a product id, and the change of that product's figures on that date.
 DailyDelta: TypeAlias = tuple[date, UUID, Figures]
+
+DAILY_TABLE = DailyProductSales._meta.db_table
+# The ORM's upsert can replace a value but not add to it. ORDER BY makes concurrent transactions
+# lock their rows in the same order, which prevents deadlocks.
+ADD_DELTAS_SQL = f"""
+    INSERT INTO {DAILY_TABLE} AS stored
+        (organization_id, local_date, product_id, {", ".join(FIGURE_FIELDS)})
+    SELECT %s, local_date, product_id,
+        {", ".join(f"coalesce(sum({name}), 0)" for name in FIGURE_FIELDS)}
+    FROM json_populate_recordset(NULL::{DAILY_TABLE}, %s)
+    GROUP BY local_date, product_id
+    ORDER BY local_date, product_id
+    ON CONFLICT (product_id, local_date) DO UPDATE
+    SET {", ".join(f"{name} = stored.{name} + excluded.{name}" for name in FIGURE_FIELDS)}
+"""
 
 
 def add_figures(row: SalesFigures, delta: Figures) -> None:
@@ -24,39 +39,10 @@ def add_figures(row: SalesFigures, delta: Figures) -> None:
 
 def update_daily_sales(*, organization_id: UUID, deltas: list[DailyDelta]) -> None:
     """Add deltas to DailyProductSales. Call this late: every machine's uploads share these rows."""
-    deltas = [(day, product_id, delta) for day, product_id, delta in deltas if any(delta.values())]
-    if not deltas:
-        return
-    rows = _lock_daily_sales(organization_id, {(day, product_id) for day, product_id, _ in deltas})
-    for day, product_id, delta in deltas:
-        add_figures(rows[day, product_id], delta)
-    DailyProductSales.objects.bulk_create(
-        rows.values(), update_conflicts=True, unique_fields=["id"], update_fields=FIGURE_FIELDS
-    )
-
-
-def _lock_daily_sales(
-    organization_id: UUID, keys: set[tuple[date, UUID]]
-) -> dict[tuple[date, UUID], DailyProductSales]:
-    """Create the missing rows and lock all. Both steps use key order, which prevents deadlocks."""
-    DailyProductSales.objects.bulk_create(
-        [
-            DailyProductSales(
-                organization_id=organization_id, local_date=day, product_id=product_id
-            )
-            for day, product_id in sorted(keys)
-        ],
-        ignore_conflicts=True,
-    )
-    product_ids_by_date = defaultdict(list)
-    for day, product_id in keys:
-        product_ids_by_date[day].append(product_id)
-    is_requested = Q()
-    for day, product_ids in product_ids_by_date.items():
-        is_requested |= Q(local_date=day, product_id__in=product_ids)
-    rows = (
-        DailyProductSales.objects.filter(is_requested)
-        .order_by("local_date", "product_id")
-        .select_for_update(no_key=True)
-    )
-    return {(row.local_date, row.product_id): row for row in rows}
+    rows = [
+        {"local_date": local_date, "product_id": product_id, **delta}
+        for local_date, product_id, delta in deltas
+        if any(delta.values())
+    ]
+    with connection.cursor() as cursor:
+        cursor.execute(ADD_DELTAS_SQL, [organization_id, json.dumps(rows, default=str)])

@@ -1,12 +1,12 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.http import HttpResponse
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
-from rest_framework.generics import get_object_or_404
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -25,7 +25,7 @@ from visits.input_serializers import (
 )
 from visits.models import Visit, VisitPhoto
 from visits.photos import add_photo
-from visits.queries import load_details, load_summaries
+from visits.queries import load_summaries
 from visits.serializers import (
     PriceCorrectionPreviewSerializer,
     VisitPhotoSerializer,
@@ -42,9 +42,8 @@ class VisitViewSet(ScopedViewSet[Visit]):
     serializer_class = VisitSerializer
     permission_classes = [IsMember]
 
-    def serialize_visit(self, visit_id: UUID) -> Any:
-        visit = get_object_or_404(load_details(self.get_queryset()), id=visit_id)
-        return VisitSerializer(visit).data
+    def get_queryset(self) -> QuerySet[Visit]:
+        return super().get_queryset().select_related("machine", "driver")
 
     @extend_schema(parameters=[MachineQuerySerializer], responses=VisitSummarySerializer(many=True))
     def list(self, request: Request) -> Response:
@@ -53,19 +52,19 @@ class VisitViewSet(ScopedViewSet[Visit]):
         return self.get_paginated_response(VisitSummarySerializer(page, many=True).data)
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        return Response(self.serialize_visit(pk))
+        return Response(VisitSerializer(self.get_object()).data)
 
     @extend_schema(
         request=VisitInputSerializer, responses={200: VisitSerializer, 201: VisitSerializer}
     )
     def update(self, request: Request, pk: UUID) -> Response:
-        is_created = record_visit(
+        visit, is_created = record_visit(
             member=self.member,
             visit_id=pk,
             fields=validate_body(VisitInputSerializer, request),
             request_hash=hash_request(request.data),
         )
-        return Response(self.serialize_visit(pk), _get_upload_status(is_created))
+        return Response(VisitSerializer(visit).data, _get_upload_status(is_created))
 
     @extend_schema(
         operation_id="uploadVisitPhoto",
@@ -87,13 +86,13 @@ class VisitViewSet(ScopedViewSet[Visit]):
         visit = self.get_object()
         body = validate_body(LineCorrectionInputSerializer, request)
         corrections.correct_line(member=self.member, visit=visit, **body)
-        return Response(self.serialize_visit(pk))
+        return self.retrieve(request, pk)
 
     @extend_schema(operation_id="voidVisit", request=None)
     @action(["post"], detail=True, url_path="void", permission_classes=[IsManager])
     def void_visit(self, request: Request, pk: UUID) -> Response:
         corrections.void_visit(member=self.member, visit=self.get_object())
-        return Response(self.serialize_visit(pk))
+        return self.retrieve(request, pk)
 
     @extend_schema(operation_id="correctPrice", request=PriceCorrectionInputSerializer)
     @action(["post"], detail=True, url_path="price-correction", permission_classes=[IsManager])
@@ -101,7 +100,7 @@ class VisitViewSet(ScopedViewSet[Visit]):
         visit = self.get_object()
         body = validate_body(PriceCorrectionInputSerializer, request)
         price_corrections.correct_price(member=self.member, visit=visit, **body)
-        return Response(self.serialize_visit(pk))
+        return self.retrieve(request, pk)
 
     @extend_schema(
         operation_id="previewPriceCorrection",

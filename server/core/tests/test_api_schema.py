@@ -7,6 +7,7 @@ import pytest
 import schemathesis
 from django.conf import settings
 from django.core.cache import cache
+from django.core.files.uploadedfile import SimpleUploadedFile
 from django.core.wsgi import get_wsgi_application
 from django.db import connection, transaction
 from django.db.backends.base.base import BaseDatabaseWrapper
@@ -43,8 +44,10 @@ def stored_ids(organization, manager_client, driver, driver_client):
     slot = SlotFactory(machine=MachineFactory(organization=organization))
     route = RouteFactory(organization=organization, driver=driver, machines=[slot.machine])
     visit_id = upload_count(driver_client, slot, 3)["id"]
+    import_body = {"kind": "products", "file": SimpleUploadedFile("a.csv", b"Name,Price\nCola,1")}
     return {
         "driverUid": driver.id,
+        "importId": manager_client.post("/imports/upload", import_body, "multipart").json()["id"],
         "inviteId": manager_client.post("/invites", {"role": "driver"}).json()["id"],
         "machineId": slot.machine_id,
         "machineIds": slot.machine_id,
