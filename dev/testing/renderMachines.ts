@@ -1,19 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import type {Machine, SyncChanges} from '../../src/services/generatedApi';
+import {pressControl} from './actions';
 import {createFakeBackend} from './createFakeBackend';
 import type {TestPhone} from './createTestPhone';
 import {createJsonResponse, createPageResponse, type FakeBackend} from './FakeBackend';
 import {buildMachine, buildMachineSummary, buildMember, buildProduct} from './records';
 import {renderApp} from './renderApp';
-
-/** Presses the last match, which is the one in the topmost sheet. */
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  const controls = await screen.findAllByRole(role, {name});
-  for (const control of controls.slice(-1)) {
-    await fireEvent.press(control);
-  }
-}
 
 /** A manager's backend with one machine and the products Cola 330 ml and Lemonade. */
 export function createFleetBackend(

@@ -20,9 +20,7 @@ MAX_FORECAST_DAYS = 36_500
 BATCH_SIZE = 250
 
 
-def find_date_below_level(
-    slot: Slot | SlotStock, min_level: int, organization: Organization
-) -> date | None:
+def find_date_below_level(slot: Slot | SlotStock, min_level: int, level_date: date) -> date | None:
     """Return the first local date on which the slot's estimate is below min_level, or None."""
     if estimate_level(slot, 0) < min_level:
         return date.min
@@ -30,10 +28,11 @@ def find_date_below_level(
     required_sales = slot.level - min_level + 0.5 / SALES_ROUNDING_SCALE
     if slot.avg_daily_units * MAX_FORECAST_DAYS < required_sales:
         return None
+    # Starts just before the exact day, so that estimate_level's own rounding decides.
     day_count = int(required_sales / slot.avg_daily_units)
     while estimate_level(slot, day_count) >= min_level:
         day_count += 1
-    return organization.get_local_date(slot.level_at) + timedelta(days=day_count)
+    return level_date + timedelta(days=day_count)
 
 
 def set_forecast(
@@ -49,8 +48,9 @@ def set_forecast(
     for slot in slots:
         if slot.product_id is not None:
             min_level = get_min_stocked_level(slot.capacity, organization.restock_threshold_pct)
-            empty_dates.append(find_date_below_level(slot, 1, organization))
-            low_dates.append(find_date_below_level(slot, min_level, organization))
+            level_date = organization.get_local_date(slot.level_at)
+            empty_dates.append(find_date_below_level(slot, 1, level_date))
+            low_dates.append(find_date_below_level(slot, min_level, level_date))
     machine.empty_on = min(filter(None, empty_dates), default=None)
     machine.service_due_on = min([machine.overdue_on, *filter(None, low_dates)])
 
@@ -73,4 +73,7 @@ def refresh_forecasts(*, machines: QuerySet[Machine], organization: Organization
         for machine in batch:
             slots = slots_by_machine_id[machine.id]
             set_forecast(machine=machine, slots=slots, organization=organization)
-        Machine.objects.bulk_update(batch, FORECAST_FIELDS)
+        # An upsert, because bulk_update builds a CASE branch for each row and field.
+        Machine.objects.bulk_create(
+            batch, update_conflicts=True, unique_fields=["id"], update_fields=FORECAST_FIELDS
+        )

@@ -1,11 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createErrorResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine, buildSlot, TEST_TIME} from '../../../dev/testing/records';
 import {
   createFleetBackend,
-  pressControl,
   renderMachineDetail,
   renderMachines,
 } from '../../../dev/testing/renderMachines';

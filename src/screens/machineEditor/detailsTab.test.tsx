@@ -1,10 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../dev/testing/actions';
 import {createErrorResponse, createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine} from '../../../dev/testing/records';
 import {
   createFleetBackend,
-  pressControl,
   renderMachineDetail,
   renderMachineEditor,
   renderNewMachine,
@@ -140,4 +140,15 @@ test('a duplicate has the interval and slots of its source, but not its location
     serviceIntervalDays: 3,
     slots: [{code: 'A1', productId: 'product-1', level: 0}],
   });
+});
+
+test('dragging the pin moves it', async () => {
+  const phone = await renderMachineEditor(createFleetBackend(buildMachine({lat: 40, lng: -74})));
+  const pin = screen.getAllByTestId('map-pin').at(-1)!;
+
+  await fireEvent(pin, 'responderGrant', {nativeEvent: {pageX: 0, pageY: 0}});
+  await fireEvent(pin, 'responderMove', {nativeEvent: {pageX: 0, pageY: -100}});
+  await fireEvent(pin, 'responderRelease');
+
+  expect(await saveMachine(phone)).toEqual({lat: 40.001, lng: -74});
 });

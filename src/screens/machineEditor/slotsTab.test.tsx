@@ -1,10 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../dev/testing/actions';
 import type {TestPhone} from '../../../dev/testing/createTestPhone';
 import {createErrorResponse, createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildProduct} from '../../../dev/testing/records';
 import {
-  pressControl,
   renderMachineEditor,
   renderNewMachine,
   saveMachine,

@@ -1,13 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createJsonResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine, buildRoute, TEST_TIME} from '../../../dev/testing/records';
-import {
-  createFleetBackend,
-  pressControl,
-  renderMachines,
-} from '../../../dev/testing/renderMachines';
+import {createFleetBackend, renderMachines} from '../../../dev/testing/renderMachines';
 
 describe('for a driver', () => {
   async function renderOwnMachines() {
