@@ -57,3 +57,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
   await saveSideBySide(page, name, pictures);
 }
+
+/** Captures the screen once it shows `text`. */
+export async function captureWithText(page: Page, text: string, name: string): Promise<void> {
+  await page.getByText(text).last().waitFor();
+  await captureScreen(page, name);
+}

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
+from functools import cached_property
 from typing import Self
 
 from django.db.models import Q, QuerySet
@@ -43,12 +44,8 @@ class SalesFilter:
 
     def select_visits(self) -> QuerySet[Visit]:
         """Return the matching visits. Their figures cover every product."""
-        visits = get_visible_rows(Visit, self.member).filter(self._in_period, is_voided=False)
-        if self.route:
-            visits = visits.filter(machine_id__in=self.route.stops.values("machine_id"))
-        if self.machine:
-            visits = visits.filter(machine=self.machine)
-        return visits
+        visits = get_visible_rows(Visit, self.member)
+        return visits.filter(self._in_period, self._on_machines, is_voided=False)
 
     def select_product_days(self) -> QuerySet[DailyProductSales]:
         """Return the matching summary rows. Their figures cover every machine."""
@@ -58,11 +55,22 @@ class SalesFilter:
         return product_days.filter(product=self.product) if self.product else product_days
 
     def select_lines(self) -> QuerySet[VisitLine]:
-        if self.product and self.has_all_machines:
-            return VisitLine.objects.filter(self._in_period, sold_product=self.product)
-        lines = VisitLine.objects.filter(visit__in=self.select_visits())
+        """Return the matching lines. Those of a voided visit are included, with zero figures."""
+        if self.has_all_machines and self.product is None:
+            # A line has no organization: the route, machine or product is what scopes it.
+            raise ValueError("select_lines requires a route, a machine or a product")
+        lines = VisitLine.objects.filter(self._in_period, self._on_machines)
         return lines.filter(sold_product=self.product) if self.product else lines
 
     @property
     def _in_period(self) -> Q:
         return Q(local_date__range=(self.start_date, self.end_date))
+
+    @cached_property
+    def _on_machines(self) -> Q:
+        condition = Q(machine=self.machine) if self.machine else Q()
+        if self.route:
+            # With a subquery in place of the list, PostgreSQL scans all lines instead of the index.
+            machine_ids = list(self.route.stops.values_list("machine_id", flat=True))
+            condition &= Q(machine_id__in=machine_ids)
+        return condition

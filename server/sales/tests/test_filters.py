@@ -53,6 +53,12 @@ def test_route_filter_means_its_current_machines(manager_client, filter_ids, gym
     assert get_sales(manager_client, routeId=route_id)["unitsSold"] == 12
 
 
+def test_route_without_machines_has_no_sales(manager_client, organization, filter_ids):
+    sales = get_sales(manager_client, routeId=RouteFactory(organization=organization).id)
+
+    assert (sales["revenue"], sales["previousPeriod"]["revenue"]) == ("0.00", "0.00")
+
+
 def test_machine_on_two_routes_is_counted_once(manager_client, organization, library, cola):
     route, _ = RouteFactory.create_batch(2, organization=organization, machines=[library])
     record_sale(manager_client, library, cola, 5)

@@ -17,6 +17,10 @@ export const salesScreens = (
     <RootStack.Screen name="ProductSales" component={ProductSalesScreen} />
     <RootStack.Screen name="ProductRanking" component={ProductRankingScreen} />
     <RootStack.Screen name="MachineRanking" component={MachineRankingScreen} />
-    <RootStack.Screen name="VisitDetail" component={VisitDetailScreen} />
+    <RootStack.Screen
+      name="VisitDetail"
+      component={VisitDetailScreen}
+      getId={({params}) => params.visitId}
+    />
   </RootStack.Group>
 );

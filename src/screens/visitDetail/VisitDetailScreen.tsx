@@ -58,7 +58,7 @@ export function VisitDetailScreen({navigation, route}: ScreenProps<'VisitDetail'
             <VisitCard visit={visit} syncState={localVisit?.syncState} />
             <VisitPhotos visitId={visitId} uploadedPhotos={serverVisit?.photos ?? []} />
             <CorrectionHistory corrections={serverVisit?.corrections ?? []} />
-            {isManager && serverVisit && !serverVisit.isVoided ? (
+            {isManager && serverVisit && !visit.isVoided && visit.kind !== 'skipped' ? (
               <>
                 <CorrectableLines visit={serverVisit} />
                 <VoidVisitButton visit={serverVisit} />

@@ -2,10 +2,10 @@ import {type ReactElement, useState} from 'react';
 
 import {Chip} from '../../../components/Chip';
 import {MachinePickerSheet} from '../../../components/machines/MachinePickerSheet';
+import {RoutePickerSheet} from '../../../components/routes/RoutePickerSheet';
 import {Row} from '../../../components/Stack';
 import type {SalesSelection} from '../salesSelection';
 import {ExportButton} from './ExportButton';
-import {RoutePickerSheet} from './RoutePickerSheet';
 
 interface FilterBarProps {
   selection: SalesSelection;
@@ -40,9 +40,11 @@ export function FilterBar({selection, onChange}: FilterBarProps): ReactElement {
       <ExportButton selection={selection} />
       {openPicker === 'route' && (
         <RoutePickerSheet
+          title="Filter by route"
           selectedId={route?.id}
           // The chosen machine may not be on the new route.
-          onSelect={nextRoute => applyChanges({route: nextRoute, machine: undefined})}
+          onSelect={({id, name}) => applyChanges({route: {id, name}, machine: undefined})}
+          onClear={() => applyChanges({route: undefined})}
           onClose={() => setOpenPicker(null)}
         />
       )}

@@ -21,7 +21,7 @@ function Change({changePct, dayCount}: ChangeProps): ReactElement {
   if (!changePct) {
     return (
       <AppText variant="secondary" color="textMuted">
-        {changePct === null ? 'None in' : 'Same as'} {priorPeriod}
+        {changePct === null ? 'None in' : '0% vs'} {priorPeriod}
       </AppText>
     );
   }

@@ -36,17 +36,6 @@ function listBadges(visit: ShownVisit, line: ShownLine): BadgeProps[] {
   return badges;
 }
 
-function listDetails(visit: ShownVisit, line: ShownLine, currency: string): string[] {
-  const details = [];
-  if (line.swappedFromProductName) {
-    details.push(`Was ${line.swappedFromProductName}`);
-  }
-  if (line.revenue && visit.kind === 'service' && !visit.isVoided) {
-    details.push(`${line.unitsSold} sold · ${formatMoney(line.revenue, currency)}`);
-  }
-  return details;
-}
-
 interface LineRowProps {
   visit: ShownVisit;
   line: ShownLine;
@@ -57,24 +46,12 @@ export function LineRow({visit, line, onPress}: LineRowProps): ReactElement {
   const styles = useStyles();
   const {currency} = useMembership().organization;
   const badges = listBadges(visit, line);
-  const details = listDetails(visit, line, currency);
   const {counted, filled} = line;
-  const quantities = Object.entries(visit.kind === 'service' ? {counted, filled} : {counted});
-  const label = [
-    `${line.slotCode} ${line.productName}`,
-    ...quantities.map(([name, value]) => `${name} ${value}`),
-    ...details,
-    ...badges.map(badge => badge.label),
-  ].join(', ');
+  const isService = visit.kind === 'service';
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container
-      accessible
-      role={onPress ? 'button' : 'group'}
-      aria-label={label}
-      onPress={onPress}
-      style={styles.row}>
+    <Container accessible onPress={onPress} style={styles.row}>
       <Row>
         <AppText variant="secondaryStrong" color="textMuted" style={styles.code}>
           {line.slotCode}
@@ -83,20 +60,27 @@ export function LineRow({visit, line, onPress}: LineRowProps): ReactElement {
           <AppText variant="bodyStrong" numberOfLines={3}>
             {line.productName}
           </AppText>
-          {details.map(detail => (
-            <AppText key={detail} variant="secondary" color="textMuted" numberOfLines={3}>
-              {detail}
+          {line.revenue !== undefined && isService && !visit.isVoided && (
+            <AppText variant="secondary" color="textMuted">
+              {line.unitsSold} sold · {formatMoney(line.revenue, currency)}
             </AppText>
-          ))}
+          )}
         </Column>
-        {quantities.map(([name, value]) => (
+        {Object.entries(isService ? {counted, filled} : {counted}).map(([name, value]) => (
           <View key={name} style={[styles.quantity, onPress && styles.editable]}>
-            <AppText variant="figure">{value}</AppText>
+            <AppText variant="figure" aria-label={`${name} ${value}`}>
+              {value}
+            </AppText>
           </View>
         ))}
       </Row>
+      {line.swappedFromProductName !== null && (
+        <AppText variant="secondary" color="textMuted" style={styles.indented}>
+          Replaced {line.swappedFromProductName}
+        </AppText>
+      )}
       {badges.length > 0 && (
-        <Row gap="xs" isWrapping style={styles.badges}>
+        <Row gap="xs" isWrapping style={styles.indented}>
           {badges.map(badge => (
             <Badge key={badge.label} {...badge} />
           ))}
@@ -117,5 +101,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radius.field,
   },
   editable: {backgroundColor: colors.surfaceRaised},
-  badges: {marginLeft: CODE_WIDTH + spacing.sm},
+  indented: {marginLeft: CODE_WIDTH + spacing.sm},
 }));

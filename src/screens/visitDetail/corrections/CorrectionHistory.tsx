@@ -17,22 +17,21 @@ const ICON_BY_KIND: Record<CorrectionKind, IconName> = {
   void: 'ban',
 };
 
-function describeCorrection(correction: Correction, currency: string): string {
-  const {kind, originalPrice, price} = correction;
-  if (kind === 'void') {
-    return 'Voided the visit';
-  }
-  if (originalPrice && price) {
-    return `${correction.productName}: price ${formatMoney(originalPrice, currency)} → ${formatMoney(price, currency)}`;
-  }
-  const changes = [
-    {name: 'count', original: correction.originalCounted, value: correction.counted},
-    {name: 'removed', original: correction.originalRemoved, value: correction.removed},
-    {name: 'filled', original: correction.originalFilled, value: correction.filled},
+function getSubject({kind, slotCode, productName}: Correction): string | null {
+  return {line: `Slot ${slotCode}`, price: productName, void: 'Voided the visit'}[kind];
+}
+
+function listChanges(correction: Correction, currency: string): string[] {
+  const formatPrice = (price: string | null): string | null =>
+    price && formatMoney(price, currency);
+  return [
+    ['Counted', correction.originalCounted, correction.counted],
+    ['Removed', correction.originalRemoved, correction.removed],
+    ['Filled', correction.originalFilled, correction.filled],
+    ['Price', formatPrice(correction.originalPrice), formatPrice(correction.price)],
   ]
-    .filter(({original, value}) => original !== value)
-    .map(({name, original, value}) => `${name} ${original} → ${value}`);
-  return `${correction.slotCode}: ${changes.join(', ')}`;
+    .filter(([, original, value]) => original !== value)
+    .map(([label, original, value]) => `${label} ${original} → ${value}`);
 }
 
 /** What was changed, from what, by whom and when. */
@@ -52,7 +51,10 @@ export function CorrectionHistory({
           <Row key={correction.id} gap="md">
             <IconTile icon={ICON_BY_KIND[correction.kind]} />
             <Column isFlexible>
-              <AppText variant="bodyStrong">{describeCorrection(correction, currency)}</AppText>
+              <AppText variant="bodyStrong">{getSubject(correction)}</AppText>
+              {listChanges(correction, currency).map(change => (
+                <AppText key={change}>{change}</AppText>
+              ))}
               <AppText variant="secondary" color="textMuted">
                 {correction.correctedByName ?? 'Former member'} ·{' '}
                 {formatTimestamp(correction.createdAt, 'dayWithYearAndTime', timeZone)}

@@ -55,7 +55,7 @@ export function LineCorrectionSheet({
   return (
     <FormSheet
       title={`Correct ${line.slotCode}`}
-      subtitle={`${line.productName} · holds ${line.capacity}`}
+      subtitle={`${line.productName} · expected ${line.expected} · holds ${line.capacity}`}
       isDirty={isDirty}
       error={error && getErrorMessage(error, CORRECTION_ERROR_MESSAGES)}
       submit={{

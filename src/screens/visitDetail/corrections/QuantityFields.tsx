@@ -6,6 +6,7 @@ import {Column, Row} from '../../../components/Stack';
 import {Stepper} from '../../../components/Stepper';
 import {MAX_CAPACITY} from '../../../domain/slotDrafts';
 import {getNewLevel, type LineQuantities, validateVisitLine} from '../../../domain/visitLines';
+import {getLineErrorMessage} from '../../../features/visits/visitMessages';
 import type {VisitKind, VisitLine} from '../../../services/generatedApi';
 
 const LABEL_BY_FIELD = {counted: 'Counted', removed: 'Removed', filled: 'Filled'};
@@ -31,10 +32,6 @@ export function QuantityFields({
   onChange,
 }: QuantityFieldsProps): ReactElement {
   const error = validateVisitLine(quantities, line.capacity);
-  const errorMessage =
-    error?.code === 'removed_exceeds_counted'
-      ? `Only ${quantities.counted} were counted.`
-      : `${line.slotCode} holds only ${line.capacity}.`;
   return (
     <>
       {listFields(line, visitKind).map(field => (
@@ -43,7 +40,7 @@ export function QuantityFields({
             <AppText variant="bodyStrong">{LABEL_BY_FIELD[field]}</AppText>
             {error?.field === field ? (
               <AppText role="alert" variant="secondaryStrong" color="danger">
-                {errorMessage}
+                {getLineErrorMessage({code: line.slotCode, capacity: line.capacity}, quantities)}
               </AppText>
             ) : (
               <AppText variant="secondary" color="textMuted">
