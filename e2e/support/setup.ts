@@ -17,6 +17,6 @@ export async function fillFields(page: Page, values: Record<string, string>): Pr
 /** Picks a file with `content` on the open Import screen. */
 export async function chooseSpreadsheet(page: Page, name: string, content: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, /^(Choose a|Other) file$/);
+  await tapButton(page, 'Choose a file');
   await (await fileChooser).setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(content)});
 }

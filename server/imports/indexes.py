@@ -32,14 +32,15 @@ class NameIndex(Generic[RecordT]):
     def find_by_name(self, name: str) -> RecordT | None:
         return self._select_match(self.records_by_name.get(normalize_name(name), []))
 
-    def add_record(self, record: RecordT) -> None:
-        """Add an unsaved record, so that later rows find it. Ignore one that is already indexed."""
+    def add_record(self, record: RecordT) -> bool:
+        """Add an unsaved record, so that later rows find it. Return False if it is indexed."""
         if record in self.records_by_name[normalize_name(record.name)]:
-            return
+            return False
         if len(self.added_records) >= MAX_RECORD_COUNT:
             raise JobError(JobErrorCode.TOO_MANY_RECORDS)
         self.added_records.append(record)
         self._index_record(record)
+        return True
 
     def _index_record(self, record: RecordT) -> None:
         self.records_by_name[normalize_name(record.name)].append(record)

@@ -61,9 +61,10 @@ class SlotsDraft:
 
         self.merged_codes.add(code)
         self.kept_product_count += is_product_kept
-        if product:
-            self.products.add_record(product)
+        is_product_added = product is not None and self.products.add_record(product)
         changes = self._edit_slot(slot, fields) if slot else self._add_slot(code, fields)
+        if product and is_product_added:
+            changes.append(Change(Field.PRICE, None, product.price))
         if product and price is not None:
             changes += self._set_price(product, price)
         return RowEffect(slot is None, changes)
@@ -114,7 +115,8 @@ class SlotsDraft:
         slot = self.slots_by_code[code] = build_slot(machine=self.machine, fields=fields)
         self.changed_slots.append(slot)
         self.added_slot_count += 1
-        return list_changes({}, self._get_slot_values(slot) | {Field.LEVEL: slot.level})
+        given_values = {Field.PAR: fields.get("par"), Field.LEVEL: slot.level or None}
+        return list_changes({}, self._get_slot_values(slot) | given_values)
 
     def _edit_slot(self, slot: Slot, fields: SlotFields) -> list[Change]:
         old_values = self._get_slot_values(slot)

@@ -25,7 +25,7 @@ LEADING_ROW_COUNT = 30
 PROGRESS_INTERVAL_ROWS = 2000
 MAX_COLUMN_TEXT_LENGTH = 80
 WORD_CHARACTER = re.compile(r"[^\W_]")
-CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\u200b\ufeff]")
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f-\x9f\u200b\ud800-\udfff\ufeff]")
 
 
 class Column(TypedDict):

@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 JOB_RETENTION = timedelta(days=1)
 
 
-@shared_task
+@shared_task(acks_late=True)
 def advance_import(job_id: UUID) -> None:
     """Run the steps that the job's status calls for, until it waits for the manager or ends."""
     job = ImportJob.objects.select_related("organization").filter(id=job_id).first()

@@ -3,9 +3,10 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import partial
 from io import BytesIO
-from zipfile import ZipFile
+from zipfile import ZipFile, ZipInfo
 
 import openpyxl
+from openpyxl.utils.escape import unescape
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
 from imports import limits
@@ -32,7 +33,7 @@ def _convert_parser_errors() -> Iterator[None]:
 def open_xlsx_sheets(content: bytes) -> list[Sheet]:
     with _convert_parser_errors():
         archive = ZipFile(BytesIO(content))
-        _check_expanded_size(archive, len(content))
+        _check_expanded_size(archive)
         row_count = _estimate_row_count(archive)
         workbook = openpyxl.load_workbook(
             BytesIO(content), read_only=True, data_only=True, keep_links=False
@@ -44,7 +45,11 @@ def open_xlsx_sheets(content: bytes) -> list[Sheet]:
     ]
 
 
-def _check_expanded_size(archive: ZipFile, compressed_bytes: int) -> None:
+def _is_overcompressed(part: ZipInfo) -> bool:
+    return part.file_size > max(part.compress_size * limits.MAX_COMPRESSION_RATIO, limits.MEGABYTE)
+
+
+def _check_expanded_size(archive: ZipFile) -> None:
     """Check the sizes that the archive declares. zipfile never expands a part beyond its own."""
     parts = [part for part in archive.infolist() if not part.filename.startswith("xl/media/")]
     total_bytes = sum(part.file_size for part in parts)
@@ -56,7 +61,7 @@ def _check_expanded_size(archive: ZipFile, compressed_bytes: int) -> None:
     if (
         worksheet_bytes > limits.MAX_WORKSHEET_BYTES
         or total_bytes - worksheet_bytes > limits.MAX_SHARED_PART_BYTES
-        or total_bytes > compressed_bytes * limits.MAX_COMPRESSION_RATIO
+        or any(map(_is_overcompressed, parts))
     ):
         raise JobError(JobErrorCode.FILE_TOO_LARGE)
 
@@ -77,7 +82,7 @@ def _iterate_rows(worksheet: ReadOnlyWorksheet) -> Iterator[list[str]]:
             yield [
                 _format_number(cell.value, cell.number_format)
                 if isinstance(cell.value, int | float)
-                else str(cell.value or "")
+                else unescape(str(cell.value or ""))
                 for cell in cells[: limits.MAX_COLUMN_COUNT]
             ]
 

@@ -75,6 +75,14 @@ def test_xlsx_number_with_three_decimals_is_not_ambiguous(importer):
     assert list_products() == [("Cola", Decimal("1.125"), None)]
 
 
+def test_xlsx_line_break_becomes_a_space(importer):
+    workbook = build_workbook([["Name", "Price"], ["Cola_x000D_\n330 ml", 2]])
+
+    importer.import_file("products", save_workbook(workbook))
+
+    assert list_products() == [("Cola 330 ml", Decimal(2), None)]
+
+
 def test_worksheet_with_the_best_header_is_read(importer):
     workbook = build_workbook([["Read me first"]])
     worksheet = workbook.create_sheet("Snacks")

@@ -1,10 +1,12 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.db import connection
 from django.utils import timezone
 
 from catalog.models import Product
+from core.tests.concurrency import run_concurrently
 from core.tests.factories import ProductFactory
 from imports.models import ImportJob
 from imports.tasks import advance_import, delete_expired_imports
@@ -89,6 +91,16 @@ def test_database_error_in_a_later_batch_saves_nothing(importer):
 
     assert (job["status"], job["errorCode"]) == ("ready", "server_error")
     assert Machine.objects.count() == 0
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_imports_of_one_file_add_its_rows_once(importer):
+    job_ids = [importer.upload_file("products", VALID_CSV)["id"] for _ in range(2)]
+    ImportJob.objects.update(status="applying")
+
+    run_concurrently(*[partial(advance_import, job_id) for job_id in job_ids])
+
+    assert list_product_names() == ["Cola", "Water"]
 
 
 def test_repeated_apply_and_task_have_no_effect(importer):

@@ -15,6 +15,7 @@ import {
 } from '../../services/generatedApi';
 import {EmptyState} from '../EmptyState';
 import {FormSheet} from '../FormSheet';
+import {Notice} from '../Notice';
 import {QueryContent} from '../QueryContent';
 import {MachinePriceField} from './MachinePriceField';
 
@@ -54,8 +55,8 @@ export function MachinePricesSheet({machine, onClose}: MachinePricesSheetProps):
 
   return (
     <FormSheet
-      title={`Prices at ${machine.name}`}
-      subtitle="Leave a price blank to charge the usual one. Past sales keep their price."
+      title="Prices"
+      subtitle={machine.name}
       isDirty={isDirty}
       error={errors.root?.message}
       submit={{
@@ -65,6 +66,10 @@ export function MachinePricesSheet({machine, onClose}: MachinePricesSheetProps):
         onPress: submitForm,
       }}
       onClose={onClose}>
+      <Notice
+        tone="accent"
+        message="Leave a price blank to charge the usual one. Past sales keep their price."
+      />
       <QueryContent query={query}>
         {({prices}) =>
           prices.length === 0 ? (

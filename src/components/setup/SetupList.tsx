@@ -94,8 +94,9 @@ export function SetupList<Args extends {page?: number}, Item>({
       icon="search-outline"
       tone="neutral"
       title="No matches"
-      message={`Nothing here matches “${search}”. Try fewer words.`}
-    />
+      message={`Nothing here matches “${search}”. Try fewer words.`}>
+      {!archived && <Button label={`Add ${noun}`} icon="add" variant="secondary" onPress={onAdd} />}
+    </EmptyState>
   ) : (
     <EmptyState
       icon="archive-outline"
@@ -140,7 +141,9 @@ export function SetupList<Args extends {page?: number}, Item>({
         footer={<FloatingSpacer />}
         {...listProps}
       />
-      {!hasNoRecords && !archived && <FloatingAddButton label={`Add ${noun}`} onPress={onAdd} />}
+      {query.items.length > 0 && !archived && (
+        <FloatingAddButton label={`Add ${noun}`} onPress={onAdd} />
+      )}
     </Column>
   );
 }

@@ -10,7 +10,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   location: 'Location',
   accessNotes: 'Access notes',
   warehouse: 'Warehouse',
-  serviceInterval: 'Service interval',
+  serviceInterval: 'Service interval in days',
   coordinates: 'GPS position',
   latitude: 'Latitude',
   longitude: 'Longitude',

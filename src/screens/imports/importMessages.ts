@@ -16,7 +16,7 @@ const RANGE_BY_FIELD: Partial<Record<ImportField, string>> = {
   price: 'from 0 to 999,999,999',
   cost: 'from 0 to 999,999,999',
   caseSize: 'a whole number from 1 to 999',
-  serviceInterval: 'from 1 to 60 days',
+  serviceInterval: 'a whole number from 1 to 60',
   latitude: 'from -90 to 90',
   longitude: 'from -180 to 180',
   coordinates: 'a latitude and a longitude',
@@ -75,7 +75,7 @@ export function describeChange(
     .filter(value => value !== '')
     .map(value => (isAmount ? formatMoney(value, currency) : value))
     .join(' → ');
-  const needsLabel = oldValue !== '' || !['product', 'location'].includes(field);
+  const needsLabel = oldValue !== '' || field !== 'product';
   return needsLabel ? `${FIELD_LABELS[field]}: ${values}` : values;
 }
 

@@ -14,7 +14,7 @@ const TEXTS_BY_PHASE = {
   uploading: {title: 'Sending your file', message: 'Nothing is saved yet.'},
   reading: {title: 'Reading your file', message: 'Nothing is saved yet.'},
   previewing: {title: 'Checking every row', message: 'Nothing is saved yet.'},
-  applying: {title: 'Importing', message: 'You can leave this screen. The import carries on.'},
+  applying: {title: 'Importing', message: 'It carries on if you leave this screen.'},
 };
 
 interface ImportProgressProps {

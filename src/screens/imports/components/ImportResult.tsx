@@ -3,6 +3,9 @@ import {type ReactElement, useEffect} from 'react';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Footer} from '../../../components/Footer';
+import {IconTile} from '../../../components/IconTile';
+import {ListGroup} from '../../../components/ListGroup';
+import {ListRow} from '../../../components/ListRow';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {useAppDispatch} from '../../../hooks/useStore';
 import {useAppNavigation} from '../../../navigation/rootStack';
@@ -11,17 +14,33 @@ import {pullChanges} from '../../../sync/pullChanges';
 import {formatCount} from '../../../utils/formatNumbers';
 import {describeAdditions} from '../importMessages';
 
-function describeResult({totals, rowCounts}: ImportReport): string {
+function ResultSummary({report: {totals, rowCounts}}: {report: ImportReport}): ReactElement {
   const additions = describeAdditions(totals);
-  return [
-    additions && `Added ${additions}.`,
-    rowCounts.changed > 0 && `Saved the changes in ${formatCount(rowCounts.changed, 'row')}.`,
-    rowCounts.refused > 0 &&
-      `Left out ${formatCount(rowCounts.refused, 'row')}, which you can fix and import again.`,
-    totals.addedMachineCount > 0 && 'Put new machines on a route, so that a driver sees them.',
-  ]
-    .filter(Boolean)
-    .join('\n');
+  return (
+    <ListGroup>
+      {additions !== '' && (
+        <ListRow
+          title="Added"
+          subtitle={additions}
+          leading={<IconTile icon="add" tone="success" />}
+        />
+      )}
+      {rowCounts.changed > 0 && (
+        <ListRow
+          title="Changed"
+          subtitle={formatCount(rowCounts.changed, 'row')}
+          leading={<IconTile icon="create-outline" />}
+        />
+      )}
+      {rowCounts.refused > 0 && (
+        <ListRow
+          title="Left out"
+          subtitle={`${formatCount(rowCounts.refused, 'row')}, to fix and import again`}
+          leading={<IconTile icon="remove" tone="danger" />}
+        />
+      )}
+    </ListGroup>
+  );
 }
 
 export function ImportResult({report}: {report: ImportReport | null}): ReactElement {
@@ -40,8 +59,13 @@ export function ImportResult({report}: {report: ImportReport | null}): ReactElem
           icon="checkmark-circle-outline"
           tone="success"
           title="Import complete"
-          message={report ? describeResult(report) : ''}
-        />
+          message={
+            report?.totals.addedMachineCount
+              ? 'Next, put the new machines on a route.'
+              : 'Your drivers’ phones update by themselves.'
+          }>
+          {report && <ResultSummary report={report} />}
+        </EmptyState>
       </ScrollBody>
       <Footer>
         <Button label="Done" isFlexible onPress={navigation.goBack} />

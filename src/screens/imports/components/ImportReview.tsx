@@ -44,7 +44,7 @@ export function ImportReview({
                 icon="options-outline"
                 onPress={() => setOpenSheet('defaults')}
               />
-              <Chip label="Other file" icon="document-text-outline" onPress={onChooseFile} />
+              <Chip label="File" icon="document-text-outline" onPress={onChooseFile} />
             </Row>
             {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
             <PreviewNotices report={report} onOpenDefaults={() => setOpenSheet('defaults')} />

@@ -42,7 +42,11 @@ export function PriceOverrides({productId}: {productId: string}): ReactElement {
         />
       </ListGroup>
       {isOpen && (
-        <Sheet title={TITLE} isFullHeight onClose={() => setIsOpen(false)}>
+        <Sheet
+          title={TITLE}
+          subtitle="Where the usual price doesn’t apply."
+          isFullHeight
+          onClose={() => setIsOpen(false)}>
           <PagedList
             query={query}
             isFlush
@@ -50,6 +54,7 @@ export function PriceOverrides({productId}: {productId: string}): ReactElement {
             renderItem={override => (
               <ListRow
                 title={override.machineName}
+                leading={<IconTile icon="grid-outline" />}
                 trailing={
                   <AppText variant="figure">{formatMoney(override.price, currency)}</AppText>
                 }

@@ -1,37 +1,23 @@
 import {type ReactElement, useState} from 'react';
 
-import {AppText} from '../../../components/AppText';
 import {PRODUCT_ERROR_MESSAGES} from '../../../components/catalog/productForm';
 import {ProductSheet} from '../../../components/catalog/ProductSheet';
 import {ScanButton} from '../../../components/catalog/ScanButton';
-import {IconTile} from '../../../components/IconTile';
-import {ArchivableRow} from '../../../components/setup/ArchivableRow';
 import {ArchiveButton} from '../../../components/setup/ArchiveButton';
 import {SetupList} from '../../../components/setup/SetupList';
 import {findProductByBarcode} from '../../../domain/barcodes';
 import {selectProducts} from '../../../features/snapshot/snapshotSelectors';
 import {useArchiveWithUndo} from '../../../hooks/useArchiveWithUndo';
-import {useMembership} from '../../../hooks/useMembership';
 import {useAppSelector} from '../../../hooks/useStore';
 import {useToast} from '../../../hooks/useToast';
 import {useAppNavigation} from '../../../navigation/rootStack';
 import {api, type Product, useUpdateProductMutation} from '../../../services/generatedApi';
-import {formatMoney} from '../../../utils/formatNumbers';
 import {PriceOverrides} from './PriceOverrides';
-
-function describeProduct({cost, caseSize, barcode}: Product, currency: string): string {
-  return (
-    [cost && `Cost ${formatMoney(cost, currency)}`, caseSize && `${caseSize} per case`]
-      .filter(Boolean)
-      .join(' · ') ||
-    (barcode ?? '')
-  );
-}
+import {ProductRow} from './ProductRow';
 
 export function ProductsTab(): ReactElement {
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const {currency} = useMembership().organization;
   const products = useAppSelector(selectProducts);
   const [editor, setEditor] = useState<{product?: Product; barcode?: string} | null>(null);
   const [updateProduct] = useUpdateProductMutation();
@@ -60,17 +46,8 @@ export function ProductsTab(): ReactElement {
         onImport={() => navigation.navigate('Import', {kind: 'products'})}
         getKey={product => product.id}
         renderItem={product => (
-          <ArchivableRow
-            title={product.name}
-            subtitle={describeProduct(product, currency)}
-            leading={
-              <IconTile
-                icon={product.barcode ? 'barcode-outline' : 'fast-food-outline'}
-                tone={product.archived ? 'neutral' : 'accent'}
-              />
-            }
-            trailing={<AppText variant="figure">{formatMoney(product.price, currency)}</AppText>}
-            isArchived={product.archived}
+          <ProductRow
+            product={product}
             onPress={() => setEditor({product})}
             onToggleArchived={() => toggleArchived(product)}
           />
