@@ -54,8 +54,9 @@ export function convertLocalVisit(
       ...line,
       slotCode: slotsById[line.slotId]?.code ?? '',
       productName: getProductName(productsById, line.productId),
-      swappedFromProductName:
-        line.swappedFromProductId && getProductName(productsById, line.swappedFromProductId),
+      swappedFromProductName: line.swappedFromProductId
+        ? getProductName(productsById, line.swappedFromProductId)
+        : null,
     })),
   };
 }
