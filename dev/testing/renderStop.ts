@@ -1,12 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import type {Machine, Slot, SyncChanges} from '../../src/services/generatedApi';
+import {pressControl} from './actions';
 import {createFakeBackend} from './createFakeBackend';
 import type {TestPhone} from './createTestPhone';
 import type {FakeRequest} from './FakeBackend';
 import {buildKit, buildMachine, buildProduct, buildRoute} from './records';
 import {renderApp} from './renderApp';
-import {pressControl} from './renderMachines';
 
 interface StopOptions extends Partial<Machine> {
   /** The units of "Cola 330 ml" in the kit. */

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl} from './renderMachines';
+import {pressControl} from './actions';
 
 export async function pressButton(name: string | RegExp): Promise<void> {
   await pressControl('button', name);
