@@ -90,7 +90,7 @@ test('fleet and machine detail for a manager', async ({page, business, driver}) 
   await tapButton(page, 'Back');
   await tapButton(page, /Library lobby/);
   await captureWithText(page, 'full, estimated', 'detail');
-  await tapButton(page, /^A3, /);
+  await tapButton(page, /^A3: /);
   await captureScreen(page, 'machines-detail-slot');
   await tapButton(page, 'Close');
   await tapButton(page, 'Edit machine');

@@ -44,7 +44,7 @@ test('the history lists an unsynced visit offline', async () => {
 
   await pressControl('tab', 'Visits');
 
-  expect(screen.getByText(/Skipped: Site closed · Diego Alvarez$/)).toBeOnTheScreen();
+  expect(screen.getByText(/Skipped: Site closed\sDiego Alvarez$/)).toBeOnTheScreen();
   expect(screen.getByText('Local')).toBeOnTheScreen();
 });
 

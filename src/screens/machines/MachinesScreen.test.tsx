@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
@@ -87,6 +87,16 @@ describe('for a manager', () => {
 
     expect(await screen.findByText('No machines found')).toBeOnTheScreen();
     expect(getLastParams()).toEqual({page: 1, search: 'pier'});
+  });
+
+  test('a manager who drives sees their own machines offline', async () => {
+    const ownData = {routes: [buildRoute()], machines: [buildMachine({name: 'Gym entrance'})]};
+    const {controls} = await renderMachines(createFleetBackend(buildMachine(), ownData));
+
+    await act(() => controls.updateSettings({isAirplaneMode: true}));
+
+    expect(await screen.findByText('On your routes')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: /Gym entrance/})).toBeOnTheScreen();
   });
 
   test('an empty fleet leads to the editor', async () => {

@@ -33,12 +33,12 @@ export function VisitRow({visit}: {visit: HistoryVisit}): ReactElement {
   const ageInDays = getDaysSince(getLocalDate(visit.completedAt, timeZone), useToday());
   const dateStyle = ageInDays > MAX_RECENT_DAYS ? 'dayWithYear' : 'dayWithWeekday';
   const time = formatTimestamp(visit.completedAt, 'time', timeZone);
-  const summary = `${time} · ${describeOutcome(visit)} · ${visit.driverName ?? 'Former member'}`;
+  const summary = `${time} · ${describeOutcome(visit)}\n${visit.driverName ?? 'Former member'}`;
   return (
     <ListGroup>
       <ListRow
         title={formatTimestamp(visit.completedAt, dateStyle, timeZone)}
-        subtitle={visit.note ? `${summary}\n“${visit.note}”` : summary}
+        subtitle={visit.note ? `${summary}: “${visit.note}”` : summary}
         leading={<VisitKindTile kind={visit.kind} />}
         trailing={
           visit.isVoided ? (

@@ -56,7 +56,7 @@ export function FleetList(): ReactElement {
         emptyState={<NoMatches searchText={searchText} />}
         footer={<FloatingSpacer />}
       />
-      <FloatingAddButton label="New machine" onPress={addMachine} />
+      {query.items.length > 0 && <FloatingAddButton label="New machine" onPress={addMachine} />}
     </>
   );
 }
