@@ -5,3 +5,11 @@ export async function pressControl(role: string, name: string | RegExp): Promise
   const controls = await screen.findAllByRole(role, {name});
   await fireEvent.press(controls.reduce((_previous, control) => control));
 }
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,17 +1,10 @@
-import type {Page} from '@playwright/test';
-
 import {createCatalog} from '../../dev/demo/fleet';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
 import {chooseSpreadsheet, fillFields, openSetupTab} from '../support/setup';
 
 const LONG_NAME = 'Artisan sparkling elderflower lemonade, limited edition 75 cl';
-
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `setup-${name}`);
-}
 
 test('first run and list states', async ({page, business}) => {
   const response = Promise.withResolvers<void>();
@@ -22,30 +15,30 @@ test('first run and list states', async ({page, business}) => {
   await tapTab(page, 'Setup');
   await captureScreen(page, 'setup-loading');
   response.resolve();
-  await captureWithText(page, 'Retry', 'failed');
+  await captureWithText(page, 'Retry', 'setup-failed');
   await page.unrouteAll();
   await tapButton(page, 'Retry');
-  await captureWithText(page, 'No products yet', 'empty');
+  await captureWithText(page, 'No products yet', 'setup-empty');
 
   await tapButton(page, 'Add first product');
   await fillFields(page, {Cost: '1.2.3'});
   await tapButton(page, 'Save product');
-  await captureWithText(page, 'Enter a price.', 'product-invalid');
+  await captureWithText(page, 'Enter a price.', 'setup-product-invalid');
   await updateDeviceSettings(page, {isCameraDenied: true});
   await tapButton(page, 'Scan barcode');
-  await captureWithText(page, 'Camera access is off', 'scanner-denied');
+  await captureWithText(page, 'Camera access is off', 'setup-scanner-denied');
   await updateDeviceSettings(page, {isCameraDenied: false, isAirplaneMode: true});
   await tapButton(page, 'Try again');
   await captureScreen(page, 'setup-scanner');
   await tapButton(page, 'Close');
   await fillFields(page, {Name: 'Cola 330 ml', Price: '1.50', Cost: '0.55'});
   await tapButton(page, 'Save product');
-  await captureWithText(page, 'Can’t reach Fillrun', 'product-offline');
+  await captureWithText(page, 'Can’t reach Fillrun', 'setup-product-offline');
   await updateDeviceSettings(page, {isAirplaneMode: false});
   await tapButton(page, 'Save product');
-  await captureWithText(page, 'Next: Add a warehouse', 'next-step');
+  await captureWithText(page, 'Next: Add a warehouse', 'setup-next-step');
   await tapTab(page, 'Sales');
-  await captureWithText(page, '1 of 4 done', 'checklist');
+  await captureWithText(page, '1 of 4 done', 'setup-checklist');
 });
 
 test('products, prices and warehouses', async ({page, business}) => {
@@ -61,18 +54,18 @@ test('products, prices and warehouses', async ({page, business}) => {
   await launchAppAs(page, business.manager);
 
   await openSetupTab(page, 'Warehouses');
-  await captureWithText(page, 'Supplies 1 machine', 'warehouses');
+  await captureWithText(page, 'Supplies 1 machine', 'setup-warehouses');
   await tapButton(page, /^Main warehouse/);
   await captureScreen(page, 'setup-warehouse-editor');
   await tapButton(page, 'Close');
   await openSetupTab(page, 'Products');
-  await captureWithText(page, LONG_NAME, 'products');
+  await captureWithText(page, LONG_NAME, 'setup-products');
   await tapButton(page, /^Artisan/);
-  await captureWithText(page, 'at Library lobby', 'product-editor');
+  await captureWithText(page, 'at Library lobby', 'setup-product-editor');
   await tapButton(page, /^Prices per machine/);
   await captureScreen(page, 'setup-price-overrides');
   await tapButton(page, /^Library lobby/);
-  await captureWithText(page, 'Usually', 'machine-prices');
+  await captureWithText(page, 'Usually', 'setup-machine-prices');
 });
 
 test('import', async ({page, business}) => {
@@ -81,7 +74,7 @@ test('import', async ({page, business}) => {
   await tapButton(page, 'Import a spreadsheet');
   await captureScreen(page, 'setup-import-start');
   await chooseSpreadsheet(page, 'empty.csv', '');
-  await captureWithText(page, 'no rows', 'import-failed');
+  await captureWithText(page, 'no rows', 'setup-import-failed');
 
   const rows = [
     'Building,Type,Coil,Item,Price,Capacity',
@@ -92,7 +85,7 @@ test('import', async ({page, business}) => {
     'Gym,Drinks,A1,Water,free,10',
   ];
   await chooseSpreadsheet(page, 'Campus machines 2027.csv', rows.join('\n'));
-  await captureWithText(page, 'Which column', 'import-unmatched');
+  await captureWithText(page, 'Which column', 'setup-import-unmatched');
   await tapButton(page, 'Match columns');
   await captureScreen(page, 'setup-import-columns');
   await tapButton(page, /^Machine name/);
@@ -101,7 +94,7 @@ test('import', async ({page, business}) => {
   await captureScreen(page, 'setup-import-column-picker');
   await tapButton(page, 'Done');
   await tapButton(page, 'Show preview');
-  await captureWithText(page, 'Capacity is missing.', 'import-refused');
+  await captureWithText(page, 'Capacity is missing.', 'setup-import-refused');
   await tapButton(page, 'Set a capacity');
   await captureScreen(page, 'setup-import-defaults');
   await tapButton(page, 'Close');
@@ -115,7 +108,7 @@ test('import', async ({page, business}) => {
     await route.fulfill({json: {...job, status: 'applying', progressPct: 62}});
   });
   await tapButton(page, 'Import 3 rows');
-  await captureWithText(page, '62%', 'import-progress');
+  await captureWithText(page, '62%', 'setup-import-progress');
   await page.unrouteAll({behavior: 'wait'});
-  await captureWithText(page, 'Import complete', 'import-complete');
+  await captureWithText(page, 'Import complete', 'setup-import-complete');
 });

@@ -1,14 +1,10 @@
-"""A running job's progress. It is cached, because a transaction hides writes until it commits.
-
-An unreachable cache loses only the progress, never the job.
-"""
+"""A running job's progress. It is cached, because a transaction hides writes until it commits."""
 
 from collections.abc import Callable
-from contextlib import suppress
 
 from django.core.cache import cache
-from redis import RedisError
 
+from core.circuit_breaker import call_redis
 from imports.models import ImportJob
 
 CACHE_TIMEOUT_SECONDS = 600
@@ -23,17 +19,12 @@ def _get_cache_key(job: ImportJob) -> str:
 
 def set_progress(job: ImportJob, done_count: int, total_count: int) -> None:
     percentage = min(100 * done_count // max(total_count, 1), 100)
-    with suppress(RedisError):
-        cache.set(_get_cache_key(job), percentage, CACHE_TIMEOUT_SECONDS)
+    call_redis(lambda: cache.set(_get_cache_key(job), percentage, CACHE_TIMEOUT_SECONDS))
 
 
 def clear_progress(job: ImportJob) -> None:
-    with suppress(RedisError):
-        cache.delete(_get_cache_key(job))
+    call_redis(lambda: cache.delete(_get_cache_key(job)))
 
 
 def get_progress_pct(job: ImportJob) -> int:
-    try:
-        return int(cache.get(_get_cache_key(job), 0))
-    except RedisError:
-        return 0
+    return call_redis(lambda: int(cache.get(_get_cache_key(job), 0))) or 0

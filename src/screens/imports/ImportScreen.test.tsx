@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../dev/testing/actions';
 import {createJsonResponse, type FakeBackend} from '../../../dev/testing/FakeBackend';
 import {renderSetup} from '../../../dev/testing/renderSetup';
-import {pressButton} from '../../../dev/testing/userActions';
 import type {ImportJob, ImportReport, ImportRowCounts} from '../../services/generatedApi';
 
 function buildReport(rowCounts: Partial<ImportRowCounts>): ImportReport {

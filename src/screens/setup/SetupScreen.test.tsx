@@ -1,5 +1,6 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 
+import {fillField, pressButton} from '../../../dev/testing/actions';
 import {
   createErrorResponse,
   createJsonResponse,
@@ -7,7 +8,6 @@ import {
 } from '../../../dev/testing/FakeBackend';
 import {buildProduct, buildRoute} from '../../../dev/testing/records';
 import {createSetupBackend, renderSetup} from '../../../dev/testing/renderSetup';
-import {fillField, pressButton} from '../../../dev/testing/userActions';
 
 const cola = buildProduct({barcode: '049000028904', cost: '0.417'});
 
@@ -168,7 +168,7 @@ test('a machine’s own price can be cleared from the product', async () => {
 
   await pressButton(/Cola 330 ml/);
   await pressButton(/\$3.50 at Airport/);
-  await pressButton(/^Airport/);
+  await pressButton(/Airport ?\$3.50/);
   await fillField('Price of Cola', '');
   await pressButton('Save prices');
 

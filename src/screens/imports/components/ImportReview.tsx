@@ -38,13 +38,9 @@ export function ImportReview({
         <>
           <PreviewList report={report} sheetName={job.sheetName}>
             <Row isWrapping>
-              <Chip label="Columns" icon="grid-outline" onPress={() => setOpenSheet('columns')} />
-              <Chip
-                label="Defaults"
-                icon="options-outline"
-                onPress={() => setOpenSheet('defaults')}
-              />
-              <Chip label="File" icon="document-text-outline" onPress={onChooseFile} />
+              <Chip label="Columns" onPress={() => setOpenSheet('columns')} />
+              <Chip label="Defaults" onPress={() => setOpenSheet('defaults')} />
+              <Chip label="Other file" onPress={onChooseFile} />
             </Row>
             {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
             <PreviewNotices report={report} onOpenDefaults={() => setOpenSheet('defaults')} />
