@@ -4,22 +4,30 @@ from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
-import environ
 from celery.schedules import crontab
-from django.core.exceptions import ImproperlyConfigured
 
-env = environ.Env()
+from config.environment import (
+    env,
+    read_options,
+    read_origin,
+    read_rate,
+    read_url,
+    require_variables,
+)
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 DEBUG = env.bool("DEBUG", default=False)
-SECRET_KEY = env.str("SECRET_KEY")
-PUBLIC_URL = env.str("PUBLIC_URL").rstrip("/")
-REDIS_URL = env.str("REDIS_URL", default="")
+STORAGE_BACKEND = env.str("STORAGE_BACKEND", default="")
 
-if not DEBUG and not PUBLIC_URL.startswith("https://"):
-    raise ImproperlyConfigured(f"PUBLIC_URL = {PUBLIC_URL} must use https unless DEBUG is true")
-if not DEBUG and not REDIS_URL:
-    raise ImproperlyConfigured("REDIS_URL is required unless DEBUG is true")
+require_variables(
+    ["DATABASE_URL", "EMAIL_URL", "PUBLIC_URL", "SECRET_KEY"]
+    + ([] if STORAGE_BACKEND else ["MEDIA_ROOT"])
+    + ([] if DEBUG else ["REDIS_URL"])
+)
+
+SECRET_KEY = env.str("SECRET_KEY")
+PUBLIC_URL = read_origin("PUBLIC_URL", ["http", "https"] if DEBUG else ["https"])
+REDIS_URL = env.str("REDIS_URL", default="") and read_url("REDIS_URL", ["redis", "rediss"])
 
 # Django
 
@@ -44,7 +52,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
-    "django.middleware.common.CommonMiddleware",
+    "core.middleware.HealthExemptCommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "djangorestframework_camel_case.middleware.CamelCaseMiddleWare",
@@ -56,11 +64,49 @@ AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
 USE_I18N = False
-MEDIA_ROOT = env.str("MEDIA_ROOT")
 
-# Security
+# Photos and import files
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default="")
+STORAGES = {
+    "default": {
+        "BACKEND": STORAGE_BACKEND or "django.core.files.storage.FileSystemStorage",
+        "OPTIONS": read_options("STORAGE_OPTIONS"),
+    }
+}
+
+# Logging
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "core.log_formatting.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s[%(process)d] %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    # Replaces the handlers of Django, which prints nothing without DEBUG, and of uvicorn.
+    "loggers": {
+        "django": {"handlers": []},
+        "uvicorn.access": {"handlers": ["console"], "propagate": False},
+        "uvicorn.error": {"handlers": ["console"], "propagate": False},
+    },
+}
+
+# Security. uvicorn takes the scheme and client address from X-Forwarded-Proto and X-Forwarded-For,
+# but only from a proxy in FORWARDED_ALLOW_IPS, so Django and DRF must not read those headers.
 
 ALLOWED_HOSTS = ["*"] if DEBUG else [urlsplit(PUBLIC_URL).hostname]
+CSRF_COOKIE_SECURE = True
+SECURE_HSTS_SECONDS = 0 if DEBUG else 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SECURE_REDIRECT_EXEMPT = ["^health$"]
+SECURE_SSL_HOST = urlsplit(PUBLIC_URL).netloc
+SECURE_SSL_REDIRECT = not DEBUG
 
 # Request body sizes in bytes, which core.body_limits enforces
 
@@ -69,17 +115,19 @@ MAX_BODY_BYTES_BY_PATH = {"/visits/*/photos": 10_000_000, "/imports/upload": 31_
 
 # Database
 
-DATABASES = {"default": env.db("DATABASE_URL")}
+DATABASES = {"default": env.db_url_config(read_url("DATABASE_URL", ["postgres", "postgresql"]))}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    # Seconds that a request waits for a connection. The app gives up on a request after 20.
+    "timeout": 15,
 }
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"]["TEST"] = {"CHARSET": "UTF8", "TEMPLATE": "template0"}
 
 # Mail
 
-vars().update(env.email("EMAIL_URL"))
+vars().update(env.email_url_config(read_url("EMAIL_URL", list(env.EMAIL_SCHEMES))))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str(
     "EMAIL_FROM", default=f"Fillrun <no-reply@{urlsplit(PUBLIC_URL).hostname}>"
@@ -140,16 +188,20 @@ REST_FRAMEWORK = {
     "DEFAULT_SCHEMA_CLASS": "core.schema.ApiSchema",
     "DEFAULT_THROTTLE_CLASSES": ["accounts.throttling.UserThrottle"],
     "DEFAULT_THROTTLE_RATES": {
-        "auth": env.str("AUTH_THROTTLE_RATE", default="30/minute"),
-        "link": env.str("LINK_THROTTLE_RATE", default="10/hour"),
-        "user": env.str("USER_THROTTLE_RATE", default="600/minute"),
+        # An hourly rate admits a whole depot at once, and still keeps code guessing slow.
+        "auth": read_rate("AUTH_THROTTLE_RATE", default="1000/hour"),
+        "link": read_rate("LINK_THROTTLE_RATE", default="10/hour"),
+        "user": read_rate("USER_THROTTLE_RATE", default="3000/minute"),
     },
-    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "NUM_PROXIES": 0,
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,
 }
-DRF_STANDARDIZED_ERRORS = {"EXCEPTION_FORMATTER_CLASS": "core.errors.CamelCaseExceptionFormatter"}
+DRF_STANDARDIZED_ERRORS = {
+    "EXCEPTION_FORMATTER_CLASS": "core.errors.CamelCaseExceptionFormatter",
+    "EXCEPTION_HANDLER_CLASS": "core.errors.ApiExceptionHandler",
+}
 SPECTACULAR_SETTINGS = {
     "TITLE": "Fillrun API",
     "VERSION": "1.0.0",

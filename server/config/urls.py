@@ -15,4 +15,6 @@ urlpatterns = [
     path("", include("visits.urls")),
 ]
 
+handler400 = "core.errors.handle_bad_request"
 handler404 = "core.errors.handle_unknown_path"
+handler500 = "core.errors.handle_server_error"

@@ -8,7 +8,7 @@ from typing import Any
 from django.conf import settings
 from rest_framework import status
 
-from core.errors import build_client_error
+from core.errors import build_error_body
 
 Message = dict[str, Any]
 Receive = Callable[[], Awaitable[Message]]
@@ -47,7 +47,7 @@ def get_max_body_bytes(path: str) -> int:
 
 
 async def send_refusal(send: Send, max_bytes: int) -> None:
-    error = build_client_error("request_too_large", f"The request body exceeds {max_bytes} bytes.")
+    error = build_error_body("request_too_large", f"The request body exceeds {max_bytes} bytes.")
     await send(
         {
             "type": "http.response.start",
