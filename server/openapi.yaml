@@ -942,6 +942,7 @@ paths:
         schema:
           type: string
           format: uuid
+        required: true
       - name: page
         in: query
         required: false

@@ -122,6 +122,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # Seconds that a request waits for a connection. The app gives up on a request after 20.
     "timeout": 15,
 }
+# PostgreSQL's JIT compiler takes up to 600 ms on queries that run in a few without it.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"]["TEST"] = {"CHARSET": "UTF8", "TEMPLATE": "template0"}
 

@@ -79,8 +79,12 @@ class VisitInputSerializer(serializers.Serializer[None]):
         return attrs
 
 
-class MachineQuerySerializer(serializers.Serializer[None]):
+class VisitQuerySerializer(serializers.Serializer[None]):
     machine_id = serializers.UUIDField(required=False)
+
+
+class PhotoQuerySerializer(serializers.Serializer[None]):
+    machine_id = serializers.UUIDField()
 
 
 class PhotoInputSerializer(serializers.Serializer[None]):

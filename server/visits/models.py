@@ -70,7 +70,7 @@ class Visit(OrganizationModel, SalesFigures):
     @cached_property
     def line_list(self) -> list["VisitLine"]:
         """The lines in shelf order, with their slot codes and product names."""
-        lines = self.lines.order_by("id").annotate(
+        lines = self.lines.order_by("id").annotate(  # type: ignore[no-redef]  # Fills declared attributes.
             slot_code=models.F("slot__code"),
             product_name=models.F("product__name"),
             swapped_from_product_name=models.F("swapped_from_product__name"),

@@ -5,15 +5,16 @@ from django.db.models.functions import Coalesce
 from rest_framework.exceptions import ValidationError
 
 from core.errors import ConflictError
-from visits.models import Visit, VisitLine
+from visits.models import Visit, VisitLine, VisitPhoto
 
 
 def load_summaries(visits: QuerySet[Visit]) -> QuerySet[Visit]:
     """Preload the cached properties that VisitSummarySerializer reads."""
     lines = VisitLine.objects.filter(visit=OuterRef("id")).values("visit")
-    return visits.prefetch_related(Prefetch("photos", to_attr="photo_list")).annotate(
-        units_filled=Coalesce(Subquery(lines.annotate(total=Sum("filled")).values("total")), 0)
-    )
+    units_filled = Coalesce(Subquery(lines.annotate(total=Sum("filled")).values("total")), 0)
+    photos = Prefetch("photos", VisitPhoto.objects.all(), to_attr="photo_list")
+    # django-stubs reports the preloading of a cached property as a redefinition.
+    return visits.prefetch_related(photos).annotate(units_filled=units_filled)  # type: ignore[no-redef]
 
 
 def get_correctable_line(visit: Visit, slot_id: UUID) -> VisitLine:

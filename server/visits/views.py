@@ -17,11 +17,12 @@ from core.serializers import validate_body, validate_query
 from visits import corrections, price_corrections
 from visits.input_serializers import (
     LineCorrectionInputSerializer,
-    MachineQuerySerializer,
     PhotoInputSerializer,
+    PhotoQuerySerializer,
     PriceCorrectionInputSerializer,
     PriceCorrectionQuerySerializer,
     VisitInputSerializer,
+    VisitQuerySerializer,
 )
 from visits.models import Visit, VisitPhoto
 from visits.photos import add_photo
@@ -34,7 +35,11 @@ from visits.serializers import (
 )
 from visits.services import hash_request, record_visit
 
-PHOTO_CACHE_CONTROL = "private, max-age=31536000, immutable"
+PHOTO_HEADERS = {
+    "Cache-Control": "private, max-age=31536000, immutable",
+    # Disables GZipMiddleware, which would spend 30 ms on a JPEG and save nothing.
+    "Content-Encoding": "identity",
+}
 
 
 class VisitViewSet(ScopedViewSet[Visit]):
@@ -45,9 +50,9 @@ class VisitViewSet(ScopedViewSet[Visit]):
     def get_queryset(self) -> QuerySet[Visit]:
         return super().get_queryset().select_related("machine", "driver")
 
-    @extend_schema(parameters=[MachineQuerySerializer], responses=VisitSummarySerializer(many=True))
+    @extend_schema(parameters=[VisitQuerySerializer], responses=VisitSummarySerializer(many=True))
     def list(self, request: Request) -> Response:
-        visits = self.get_queryset().filter(**validate_query(MachineQuerySerializer, request))
+        visits = self.get_queryset().filter(**validate_query(VisitQuerySerializer, request))
         page = self.paginate_queryset(load_summaries(visits.order_by("-completed_at", "-id")))
         return self.get_paginated_response(VisitSummarySerializer(page, many=True).data)
 
@@ -124,20 +129,17 @@ class PhotoViewSet(ScopedViewSet[VisitPhoto]):
         # Image loaders send "Accept: image/*", which the JSON renderer would answer with 406.
         return super().perform_content_negotiation(request, force=True)
 
-    @extend_schema(parameters=[MachineQuerySerializer])
+    @extend_schema(parameters=[PhotoQuerySerializer])
     def list(self, request: Request) -> Response:
-        photos = self.get_queryset().order_by("-visit__completed_at", "created_at", "id")
-        if machine_id := validate_query(MachineQuerySerializer, request).get("machine_id"):
-            photos = photos.filter(visit__machine_id=machine_id)
-        page = self.paginate_queryset(photos)
+        machine_id = validate_query(PhotoQuerySerializer, request)["machine_id"]
+        photos = self.get_queryset().filter(visit__machine_id=machine_id)
+        page = self.paginate_queryset(photos.order_by("-visit__completed_at", "created_at", "id"))
         return self.get_paginated_response(VisitPhotoSerializer(page, many=True).data)
 
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
     def retrieve(self, request: Request, pk: UUID) -> HttpResponse:
         with self.get_object().file.open() as file:
-            return HttpResponse(
-                file.read(), "image/jpeg", headers={"Cache-Control": PHOTO_CACHE_CONTROL}
-            )
+            return HttpResponse(file.read(), "image/jpeg", headers=PHOTO_HEADERS)
 
 
 def _get_upload_status(is_created: bool) -> int:

@@ -784,7 +784,7 @@ export type DeleteOrganizationApiArg = {
 };
 export type ListPhotosApiResponse = /** status 200  */ PaginatedVisitPhotoList;
 export type ListPhotosApiArg = {
-  machineId?: string;
+  machineId: string;
   page?: number;
 };
 export type GetPhotoApiResponse = /** status 200  */ Blob;
