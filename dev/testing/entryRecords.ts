@@ -1,8 +1,9 @@
 /** Builders of the entries that the app stores on the phone. */
-import {createDraft, type VisitDraft} from '../../src/domain/visitDraft';
+import type {VisitDraft} from '../../src/domain/visitDraft';
 import type {CompletedVisit} from '../../src/features/localEntries/entryTypes';
 import type {VisitLineInputRequest} from '../../src/services/generatedApi';
-import {buildMachine, TEST_TIME} from './records';
+import {buildMachine, buildSlot, TEST_TIME} from './records';
+import {buildDraft} from './visitDrafts';
 
 export function buildVisitLineInput(
   fields: Partial<VisitLineInputRequest> = {},
@@ -36,9 +37,5 @@ export function buildCompletedVisit(fields: Partial<CompletedVisit> = {}): Compl
 }
 
 export function buildVisitDraft(fields: Partial<VisitDraft> = {}): VisitDraft {
-  const draft = createDraft(
-    {id: 'visit-1', kind: 'service', startedAt: TEST_TIME},
-    {machine: buildMachine(), expectedLevels: {}, kitId: null, kitStock: null, stockLimits: {}},
-  );
-  return {...draft, ...fields};
+  return buildDraft([buildSlot()], fields);
 }

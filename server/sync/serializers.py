@@ -1,10 +1,11 @@
+from functools import cache
 from typing import Any
 
-from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
 
 from accounts.serializers import MemberSerializer, OrganizationSerializer
 from catalog.serializers import ProductSerializer, WarehouseSerializer
+from core.camel_case import camelize_key, convert_keys
 from machines.serializers import MachineSerializer
 from routes.serializers import KitSerializer, RouteSerializer
 from sync.services import SyncChanges
@@ -30,7 +31,9 @@ class SyncChangesSerializer(serializers.Serializer[SyncChanges]):
         """Return the body with camelCase keys. Slots are added last, by a faster path."""
         for machine in instance.machines:
             machine.active_slots = []  # type: ignore[attr-defined]  # prefetch_active_slots's to_attr
-        body: dict[str, Any] = camelize(super().to_representation(instance))
+        body: dict[str, Any] = convert_keys(
+            super().to_representation(instance), cache(camelize_key)
+        )
         slots_by_machine_id = load_slot_json(instance.machines)
         for machine, machine_body in zip(instance.machines, body["machines"], strict=True):
             machine_body["slots"] = slots_by_machine_id.get(machine.id, [])

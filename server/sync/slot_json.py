@@ -1,7 +1,7 @@
 """SlotSerializer's JSON, built by PostgreSQL.
 
-A full sync can hold 12,000 slots, and model instances, serializer fields and the camelCase
-renderer would make it five times slower. A test holds the two forms equal.
+A full sync can hold 12,000 slots, and model instances and serializer fields would make it
+several times slower. A test holds the two forms equal.
 """
 
 from collections.abc import Sequence

@@ -31,13 +31,14 @@ test('a later count by another driver wins', () => {
   expect(applyVisit({}, machine)).toEqual(machine);
 });
 
-test('a swap sets the product and clears the planned swap', () => {
+test.each([
+  ['the planned product clears the plan', 'product-2', null],
+  ['another product keeps the plan', 'product-3', 'product-2'],
+])('a swap to %s', (_name, productId, plannedProductId) => {
   const machine = buildMachine({slots: [buildSlot({plannedProductId: 'product-2'})]});
-  const lines = [buildVisitLineInput({productId: 'product-2', swappedFromProductId: 'product-1'})];
+  const lines = [buildVisitLineInput({productId, swappedFromProductId: 'product-1'})];
 
-  expect(applyVisit({lines}, machine).slots).toMatchObject([
-    {productId: 'product-2', plannedProductId: null},
-  ]);
+  expect(applyVisit({lines}, machine).slots).toMatchObject([{productId, plannedProductId}]);
 });
 
 test('a plain line does not undo a swap that the phone had not heard of', () => {

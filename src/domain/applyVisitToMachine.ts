@@ -14,9 +14,11 @@ function applyLineToSlot(slot: Slot, line: VisitLineInputRequest, completedAt: s
     return slot;
   }
   const isSwap = line.isSwap || Boolean(line.swappedFromProductId);
+  const isPlannedSwap = isSwap && line.productId === slot.plannedProductId;
   return {
     ...slot,
-    ...(isSwap && {productId: line.productId, plannedProductId: null}),
+    productId: isSwap ? line.productId : slot.productId,
+    plannedProductId: isPlannedSwap ? null : slot.plannedProductId,
     level: line.counted - line.removed + line.filled,
     levelAt: completedAt,
   };

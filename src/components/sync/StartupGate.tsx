@@ -6,7 +6,7 @@ import {restoreSession, signOut} from '../../features/session/sessionThunks';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {getErrorMessage} from '../../services/errorMessages';
 import {createStylesHook, useTheme} from '../../theme/useTheme';
-import {AppText} from '../AppText';
+import {Logo} from '../accounts/Logo';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {PlainScreen} from '../PlainScreen';
@@ -18,9 +18,7 @@ function LaunchState(): ReactElement {
   const {colors} = useTheme();
   return (
     <Column gap="xl" isFlexible style={styles.launch}>
-      <AppText variant="title" color="onHeader">
-        Fillrun
-      </AppText>
+      <Logo height={120} />
       <ActivityIndicator aria-label="Opening Fillrun" color={colors.onHeader} />
     </Column>
   );

@@ -91,7 +91,7 @@ const selectActiveMachineIdsByRouteId = createSelector(
 );
 
 /** The member's kits, with this phone's edits laid on top and without stops taken off the route. */
-export const selectKitsById = createShallowEqualSelector(
+const selectKitsById = createShallowEqualSelector(
   [
     (state: RootState) => state.snapshot.kits,
     selectKitsAheadOfSnapshot,

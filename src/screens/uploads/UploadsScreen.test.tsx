@@ -1,16 +1,13 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
+import {pressControl} from '../../../dev/testing/actions';
 import {buildCompletedVisit} from '../../../dev/testing/entryRecords';
 import {createErrorResponse} from '../../../dev/testing/FakeBackend';
 import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {selectLocalVisits} from '../../features/uploads/uploadSelectors';
 import {queueVisit} from '../../features/uploads/uploadThunks';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 /** Queues a visit that gets `response`, after which the server works again. */
 async function renderWithVisit(response, visitFields = {}) {
@@ -27,16 +24,16 @@ async function renderWithVisit(response, visitFields = {}) {
 
 async function openRefusedVisit(code, attr, visitFields) {
   const phone = await renderWithVisit(createErrorResponse(400, code, attr), visitFields);
-  await pressButton(/1 visit couldn’t be uploaded/);
+  await pressControl('button', /1 visit couldn’t be uploaded/);
   return phone;
 }
 
 test('the banner leads to the waiting visit, which uploads on request', async () => {
   await renderWithVisit({status: 502});
-  await pressButton(/1 visit is saved on this phone/);
+  await pressControl('button', /1 visit is saved on this phone/);
   expect(screen.getByText('7 filled · Jan 11, 9:41 AM')).toBeOnTheScreen();
 
-  await pressButton('Upload now');
+  await pressControl('button', 'Upload now');
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
@@ -62,6 +59,13 @@ test('a refused line names its slot and the reason in the driver’s words', asy
   ).toBeOnTheScreen();
 });
 
+test('the photo of a refused visit is not offered as an upload of its own', async () => {
+  await openRefusedVisit('capacity_exceeded', null, {photoIds: ['photo-1']});
+
+  expect(screen.getByText('1 failed')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Upload now'})).not.toBeOnTheScreen();
+});
+
 test('an unknown refusal shows the server’s own reason', async () => {
   await openRefusedVisit('new_rule');
 
@@ -72,7 +76,7 @@ test('a refused skip has nothing to fix and can be retried', async () => {
   await openRefusedVisit('unknown_machine', 'machineId', {kind: 'skipped', lines: []});
   expect(screen.queryByRole('button', {name: 'Fix and resend'})).not.toBeOnTheScreen();
 
-  await pressButton('Retry');
+  await pressControl('button', 'Retry');
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
@@ -83,8 +87,8 @@ test.each([
 ])('discarding asks first, and "%s" leaves %i visits', async (answer, expectedCount) => {
   const {store} = await openRefusedVisit('unknown_machine');
 
-  await pressButton('Discard');
-  await pressButton(answer);
+  await pressControl('button', 'Discard');
+  await pressControl('button', answer);
 
   expect(selectLocalVisits(store.getState())).toHaveLength(expectedCount);
 });

@@ -13,10 +13,16 @@ import {formatInteger} from '../../utils/formatNumbers';
 import {DiscardUploadSheet} from './components/DiscardUploadSheet';
 import {UploadCard} from './components/UploadCard';
 
-const selectUploadsByState = createSelector([selectUploads], uploads => ({
-  failed: uploads.filter(({entry}) => entry.syncState === 'failed'),
-  waiting: uploads.filter(({entry}) => entry.syncState === 'local'),
-}));
+/** The photos of a refused visit are left out, because they are resent or discarded with it. */
+const selectUploadsByState = createSelector([selectUploads], uploads => {
+  const failed = uploads.filter(({entry}) => entry.syncState === 'failed');
+  const failedIds = new Set(failed.map(upload => upload.id));
+  const waiting = uploads.filter(
+    ({collection, entry}) =>
+      entry.syncState === 'local' && !(collection === 'photos' && failedIds.has(entry.visitId)),
+  );
+  return {failed, waiting};
+});
 
 /** "1 failed · 3 waiting". */
 function formatCounts(uploadsByState: Record<string, Upload[]>): string {

@@ -1,3 +1,4 @@
+import {MAX_PHOTO_COUNT} from '../../domain/visitDraft';
 import type {Upload} from '../../features/uploads/uploadSelectors';
 import type {MessagesByCode} from '../../services/errorMessages';
 import type {ErrorDetail} from '../../services/generatedApi';
@@ -16,7 +17,7 @@ const REASONS: MessagesByCode = {
   does_not_exist: 'Its route or one of its stops is no longer yours. Your visits aren’t affected.',
   file_unreadable: 'This photo is no longer on the phone.',
   invalid_image: 'This photo is damaged.',
-  too_many_photos: 'The visit already has 5 photos.',
+  too_many_photos: `The visit already has ${MAX_PHOTO_COUNT} photos.`,
   too_many_pixels: 'This photo is too large to send.',
   request_too_large: 'This is too large to send.',
   permission_denied: 'Your role doesn’t allow this. Ask a manager, then retry.',
