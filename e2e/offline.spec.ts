@@ -211,6 +211,7 @@ test('a refused visit blocks nothing, and is fixed and resent', async ({
     page.getByText('A1: The count plus the fill is more than the slot holds.'),
   ).toBeVisible();
   await tapButton(page, 'Fix and resend');
+  await tapButton(page, 'A1 fill to: 10');
   await tapButton(page, 'Full 8');
   await tapButton(page, 'Resend visit');
 
