@@ -16,7 +16,7 @@ CLOSE_CODE_TIMEOUT = 4408
 def parse_token(text: str | None) -> str | None:
     try:
         token = json.loads(text or "")["token"]
-    except (ValueError, KeyError, TypeError):
+    except (KeyError, RecursionError, TypeError, ValueError):
         return None
     return token if isinstance(token, str) and token.isascii() else None
 
@@ -38,6 +38,7 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]  # Channel
     """The app's socket. Its first message is {"token": …}, because URLs end up in access logs."""
 
     groups: list[str]
+    has_received_message = False
 
     async def connect(self) -> None:
         self.timeout_task = asyncio.create_task(self.close_after_timeout())
@@ -51,8 +52,9 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]  # Channel
         await self.close(CLOSE_CODE_TIMEOUT)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.groups:
+        if self.has_received_message:
             return
+        self.has_received_message = True
         self.timeout_task.cancel()
         # The base class leaves self.groups on disconnect.
         self.groups = await database_sync_to_async(find_group_names)(parse_token(text_data))

@@ -1,4 +1,4 @@
-import {listCurrencyOptions, proposeRegion} from './regions';
+import {listCurrencyOptions, listTimeZoneOptions, proposeRegion} from './regions';
 
 test.each([
   ['en-US', 'Europe/Berlin', {timeZone: 'Europe/Berlin', currency: 'EUR'}],
@@ -10,8 +10,14 @@ test.each([
 });
 
 test('a national currency is described by the country that issues it', () => {
-  expect(listCurrencyOptions().find(({value}) => value === 'CHF')).toMatchObject({
+  expect(listCurrencyOptions('CHF')[0]).toMatchObject({
     title: 'Swiss Franc (CHF)',
     subtitle: 'Switzerland',
   });
+});
+
+test('the selected time zone comes first, then the rest of its country', () => {
+  const names = listTimeZoneOptions('Europe/Lisbon').map(({value}) => value);
+
+  expect(names.slice(0, 2)).toEqual(['Europe/Lisbon', 'Atlantic/Azores']);
 });

@@ -38,18 +38,26 @@ export function formatCurrency(code: string): string {
   return name ? `${name} (${code})` : code;
 }
 
-export function listTimeZoneOptions(): RegionOption[] {
-  return rawTimeZones.map(zone => ({
+/** Starts with `selectedName` and the other zones of its country. */
+export function listTimeZoneOptions(selectedName: string): RegionOption[] {
+  const selectedZone = findTimeZone(selectedName);
+  const zones = new Set([
+    ...(selectedZone ? [selectedZone] : []),
+    ...rawTimeZones.filter(zone => zone.countryCode === selectedZone?.countryCode),
+    ...rawTimeZones,
+  ]);
+  return [...zones].map(zone => ({
     value: zone.name,
     title: formatTimeZone(zone.name),
-    subtitle: `${zone.countryName} · ${zone.mainCities.slice(0, 3).join(', ')}`,
+    subtitle: `${zone.countryName} · ${zone.mainCities.slice(0, 2).join(', ')}`,
     keywords: [zone.abbreviation, ...zone.mainCities, ...zone.group].join(' '),
   }));
 }
 
-/** The currencies that some country uses, which leaves out ISO 4217's metals and funds. */
-export function listCurrencyOptions(): RegionOption[] {
-  return [...new Set(Object.values(CURRENCY_BY_COUNTRY))].sort().map(code => {
+/** Starts with `selectedCode`. Only what a country uses is listed, not ISO 4217's metals or funds. */
+export function listCurrencyOptions(selectedCode: string): RegionOption[] {
+  const codes = rawTimeZones.flatMap(zone => CURRENCY_BY_COUNTRY[zone.countryCode] ?? []);
+  return [...new Set([selectedCode, ...codes.sort()])].map(code => {
     const zones = rawTimeZones.filter(zone => CURRENCY_BY_COUNTRY[zone.countryCode] === code);
     const countryNames = [...new Set(zones.map(zone => zone.countryName))];
     // A national currency's code starts with the code of the country that issues it.

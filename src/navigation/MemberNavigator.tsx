@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 
 import {useLiveUpdates} from '../features/notifications/useLiveUpdates';
-import {usePushRegistration} from '../features/notifications/usePushRegistration';
 import {accountScreens} from './flows/accountFlow';
 import {alertScreens} from './flows/alertFlow';
 import {machineScreens} from './flows/machineFlow';
@@ -15,7 +14,6 @@ import {TabNavigator} from './TabNavigator';
 
 export function MemberNavigator(): ReactElement {
   useLiveUpdates();
-  usePushRegistration();
   return (
     <RootStack.Navigator screenOptions={{headerShown: false}}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />

@@ -37,9 +37,10 @@ def lock_member(member: Member, *, is_losing_manager_access: bool) -> Member:
     )
     if member not in rows:
         raise NotFound(f"Member {member.id} has been deleted.")
-    if is_losing_manager_access and rows == [member]:
+    member = rows[rows.index(member)]
+    if is_losing_manager_access and member.is_manager and len(rows) == 1:
         raise ConflictError(f"Member {member.id} is the last active manager.", "last_manager")
-    return rows[rows.index(member)]
+    return member
 
 
 @transaction.atomic

@@ -10,6 +10,7 @@ from rest_framework.exceptions import PermissionDenied, ValidationError
 from accounts.mail import send_sign_in_mail
 from accounts.models import DeviceSession, Member, SignInLink, User
 from accounts.tokens import generate_code, hash_token
+from core.connections import release_database_connection
 from notifications.live import close_sockets
 from sync.versioning import publish_changes
 
@@ -28,6 +29,7 @@ def send_sign_in_link(*, email: str) -> None:
     SignInLink.objects.create(
         email=email, token_hash=hash_token(token), expires_at=timezone.now() + LINK_LIFETIME
     )
+    release_database_connection()
     send_sign_in_mail(email=email, token=token, lifetime=LINK_LIFETIME)
 
 

@@ -35,6 +35,13 @@ def test_mails_to_one_address_are_throttled_across_clients():
     assert statuses == [204, 204, 429]
 
 
+def test_throttled_client_does_not_use_up_the_mails_of_an_address():
+    for name in ["a", "b", "c", "maya", "maya"]:
+        request_link(f"{name}@example.com")
+
+    assert request_link("maya@example.com", REMOTE_ADDR="192.0.2.1").status_code == 204
+
+
 def test_forwarded_header_is_ignored_without_a_proxy():
     statuses = [
         request_link(f"{index}@example.com", HTTP_X_FORWARDED_FOR=f"192.0.2.{index}").status_code

@@ -1,5 +1,6 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
+from rest_framework.exceptions import Throttled
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -17,6 +18,12 @@ class SignInLinkView(APIView):
     authentication_classes = []
     permission_classes = []
     throttle_classes = [AuthThrottle, LinkThrottle]
+
+    def check_throttles(self, request: Request) -> None:
+        # DRF runs every throttle, so a client's refused requests would use up an address's mails.
+        for throttle in self.get_throttles():
+            if not throttle.allow_request(request, self):
+                raise Throttled(throttle.wait())
 
     @extend_schema(
         operation_id="sendSignInLink", request=SignInLinkInputSerializer, responses={204: None}

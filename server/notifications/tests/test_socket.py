@@ -125,7 +125,7 @@ async def test_deactivation_closes_the_socket(open_socket, driver, driver_client
     assert await socket.receive_output(TIMEOUT_SECONDS) == UNAUTHORIZED
 
 
-async def test_account_deletion_closes_the_socket(open_socket, driver_client, manager):
+async def test_account_deletion_closes_the_socket(open_socket, driver_client):
     socket = await open_socket(driver_client)
 
     await run_in_thread(driver_client.delete, "/me")

@@ -38,13 +38,7 @@ export function RegionPickerSheet({
 }: RegionPickerSheetProps): ReactElement {
   const {title, hint, listOptions} = PICKERS[setting];
   const [searchText, setSearchText] = useState('');
-  const options = useMemo(
-    () =>
-      listOptions().sort(
-        (first, second) => Number(second.value === value) - Number(first.value === value),
-      ),
-    [listOptions, value],
-  );
+  const options = useMemo(() => listOptions(value), [listOptions, value]);
   const matches = options.filter(option =>
     matchesSearch(`${option.title} ${option.subtitle} ${option.keywords}`, searchText),
   );

@@ -4,7 +4,7 @@ import type {AppThunk} from '../../store';
 import {pullChanges} from '../../sync/pullChanges';
 import {getRetryDelayMs} from '../../sync/retryPolicy';
 import {syncNow} from '../../sync/syncNow';
-import {showNewMessages} from './pushThunks';
+import {showNewMessages, uploadPushToken} from './pushThunks';
 
 const CLOSE_CODE_UNAUTHORIZED = 4401;
 /** Hints that arrive within this time share one pull. */
@@ -35,6 +35,7 @@ export function openLiveSocket(token: string): AppThunk<Unsubscribe> {
         failureCount = 0;
         // Hints that were sent while the socket was closed are lost.
         dispatch(syncNow());
+        dispatch(uploadPushToken());
       } else if (event.type === 'sync') {
         schedulePull();
       } else if (event.type === 'notificationsChanged') {

@@ -8,7 +8,7 @@ import {syncNow} from '../../sync/syncNow';
 import {filterValues} from '../../utils/records';
 import {TaskQueue} from '../../utils/TaskQueue';
 import {selectSessionPhase} from '../session/sessionSelectors';
-import {pushTokenReceived} from './pushSlice';
+import {pushTokenReceived, selectPushToken} from './pushSlice';
 
 const HISTORY_KEY = 'pushHistory';
 /** Longer than the one day for which the server lists a message. */
@@ -22,9 +22,21 @@ async function readHistory(storage: KeyValueStorage): Promise<Record<string, num
   return JSON.parse(values[HISTORY_KEY] ?? '{}');
 }
 
+/** Not a mutation, which would add a pull. It runs on every connect, which retries a failure. */
+export function uploadPushToken(): AppThunk {
+  return (dispatch, getState) => {
+    const pushToken = selectPushToken(getState());
+    if (pushToken !== undefined) {
+      dispatch(sendAuthorizedRequest({method: 'PATCH', url: '/me', data: {pushToken}}));
+    }
+  };
+}
+
+/** Asks for the notification permission and tells the server the answer. */
 export function requestPushToken(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {device}) => {
     dispatch(pushTokenReceived(await device.pushGateway.register()));
+    dispatch(uploadPushToken());
   };
 }
 

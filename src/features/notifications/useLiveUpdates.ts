@@ -5,12 +5,17 @@ import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {selectToken} from '../session/sessionSelectors';
 import {selectIsOffline} from '../uploads/uploadSelectors';
 import {openLiveSocket} from './liveSocket';
+import {requestPushToken} from './pushThunks';
 
-/** Holds the live socket while the server is reachable. */
+/** Registers for banners, and holds the live socket while the server is reachable. */
 export function useLiveUpdates(): void {
   const dispatch = useAppDispatch();
   const token = useAppSelector(selectToken);
   const isOffline = useAppSelector(selectIsOffline);
+
+  useEffect(() => {
+    dispatch(requestPushToken());
+  }, [dispatch]);
 
   useEffect(() => {
     if (token === null || isOffline) {

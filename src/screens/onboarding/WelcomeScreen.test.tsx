@@ -1,10 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createErrorResponse, createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildMember, buildSyncChanges} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressControl} from '../../../dev/testing/renderMachines';
 import {pressButtons} from '../../../dev/testing/renderStop';
 import type {Role} from '../../services/generatedApi';
 

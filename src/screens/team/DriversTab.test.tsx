@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
+import {pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createJsonResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {buildMember} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressControl} from '../../../dev/testing/renderMachines';
 import {pressButtons} from '../../../dev/testing/renderStop';
 import type {Invite, TeamMember} from '../../services/generatedApi';
 

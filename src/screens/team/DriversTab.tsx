@@ -26,7 +26,7 @@ export function DriversTab(): ReactElement {
         getArgs={({search, archived}) => ({search, active: !archived, excludeSelf: true})}
         noun="driver"
         icon="people-outline"
-        emptyMessage="Invite a driver or another manager with a code. Working alone? Assign a route to yourself instead."
+        emptyMessage="Invite them with a code, or drive your routes yourself."
         archivedLabel="Deactivated"
         header={<OpenInvites onOpen={openInvite} />}
         onAdd={() => setSheet({name: 'newInvite'})}

@@ -34,31 +34,35 @@ export function NotificationCard({
   return (
     <SwipeRow
       action={{label: read ? 'Unread' : 'Read', variant: 'secondary', onPress: onToggleRead}}>
-      <Card
-        style={[styles.card, !read && styles.unreadCard]}
-        onPress={() => openNotification({id, machineId, visitId})}>
-        <NotificationIcon type={type} />
-        <Column gap="xxs" isFlexible>
-          <Row style={[styles.titleRow, !read && styles.unreadTitleRow]}>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
-              {machineName}
-            </AppText>
-            <AppText variant="secondary" color="textMuted">
-              {formatTimestamp(createdAt, 'time', timeZone)}
-            </AppText>
-          </Row>
-          <AppText variant="secondary" color="textMuted">
-            {revenue === null ? text : `${text} ${formatMoney(revenue, currency)} sold.`}
-          </AppText>
-        </Column>
-      </Card>
-      {!read && (
-        <Touchable
-          aria-label={`Mark as read: ${machineName}`}
-          onPress={() => onToggleRead()}
-          style={styles.dotButton}>
-          <View style={styles.dot} />
-        </Touchable>
+      {isRevealed => (
+        <>
+          <Card
+            style={[styles.card, !read && styles.unreadCard]}
+            onPress={() => isRevealed || openNotification({id, machineId, visitId})}>
+            <NotificationIcon type={type} />
+            <Column gap="xxs" isFlexible>
+              <Row style={[styles.titleRow, !read && styles.unreadTitleRow]}>
+                <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+                  {machineName}
+                </AppText>
+                <AppText variant="secondary" color="textMuted">
+                  {formatTimestamp(createdAt, 'time', timeZone)}
+                </AppText>
+              </Row>
+              <AppText variant="secondary" color="textMuted">
+                {revenue === null ? text : `${text} ${formatMoney(revenue, currency)} sold.`}
+              </AppText>
+            </Column>
+          </Card>
+          {!read && (
+            <Touchable
+              aria-label={`Mark as read: ${machineName}`}
+              onPress={() => onToggleRead()}
+              style={styles.dotButton}>
+              <View style={styles.dot} />
+            </Touchable>
+          )}
+        </>
       )}
     </SwipeRow>
   );

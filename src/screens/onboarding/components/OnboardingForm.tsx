@@ -3,7 +3,6 @@ import type {FieldValues, UseFormReturn} from 'react-hook-form';
 
 import {Button} from '../../../components/Button';
 import {DiscardGuard} from '../../../components/DiscardGuard';
-import {Footer} from '../../../components/Footer';
 import {Notice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {ScrollBody} from '../../../components/ScrollBody';
@@ -46,10 +45,8 @@ export function OnboardingForm<Values extends FieldValues, Input>({
       <ScrollBody>
         {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
         {children}
-      </ScrollBody>
-      <Footer>
         <Button label={submitLabel} isFlexible isLoading={isSubmitting} onPress={submitForm} />
-      </Footer>
+      </ScrollBody>
       <DiscardGuard isDirty={isDirty && !isSubmitting} />
     </Screen>
   );

@@ -17,7 +17,7 @@ export function ProfileCard(): ReactElement {
       <ListGroup>
         <ListRow
           title={member.displayName}
-          subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
+          subtitle={`${member.email}\n${ROLE_LABELS[member.role]}`}
           leading={<IconTile text={getInitials(member.displayName)} size={52} />}
           onPress={() => setIsEditing(true)}
         />

@@ -14,8 +14,8 @@ interface DeactivateSheetProps {
 export function DeactivateSheet({member, ...handlers}: DeactivateSheetProps): ReactElement {
   return (
     <DestructiveSheet
-      title={`Deactivate ${member.displayName}?`}
-      message="They lose access at once, until you restore it. Their visits are kept."
+      title={`Deactivate this ${member.role}?`}
+      message={`${member.displayName} loses access at once, until you restore it. Their visits are kept.`}
       confirmLabel="Deactivate"
       {...handlers}>
       {member.hasUnfinishedRoute && (

@@ -38,7 +38,11 @@ export function MemberSheet({member, onClose}: MemberSheetProps): ReactElement {
   async function saveMember(changes: PatchedMemberInputRequest, outcome: string): Promise<void> {
     const savedMember = await updateMember({
       id: member.uid,
-      patchedMemberInputRequest: changes,
+      // An untouched role is left out, so it cannot undo another manager's change.
+      patchedMemberInputRequest: {
+        ...changes,
+        role: changes.role === role ? undefined : changes.role,
+      },
     }).unwrap();
     onClose();
     showToast({message: `${savedMember.displayName} ${outcome}`});

@@ -3,7 +3,6 @@ import {type ReactElement, useState} from 'react';
 import {IconTile} from '../../../components/IconTile';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
-import {Section} from '../../../components/Section';
 import {TextButton} from '../../../components/TextButton';
 import {ROLE_LABELS} from '../../../domain/members';
 import {useMembership} from '../../../hooks/useMembership';
@@ -28,19 +27,17 @@ export function OpenInvites({onOpen}: {onOpen: (invite: Invite) => void}): React
   }
 
   return (
-    <Section title="Open invites">
-      <ListGroup>
-        {invites.slice(0, rowCount).map(invite => (
-          <ListRow
-            key={invite.id}
-            title={invite.code}
-            subtitle={`${ROLE_LABELS[invite.role]} · Expires ${formatTimestamp(invite.expiresAt, 'day', timeZone)}`}
-            leading={<IconTile icon="ticket-outline" tone="success" />}
-            onPress={() => onOpen(invite)}
-          />
-        ))}
-        {invites.length > rowCount && <TextButton label="Show more" onPress={showMoreRows} />}
-      </ListGroup>
-    </Section>
+    <ListGroup>
+      {invites.slice(0, rowCount).map(invite => (
+        <ListRow
+          key={invite.id}
+          title={`Open invite ${invite.code}`}
+          subtitle={`${ROLE_LABELS[invite.role]} · Expires ${formatTimestamp(invite.expiresAt, 'day', timeZone)}`}
+          leading={<IconTile icon="ticket-outline" tone="success" />}
+          onPress={() => onOpen(invite)}
+        />
+      ))}
+      {invites.length > rowCount && <TextButton label="Show more" onPress={showMoreRows} />}
+    </ListGroup>
   );
 }
