@@ -1,9 +1,7 @@
-import type {Page} from '@playwright/test';
-
 import type {Account, Business} from '../../dev/client/Business';
 import {getTimestampDaysAgo, uploadServiceVisit} from '../../dev/client/visits';
 import {createCatalog} from '../../dev/demo/fleet';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {launchAppAs, scanBarcode, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
 import {completeVisit, countSlots, takePhoto} from '../support/stop';
@@ -50,11 +48,6 @@ async function createFleet(business: Business, driver: Account): Promise<void> {
   await business.manager.api.patch(`/slots/${library.slots[2]?.id}`, {productId: drinks[6]?.id});
 }
 
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await page.getByText(text).last().waitFor();
-  await captureScreen(page, `machines-${name}`);
-}
-
 test('fleet states', async ({page, business}) => {
   const response = Promise.withResolvers<void>();
   await launchAppAs(page, business.manager);
@@ -64,32 +57,32 @@ test('fleet states', async ({page, business}) => {
   await tapTab(page, 'Machines');
   await captureScreen(page, 'machines-loading');
   response.resolve();
-  await captureWithText(page, 'Couldn’t load this', 'failed');
+  await captureWithText(page, 'Couldn’t load this', 'machines-failed');
   await page.unrouteAll();
   await updateDeviceSettings(page, {isAirplaneMode: true});
   await tapButton(page, 'Retry');
-  await captureWithText(page, 'No connection', 'offline');
+  await captureWithText(page, 'No connection', 'machines-offline');
   await updateDeviceSettings(page, {isAirplaneMode: false});
   await page.reload();
   await tapTab(page, 'Machines');
-  await captureWithText(page, 'Your fleet starts here', 'empty');
+  await captureWithText(page, 'Your fleet starts here', 'machines-empty');
 });
 
 test('fleet and machine detail for a manager', async ({page, business, driver}) => {
   await createFleet(business, driver);
   await launchAppAs(page, business.manager);
   await tapTab(page, 'Machines');
-  await captureWithText(page, 'Library lobby', 'fleet');
+  await captureWithText(page, 'Library lobby', 'machines-fleet');
   await tapButton(page, /International terminal/);
-  await captureWithText(page, 'full, estimated', 'detail-long');
+  await captureWithText(page, 'full, estimated', 'machines-detail-long');
   await tapTab(page, 'Visits');
-  await captureWithText(page, 'No visits yet', 'detail-no-visits');
+  await captureWithText(page, 'No visits yet', 'machines-detail-no-visits');
   await tapButton(page, 'Back');
   await tapButton(page, /Pier kiosk/);
-  await captureWithText(page, 'No slots yet', 'detail-no-slots');
+  await captureWithText(page, 'No slots yet', 'machines-detail-no-slots');
   await tapButton(page, 'Back');
   await tapButton(page, /Library lobby/);
-  await captureWithText(page, 'full, estimated', 'detail');
+  await captureWithText(page, 'full, estimated', 'machines-detail');
   await tapButton(page, /^A3: /);
   await captureScreen(page, 'machines-detail-slot');
   await tapButton(page, 'Close');
@@ -117,9 +110,9 @@ test('machines for a driver without a connection', async ({page, business, drive
   await takePhoto(page);
   await completeVisit(page, 'Leave uncounted');
   await tapTab(page, 'Visits');
-  await captureWithText(page, 'Retry', 'driver-visits-offline');
+  await captureWithText(page, 'Retry', 'machines-driver-visits-offline');
   await updateDeviceSettings(page, {isAirplaneMode: false});
-  await captureWithText(page, '113 filled', 'driver-visits');
+  await captureWithText(page, '113 filled', 'machines-driver-visits');
   await tapTab(page, 'Photos');
   await page.getByRole('button', {name: 'Photo 1'}).waitFor();
   await captureScreen(page, 'machines-driver-photos');
@@ -130,14 +123,14 @@ test('new machine', async ({page, business, driver}) => {
   await launchAppAs(page, business.manager);
   await tapTab(page, 'Setup');
   await page.getByRole('tab', {name: 'Machines'}).first().click();
-  await captureWithText(page, '18 slots', 'setup-tab');
+  await captureWithText(page, '18 slots', 'machines-setup-tab');
   await tapButton(page, 'Add machine');
   await tapButton(page, 'Save');
   await captureScreen(page, 'machines-editor-details');
   await tapButton(page, 'Next: slots');
   await captureScreen(page, 'machines-editor-no-slots');
   await tapButton(page, 'Copy from a machine');
-  await captureWithText(page, 'Pier kiosk', 'editor-copy');
+  await captureWithText(page, 'Pier kiosk', 'machines-editor-copy');
   await tapButton(page, 'Close');
   await tapButton(page, 'Create 30 slots');
   for (const name of ['Cola 330 ml', 'Cola Zero 330 ml', 'Energy drink 250 ml', 'Spring water']) {
