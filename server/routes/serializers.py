@@ -1,7 +1,9 @@
 from collections.abc import Hashable, Sequence
+from datetime import date
 from typing import Any
 from uuid import UUID
 
+from django.core.validators import MaxValueValidator, MinValueValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -21,6 +23,7 @@ from routes.models import (
 )
 
 MAX_REVISION = 2**31 - 1
+KIT_DATE_VALIDATORS = [MinValueValidator(date(2000, 1, 1)), MaxValueValidator(date(2100, 1, 1))]
 
 
 def validate_distinct(values: Sequence[Hashable]) -> None:
@@ -161,7 +164,7 @@ class KitLineInputSerializer(serializers.Serializer[None]):
 
 class KitInputSerializer(serializers.Serializer[None]):
     route_id = serializers.UUIDField()
-    date = serializers.DateField()
+    date = serializers.DateField(validators=KIT_DATE_VALIDATORS)
     status = serializers.ChoiceField(KitStatus.choices)
     revision = serializers.IntegerField(
         min_value=0,

@@ -8,6 +8,8 @@ import {clampNumber} from '../utils/numbers';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
+const DIGIT_WIDTH = 12.5;
+const MIN_DIGIT_COUNT = 4;
 const BUTTON_WIDTH = 38;
 const BUTTON_HIT_SLOP = (MIN_TOUCH_SIZE - BUTTON_WIDTH) / 2;
 
@@ -56,7 +58,10 @@ export function Stepper({label, value, min = 0, max, onChange}: StepperProps): R
         enterKeyHint="done"
         selectTextOnFocus
         allowFontScaling={false}
-        style={styles.input}
+        style={[
+          styles.input,
+          {width: Math.max(String(value).length, MIN_DIGIT_COUNT) * DIGIT_WIDTH},
+        ]}
       />
       <Touchable
         aria-label={`Increase ${label}`}
@@ -81,7 +86,6 @@ const useStyles = createStylesHook(colors => ({
   input: {
     flexGrow: 1,
     flexShrink: 1,
-    width: 48,
     // Fits two digits.
     minWidth: 28,
     padding: 0,

@@ -181,3 +181,15 @@ def test_duplicate_product_is_refused(put_kit, product):
 @pytest.mark.parametrize(("qty", "code"), [(-1, "min_value"), (1_000_000, "max_value")])
 def test_qty_out_of_range_is_refused(put_kit, qty, code):
     assert get_errors(put_kit("draft", [], qty=qty)) == [("lines.0.qty", code)]
+
+
+def test_date_out_of_range_is_refused(put_kit):
+    assert get_errors(put_kit("draft", [], date="9999-12-31")) == [("date", "max_value")]
+
+
+def test_large_kit_needs_no_query_per_line(put_kit, organization, django_assert_max_num_queries):
+    products = ProductFactory.create_batch(40, organization=organization)
+    lines = [{"productId": product.id, "qty": 1, "picked": True} for product in products]
+
+    with django_assert_max_num_queries(21):
+        assert put_kit("locked", ["pending"] * 3, lines=lines).status_code == 201

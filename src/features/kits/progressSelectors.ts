@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {getRemainingKitStock} from '../../domain/kitStock';
 import {isPendingStop} from '../../domain/kitStops';
+import {inheritStockLimits} from '../../domain/visitDraftFills';
 import type {Kit, KitStop, Machine, Product} from '../../services/generatedApi';
 import type {RootState} from '../../store';
 import {sumBy} from '../../utils/numbers';
@@ -44,6 +45,13 @@ function getFinishedStops(
     });
 }
 
+/** The driver's "None left" overrides the calculated stock. */
+function getUnusedStock(kit: Kit, visits: readonly LocalVisit[]): Map<string, number> {
+  const limits = inheritStockLimits(visits);
+  const stock = [...getRemainingKitStock(kit, visits)];
+  return new Map(stock.filter(([productId]) => limits[productId] !== 0));
+}
+
 /** The combined progress of `kits`. Pass a memoized array. */
 export const selectKitProgress = createSelector(
   [
@@ -57,7 +65,7 @@ export const selectKitProgress = createSelector(
       kit,
       visits: localVisits.filter(visit => visit.kitId === kit.id),
     }));
-    const stocks = entries.map(({kit, visits}) => getRemainingKitStock(kit, visits));
+    const stocks = entries.map(({kit, visits}) => getUnusedStock(kit, visits));
     return {
       finishedStops: entries.flatMap(({kit, visits}) =>
         getFinishedStops(kit, visits, machinesById),

@@ -13,6 +13,7 @@ import {renderApp} from '../../../dev/testing/renderApp';
 import {createSalesBackend} from '../../../dev/testing/renderSales';
 import {buildRouteDetail, buildRouteSummary} from '../../../dev/testing/routeRecords';
 import type {Machine, RouteProgress, RouteSummary} from '../../services/generatedApi';
+import {createRange} from '../../utils/numbers';
 
 const MANAGER = buildMember({role: 'manager'});
 const OTHER_DRIVER = buildMember({uid: 'member-2', displayName: 'Priya Nair'});
@@ -148,6 +149,19 @@ describe('the editor', () => {
     await saveRoute();
 
     expect(getBodies(backend)).toEqual([{machineIds: ['machine-1', 'machine-3', 'machine-2']}]);
+  });
+
+  test('shows a long route in pages', async () => {
+    const backend = await openRoutes();
+    const machines = createRange(41).map(index =>
+      buildMachine({id: `m${index}`, name: `Kiosk ${index + 1}`}),
+    );
+    backend.setRoute('GET /routes/:id', () => createJsonResponse(buildRouteDetail({machines})));
+    await pressControl('button', /Downtown/);
+
+    await fireEvent.press(await screen.findByText('Show more (1 left)'));
+
+    expect(screen.getByText('Kiosk 41')).toBeOnTheScreen();
   });
 
   test('removes a stop', async () => {

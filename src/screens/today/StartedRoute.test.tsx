@@ -117,6 +117,17 @@ test('the summary follows the last stop, with the units filled and left', async 
   expect(screen.getByText('3 singles')).toBeOnTheScreen();
 });
 
+test('the summary lists no stock of a product that the driver ran out of', async () => {
+  await renderToday({kits: [buildKitWithOutcomes(['pending'])]});
+
+  for (const name of ['Continue', 'Count 3', 'A1 fill to: 10', 'None left', 'Complete visit']) {
+    await pressControl('button', name);
+  }
+
+  await screen.findByRole('heading', {name: 'Route summary'});
+  expect(screen.queryByText('Left in your kit')).toBeNull();
+});
+
 test('a stop added after a finished route starts a kit without the skipped stops', async () => {
   await renderToday({kits: [buildKitWithOutcomes(['skipped', 'skipped'], {status: 'done'})]});
 

@@ -98,3 +98,13 @@ test('switches between two routes of the same day', async () => {
 
   expect(screen.getByRole('checkbox')).toHaveTextContent(/Gym entrance/);
 });
+
+test('a machine can be added to today from its detail screen', async () => {
+  await renderToday();
+  await pressControl('tab', 'Machines');
+  await pressControl('button', /Clinic hall/);
+
+  await pressControl('button', 'Add to today');
+
+  expect(screen.getByText('On today’s list for Downtown.')).toBeOnTheScreen();
+});

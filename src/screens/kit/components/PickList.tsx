@@ -54,7 +54,7 @@ export function PickList({plan, onEditLines}: PickListProps): ReactElement {
         missingSpareQty > 0 ? (
           <Notice
             tone="warning"
-            message="New slots may need more than this."
+            message="New slots may need more."
             action={{
               label: `Add ${formatCount(missingSpareQty, 'spare')}`,
               onPress: () => onEditLines(line => addSpares(line, demandByProductId)),

@@ -13,6 +13,9 @@ import {spacing} from '../../../theme/metrics';
 import {formatCases} from '../../../utils/formatCases';
 import {NoHistoryLabel} from './NoHistoryLabel';
 
+/** A longer name gets the whole width, with the stepper below it. */
+const MAX_INLINE_NAME_LENGTH = 32;
+
 interface PickRowProps {
   line: KitLine;
   product: Product;
@@ -28,6 +31,7 @@ function describeQty({qty, neededQty}: KitLine, {caseSize}: Product): string {
 export const PickRow = memo(
   ({line, product, lacksHistory, onChange}: PickRowProps): ReactElement => {
     const {haptics} = useDevice();
+    const isStacked = product.name.length > MAX_INLINE_NAME_LENGTH;
     const description = describeQty(line, product);
 
     function togglePicked(): void {
@@ -36,12 +40,12 @@ export const PickRow = memo(
     }
 
     return (
-      <Row>
+      <Row isWrapping style={[styles.row, isStacked && styles.stackedRow]}>
         <Touchable
           role="checkbox"
           aria-checked={line.picked}
           onPress={togglePicked}
-          style={styles.checkbox}>
+          style={[styles.checkbox, isStacked && styles.stackedCheckbox]}>
           <CheckMark isChecked={line.picked} />
           <Column isFlexible>
             <AppText variant="bodyStrong" color={line.picked ? 'textMuted' : 'text'}>
@@ -69,8 +73,12 @@ export const PickRow = memo(
 );
 
 const styles = StyleSheet.create({
+  row: {justifyContent: 'flex-end', rowGap: 0},
+  stackedRow: {paddingBottom: spacing.md},
+  stackedCheckbox: {flexBasis: '100%', paddingBottom: spacing.xs},
   checkbox: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

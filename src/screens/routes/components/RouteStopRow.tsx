@@ -3,15 +3,14 @@ import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Sortable, {useItemContext} from 'react-native-sortables';
 
-import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
-import {Column} from '../../../components/Stack';
+import {ListRow} from '../../../components/ListRow';
 import {Touchable} from '../../../components/Touchable';
 import type {RouteMachine} from '../../../services/generatedApi';
-import {CONTROL_HEIGHT, radius, shadows, spacing} from '../../../theme/metrics';
+import {CONTROL_HEIGHT, radius, shadows} from '../../../theme/metrics';
 import {createStylesHook} from '../../../theme/useTheme';
 
 interface RouteStopRowProps {
@@ -31,18 +30,12 @@ export function RouteStopRow({machine, stopNumber, onPress}: RouteStopRowProps):
         accessibilityHint="Moves or removes this stop"
         onPress={() => onPress()}
         style={styles.button}>
-        <IconTile text={String(stopNumber)} />
-        <Column isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={1}>
-            {machine.name}
-          </AppText>
-          {machine.locationText ? (
-            <AppText variant="secondary" color="textMuted" numberOfLines={1}>
-              {machine.locationText}
-            </AppText>
-          ) : null}
-        </Column>
-        {machine.archived && <Badge label="Archived" tone="neutral" />}
+        <ListRow
+          title={machine.name}
+          subtitle={machine.locationText}
+          leading={<IconTile text={String(stopNumber)} />}
+          trailing={machine.archived && <Badge label="Archived" tone="neutral" />}
+        />
       </Touchable>
       <Sortable.Handle>
         <View testID="drag-handle" style={styles.handle}>
@@ -64,13 +57,6 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
-  button: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingLeft: 14,
-  },
+  button: {flex: 1, paddingLeft: 14},
   handle: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', width: CONTROL_HEIGHT},
 }));

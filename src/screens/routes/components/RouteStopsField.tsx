@@ -1,4 +1,4 @@
-import {type ReactElement, useCallback, useState} from 'react';
+import {type ReactElement, useCallback, useMemo, useState} from 'react';
 import {type Control, useController} from 'react-hook-form';
 import Sortable, {
   type SortableGridProps,
@@ -6,6 +6,8 @@ import Sortable, {
 } from 'react-native-sortables';
 
 import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
 import {MachineMultiPickerSheet} from '../../../components/machines/MachineMultiPickerSheet';
 import {Notice} from '../../../components/Notice';
 import {Section} from '../../../components/Section';
@@ -16,6 +18,9 @@ import {spacing} from '../../../theme/metrics';
 import type {RouteFormValues} from '../routeForm';
 import {RouteStopRow} from './RouteStopRow';
 import {RouteStopSheet} from './RouteStopSheet';
+
+/** A sortable list cannot be virtualized, so a long route is shown in pages. */
+const PAGE_SIZE = 40;
 
 interface RouteStopsFieldProps {
   control: Control<RouteFormValues>;
@@ -28,6 +33,9 @@ export function RouteStopsField({control, scrollRef}: RouteStopsFieldProps): Rea
   const machines = field.value;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [editedMachine, setEditedMachine] = useState<RouteMachine | null>(null);
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const shownMachines = useMemo(() => machines.slice(0, shownCount), [machines, shownCount]);
+  const hiddenMachines = machines.slice(shownCount);
 
   const renderRow = useCallback<SortableGridRenderItem<RouteMachine>>(
     ({item, index}) => (
@@ -44,7 +52,7 @@ export function RouteStopsField({control, scrollRef}: RouteStopsFieldProps): Rea
         <Notice tone="danger" message={fieldState.error.message} />
       ) : null}
       <Sortable.Grid
-        data={machines}
+        data={shownMachines}
         renderItem={renderRow}
         rowGap={spacing.sm}
         scrollableRef={scrollRef}
@@ -54,13 +62,26 @@ export function RouteStopsField({control, scrollRef}: RouteStopsFieldProps): Rea
         activeItemScale={1.03}
         inactiveItemOpacity={1}
         onOrderChange={() => haptics.playFeedback('tick')}
-        onDragEnd={({data}) => field.onChange(data)}
+        onDragEnd={({data}) => field.onChange([...data, ...hiddenMachines])}
       />
-      <AppText variant="secondary" color="textMuted" align="center">
-        {machines.length === 0
-          ? 'No stops yet. Add machines in the order that you drive to them.'
-          : 'Drag to reorder, or tap a stop to move or remove it.'}
-      </AppText>
+      {hiddenMachines.length > 0 && (
+        <Button
+          label={`Show more (${hiddenMachines.length} left)`}
+          variant="secondary"
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
+      )}
+      {machines.length === 0 ? (
+        <EmptyState
+          icon="location-outline"
+          title="No stops yet"
+          message="Add machines in the order that you drive to them."
+        />
+      ) : (
+        <AppText variant="secondary" color="textMuted" align="center">
+          Drag to reorder, or tap a stop to move or remove it.
+        </AppText>
+      )}
       {isPickerOpen && (
         <MachineMultiPickerSheet
           title="Add machines"

@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 
+import {IconTile} from '../../../components/IconTile';
 import {ListRow} from '../../../components/ListRow';
 import {NoMachinesFound} from '../../../components/machines/NoMachinesFound';
 import {Notice} from '../../../components/Notice';
@@ -40,6 +41,7 @@ export function UnroutedMachinesNotice({machines}: UnroutedMachinesNoticeProps):
               <ListRow
                 title={machine.name}
                 subtitle={machine.locationText}
+                leading={<IconTile icon="grid-outline" tone="warning" />}
                 onPress={() => setSelectedMachine(machine)}
               />
             )}

@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 
 import {AppText} from '../../../components/AppText';
 import {EmptyState} from '../../../components/EmptyState';
+import {IconTile} from '../../../components/IconTile';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
 import {NoMachinesFound} from '../../../components/machines/NoMachinesFound';
@@ -68,6 +69,7 @@ export function AddStopSheet({day, today, onClose}: AddStopSheetProps): ReactEle
           <ListRow
             title={machine.name}
             subtitle={machine.locationText}
+            leading={<IconTile icon="add" />}
             trailing={
               status.fillPct !== null && (
                 <AppText variant="secondary" color="textMuted">

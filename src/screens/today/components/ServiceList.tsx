@@ -83,7 +83,9 @@ export function ServiceList(props: ServiceListProps): ReactElement {
       key: machine.id,
       render: () => (
         <MachineCard
-          machine={machine}
+          machine={
+            stopNumber === null ? {name: machine.name, locationText: 'Left out today'} : machine
+          }
           status={status}
           leading={<StopSelectionTile stopNumber={stopNumber} />}
           isChecked={stopNumber !== null}
