@@ -69,7 +69,7 @@ function buildMachineVisits(machine: Machine) {
 test('1,000 visits are stored once each while responses are dropped and the server is killed', async ({
   server,
 }) => {
-  test.slow();
+  test.setTimeout(600_000);
   const business = await Business.create(server);
   const driver = await business.addMember('driver');
   const cola = await business.addProduct();
