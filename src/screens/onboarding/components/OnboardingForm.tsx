@@ -45,7 +45,7 @@ export function OnboardingForm<Values extends FieldValues, Input>({
       <ScrollBody>
         {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
         {children}
-        <Button label={submitLabel} isFlexible isLoading={isSubmitting} onPress={submitForm} />
+        <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
       </ScrollBody>
       <DiscardGuard isDirty={isDirty && !isSubmitting} />
     </Screen>
