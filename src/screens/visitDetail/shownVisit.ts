@@ -18,26 +18,11 @@ export type ShownLine = Pick<
   Partial<VisitLine>;
 
 /** A visit from the server or from this phone. */
-export interface ShownVisit
-  extends
-    Pick<
-      Visit,
-      'machineId' | 'machineName' | 'driverName' | 'kind' | 'completedAt' | 'unitsFilled'
-    >,
-    Partial<
-      Pick<
-        Visit,
-        | 'skipReason'
-        | 'note'
-        | 'cashCollected'
-        | 'isVoided'
-        | 'unitsSold'
-        | 'revenue'
-        | 'corrections'
-      >
-    > {
-  lines: ShownLine[];
-}
+export type ShownVisit = Pick<
+  Visit,
+  'machineId' | 'machineName' | 'driverName' | 'kind' | 'completedAt' | 'unitsFilled'
+> &
+  Partial<Omit<Visit, 'lines'>> & {lines: ShownLine[]};
 
 export function convertLocalVisit(
   visit: LocalVisit,
