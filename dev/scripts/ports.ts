@@ -1,3 +1,4 @@
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import {type AddressInfo, createServer} from 'node:net';
 
@@ -12,8 +13,11 @@ async function probePort(port: number): Promise<number> {
   return address.port;
 }
 
+/** Stays below the ephemeral range, where an outgoing connection could take the port meanwhile. */
 export function findFreePort(): Promise<number> {
-  return probePort(0);
+  return pollUntil('a free port', () =>
+    probePort(randomInt(20_000, 32_000)).catch(() => undefined),
+  );
 }
 
 /** Returns the port in the environment variable `settingName`, after checking that it is free. */

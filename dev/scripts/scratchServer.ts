@@ -42,12 +42,11 @@ export async function startScratchServer(name: string): Promise<ScratchServer> {
   const databaseUrl = getScratchDatabaseUrl(name);
   runDatabaseCommand('drop', databaseUrl);
   runDatabaseCommand('create', databaseUrl);
+  runManageCommand(['migrate'], {DATABASE_URL: databaseUrl});
 
-  const [port, smtpPort, inboxPort] = await Promise.all([
-    findFreePort(),
-    findFreePort(),
-    findFreePort(),
-  ]);
+  const [smtpPort, inboxPort] = await Promise.all([findFreePort(), findFreePort()]);
+  const inbox = await startMailInbox({smtpPort, inboxPort});
+  const port = await findFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
   const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'fillrun-media-'));
   const environment = {
@@ -57,8 +56,6 @@ export async function startScratchServer(name: string): Promise<ScratchServer> {
     PUBLIC_URL: apiUrl,
     REDIS_URL: '',
   };
-  runManageCommand(['migrate'], environment);
-  const inbox = await startMailInbox({smtpPort, inboxPort});
   let webProcess = await startWebProcess(port, environment);
 
   return {
