@@ -77,12 +77,12 @@ def _generate_visit_batches(sales_filter: SalesFilter) -> Iterator[list[Any]]:
 def _load_line_cells(sales_filter: SalesFilter, visit_ids: list[UUID]) -> dict[UUID, list[Cells]]:
     # For a join, PostgreSQL would hash all slots of the fleet again in every chunk.
     slot_code = Subquery(Slot.objects.filter(id=OuterRef("slot_id")).values("code"))
-    lines = VisitLine.objects.filter(visit_id__in=visit_ids).annotate(slot_code=slot_code)
+    lines = VisitLine.objects.filter(visit_id__in=visit_ids).annotate(code=slot_code)
     if sales_filter.product:
         lines = lines.filter(sold_product=sales_filter.product)
     # Tuples load several times faster than model instances.
     line_tuples = lines.order_by("id").values_list(
-        *["visit_id", "slot_code", "sold_product__name", "product__name", "is_swap"],
+        *["visit_id", "code", "sold_product__name", "product__name", "is_swap"],
         *["units_sold", "unit_price", "revenue", "unit_cost", "cost_of_sales"],
         *["counted", "removed", "filled", "removal_reason", "waste_units", "waste_cost"],
         named=True,
@@ -96,7 +96,7 @@ def _load_line_cells(sales_filter: SalesFilter, visit_ids: list[UUID]) -> dict[U
 def _build_line_cells(line: Any) -> Cells:
     has_cost = line.unit_cost is not None
     return [
-        _escape_formula(line.slot_code),
+        _escape_formula(line.code),
         _escape_formula(line.sold_product__name),
         line.units_sold,
         format_money(line.unit_price),

@@ -63,6 +63,7 @@ export function LineRow({visit, line, onPress}: LineRowProps): ReactElement {
           {line.revenue !== undefined && isService && !visit.isVoided && (
             <AppText variant="secondary" color="textMuted">
               {line.unitsSold} sold · {formatMoney(line.revenue, currency)}
+              {line.swappedFromProductName !== null && ' before the swap'}
             </AppText>
           )}
         </Column>
