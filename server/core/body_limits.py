@@ -1,7 +1,9 @@
 """Refuses oversized request bodies in front of Django, which spools a body before it checks it."""
 
+import asyncio
 import json
 from collections.abc import Awaitable, Callable
+from contextlib import suppress
 from fnmatch import fnmatchcase
 from typing import Any
 
@@ -9,6 +11,8 @@ from django.conf import settings
 from rest_framework import status
 
 from core.errors import build_error_body
+
+DRAIN_TIMEOUT_SECONDS = 2
 
 Message = dict[str, Any]
 Receive = Callable[[], Awaitable[Message]]
@@ -36,7 +40,7 @@ class BodySizeLimitMiddleware:
         if declared_bytes <= max_bytes:
             await self.application(scope, receive_within_limit, send)
         if max(declared_bytes, received_bytes) > max_bytes:
-            await send_refusal(send, max_bytes)
+            await send_refusal(receive, send, max_bytes)
 
 
 def get_max_body_bytes(path: str) -> int:
@@ -46,13 +50,27 @@ def get_max_body_bytes(path: str) -> int:
     return settings.DATA_UPLOAD_MAX_MEMORY_SIZE
 
 
-async def send_refusal(send: Send, max_bytes: int) -> None:
+async def send_refusal(receive: Receive, send: Send, max_bytes: int) -> None:
     error = build_error_body("request_too_large", f"The request body exceeds {max_bytes} bytes.")
+    body = json.dumps(error).encode()
     await send(
         {
             "type": "http.response.start",
             "status": status.HTTP_413_REQUEST_ENTITY_TOO_LARGE,
-            "headers": [(b"content-type", b"application/json")],
+            "headers": [
+                (b"content-type", b"application/json"),
+                (b"content-length", b"%d" % len(body)),
+            ],
         }
     )
-    await send({"type": "http.response.body", "body": json.dumps(error).encode()})
+    await send({"type": "http.response.body", "body": body, "more_body": True})
+    # Ending the response can close the connection, which a proxy that still sends reports as 502.
+    await drain_request_body(receive)
+    await send({"type": "http.response.body"})
+
+
+async def drain_request_body(receive: Receive) -> None:
+    with suppress(TimeoutError):
+        async with asyncio.timeout(DRAIN_TIMEOUT_SECONDS):
+            while (await receive()).get("more_body"):
+                pass

@@ -47,9 +47,9 @@ def port(log_path):
         process.kill()
 
 
-def get_response(port, path, headers):
+def get_response(port, path, headers, body=None):
     with closing(HTTPConnection("127.0.0.1", port, timeout=TIMEOUT_SECONDS)) as connection:
-        connection.request("GET", path, headers=headers)
+        connection.request("POST" if body else "GET", path, body, headers)
         return connection.getresponse()
 
 
@@ -72,6 +72,12 @@ def test_other_host_is_refused_with_json(port):
     response = get_response(port, "/me", PROXY_HEADERS | {"Host": "other.example.com"})
 
     assert (response.status, response.headers["Content-Type"]) == (400, "application/json")
+
+
+def test_proxy_can_finish_sending_an_oversized_body(port):
+    headers = PROXY_HEADERS | {"Connection": "close"}
+
+    assert get_response(port, "/products", headers, b" " * 10_000_000).status == 413
 
 
 def test_client_address_is_the_one_that_the_proxy_appended(port, log_path):

@@ -21,6 +21,7 @@ async def post_chunks(path, chunks, headers=()):
         )
     start = await communicator.receive_output(TIMEOUT_SECONDS)
     body = await communicator.receive_output(TIMEOUT_SECONDS)
+    await communicator.send_input({"type": "http.disconnect"})
     await communicator.wait(TIMEOUT_SECONDS)
     return start["status"], json.loads(body["body"])["errors"][0]["code"]
 
