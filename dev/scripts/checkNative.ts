@@ -6,7 +6,7 @@ import path from 'node:path';
 import {runInNewContext} from 'node:vm';
 
 import {OUTPUT_DIRECTORY, PROJECT_DIRECTORY, runScript} from './environment';
-import {checkAndroidProject, checkIosProject} from './nativeProjects';
+import {checkAndroidProject, checkIosProject, checkIosReleaseSettings} from './nativeProjects';
 
 type Platform = 'android' | 'ios';
 
@@ -86,6 +86,7 @@ function checkCodegen(): void {
 const CHECKS = {
   'Android project': checkAndroidProject,
   'iOS project': checkIosProject,
+  'iOS release settings': checkIosReleaseSettings,
   'Android release bundle and autolinking': () => checkBundle('android'),
   'iOS release bundle and autolinking': () => checkBundle('ios'),
   'Intl polyfills': checkIntlPolyfills,

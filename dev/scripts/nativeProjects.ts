@@ -1,5 +1,6 @@
 /** Checks that the native projects declare what the app's JavaScript relies on. */
 import assert from 'node:assert/strict';
+import {spawnSync} from 'node:child_process';
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
@@ -22,6 +23,7 @@ export function checkAndroidProject(): void {
   assertFileContains('android/app/src/main/AndroidManifest.xml', [
     ...permissions.map(name => `"android.permission.${name}" />`),
     'android:allowBackup="false"',
+    'android:dataExtractionRules',
     'android:scheme="fillrun"',
     'android:path="/auth/open"',
   ]);
@@ -46,7 +48,25 @@ export function checkIosProject(): void {
   assertFileContains('ios/Fillrun.xcodeproj/project.pbxproj', [
     ...fontFiles.map(name => `${name} in Resources`),
     'CODE_SIGN_ENTITLEMENTS',
+    'check-release-settings.sh',
     '"com.fillrun.app"',
   ]);
   assertFileContains('ios/Podfile', ["'Camera'", "'LocationWhenInUse'", "'Notifications'"]);
+}
+
+export function checkIosReleaseSettings(): void {
+  const iosDirectory = path.join(PROJECT_DIRECTORY, 'ios');
+  const cases = [
+    ['Debug', 'http://localhost:8000', '', 0],
+    ['Release', 'https://example.com', 'example.com', 0],
+    ['Release', 'http://example.com', 'example.com', 1],
+    ['Release', 'https://example.com', '', 1],
+  ] as const;
+  for (const [CONFIGURATION, API_URL, IOS_LINK_HOST, expectedStatus] of cases) {
+    const settings = {CONFIGURATION, API_URL, IOS_LINK_HOST};
+    const {status} = spawnSync(path.join(iosDirectory, 'check-release-settings.sh'), {
+      env: {...process.env, ...settings, SRCROOT: iosDirectory, NODE_BINARY: process.execPath},
+    });
+    assert.equal(status, expectedStatus, `Exit status for ${JSON.stringify(settings)}`);
+  }
 }

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, Text, type TextProps} from 'react-native';
 
 import type {ColorName} from '../theme/colors';
 import {MAX_FONT_SCALE, type TextVariant, typography} from '../theme/typography';
@@ -19,6 +19,15 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const {colors} = useTheme();
+  const alertText = textProps.role === 'alert' ? textProps.children : undefined;
+
+  // The role alone makes neither VoiceOver nor TalkBack speak.
+  useEffect(() => {
+    if (typeof alertText === 'string') {
+      AccessibilityInfo.announceForAccessibility(alertText);
+    }
+  }, [alertText]);
+
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}

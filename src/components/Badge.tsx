@@ -19,7 +19,7 @@ export function Badge({label, tone, icon}: BadgeProps): ReactElement {
   return (
     <Row gap="xs" style={[styles.badge, {backgroundColor: colors[`${tone}Tint`]}]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <AppText variant="badge" color={tone}>
+      <AppText variant="badge" color={tone} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -28,4 +28,5 @@ export function Badge({label, tone, icon}: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.badge},
+  label: {flexShrink: 1},
 });

@@ -1,6 +1,6 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useRefreshControl} from '../hooks/useRefreshControl';
@@ -69,6 +69,8 @@ export function List<Item>({
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
+      // The keyboard of a search field covers the last rows.
+      onScrollBeginDrag={Keyboard.dismiss}
       // FlashList's default would keep a row that is inserted at the top out of view.
       maintainVisibleContentPosition={{disabled: true}}
       refreshControl={refreshControl}

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import {createStylesHook} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Entrance} from './Entrance';
 import {IconButton} from './IconButton';
+import {SheetScrollView} from './SheetScrollView';
 import {Column, Row} from './Stack';
 
 interface SheetProps {
@@ -54,7 +55,9 @@ export function Sheet({
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <Entrance style={[styles.sheet, isFullHeight && styles.fullHeight, safeArea]}>
+        <Entrance
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, isFullHeight && styles.fullHeight, safeArea]}>
           <Row style={styles.gutter}>
             <Column isFlexible>
               <AppText role="heading" variant="subtitle" numberOfLines={3}>
@@ -71,11 +74,9 @@ export function Sheet({
           {isFullHeight ? (
             <View style={[styles.gutter, styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.gutter, styles.content]}>
+            <SheetScrollView contentStyle={[styles.gutter, styles.content]}>
               {children}
-            </ScrollView>
+            </SheetScrollView>
           )}
           {footer ? <Row style={styles.gutter}>{footer}</Row> : null}
         </Entrance>

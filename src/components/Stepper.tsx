@@ -78,13 +78,14 @@ export function Stepper({label, value, min = 0, max, onChange}: StepperProps): R
 const useStyles = createStylesHook(colors => ({
   stepper: {
     flexDirection: 'row',
+    // Yoga widens a row with a flexGrow child to all available space, so no child has one.
+    justifyContent: 'space-between',
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: radius.field,
     backgroundColor: colors.surfaceRaised,
   },
   button: {flexShrink: 1, alignItems: 'center', justifyContent: 'center', width: BUTTON_WIDTH},
   input: {
-    flexGrow: 1,
     flexShrink: 1,
     // Fits two digits.
     minWidth: 28,

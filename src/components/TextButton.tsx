@@ -32,7 +32,7 @@ export function TextButton({
       onPress={() => onPress()}
       style={styles.button}>
       {icon && <Icon name={icon} size={18} color={tone} />}
-      <AppText variant="bodyStrong" color={tone}>
+      <AppText variant="bodyStrong" color={tone} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
   },
+  label: {flexShrink: 1},
 });

@@ -1,5 +1,6 @@
 import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {type Toast, ToastContext} from '../hooks/useToast';
@@ -19,6 +20,7 @@ const BOTTOM_OFFSET = 148;
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -46,7 +48,7 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
           style={[
             styles.toast,
             !toast.action && styles.inert,
-            {bottom: insets.bottom + BOTTOM_OFFSET},
+            {bottom: Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + spacing.lg)},
           ]}>
           <Row isFlexible style={styles.message}>
             <Icon

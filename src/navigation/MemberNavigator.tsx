@@ -9,13 +9,13 @@ import {salesScreens} from './flows/salesFlow';
 import {setupScreens} from './flows/setupFlow';
 import {uploadScreens} from './flows/uploadFlow';
 import {visitScreens} from './flows/visitFlow';
-import {RootStack} from './rootStack';
+import {RootStack, STACK_OPTIONS} from './rootStack';
 import {TabNavigator} from './TabNavigator';
 
 export function MemberNavigator(): ReactElement {
   useLiveUpdates();
   return (
-    <RootStack.Navigator screenOptions={{headerShown: false}}>
+    <RootStack.Navigator screenOptions={STACK_OPTIONS}>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
       {accountScreens}
       {alertScreens}

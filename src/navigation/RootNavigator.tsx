@@ -11,7 +11,7 @@ import {useTheme} from '../theme/useTheme';
 import {onboardingScreens, signInScreens} from './flows/accountFlow';
 import {watchSignInLinks} from './linking';
 import {MemberNavigator} from './MemberNavigator';
-import {RootStack} from './rootStack';
+import {RootStack, STACK_OPTIONS} from './rootStack';
 
 export function RootNavigator(): ReactElement {
   const {colors, isDark} = useTheme();
@@ -38,7 +38,7 @@ export function RootNavigator(): ReactElement {
           <MemberNavigator key={membership.member.role} />
         </MembershipContext>
       ) : (
-        <RootStack.Navigator screenOptions={{headerShown: false}}>
+        <RootStack.Navigator screenOptions={STACK_OPTIONS}>
           {phase === 'noOrganization' ? onboardingScreens : signInScreens}
         </RootStack.Navigator>
       )}

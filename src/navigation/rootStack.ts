@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import {useNavigation} from '@react-navigation/native';
 import {
   createNativeStackNavigator,
+  type NativeStackNavigationOptions,
   type NativeStackNavigationProp,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
@@ -44,6 +45,12 @@ export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenPro
 >;
 
 export const RootStack = createNativeStackNavigator<RootParamList>();
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // On iOS, the stack's screens override the StatusBar component.
+  statusBarStyle: 'light',
+};
 
 export function useAppNavigation(): NativeStackNavigationProp<RootParamList> {
   return useNavigation<NativeStackNavigationProp<RootParamList>>();

@@ -13,6 +13,9 @@ async function getPosition(): Promise<Coordinates | null> {
     return null;
   }
   return new Promise((resolve, reject) => {
+    // The Play Services provider ignores the `timeout` option.
+    const {timeout} = POSITION_OPTIONS;
+    setTimeout(() => reject(new Error(`No position within timeout = ${timeout} ms`)), timeout);
     Geolocation.getCurrentPosition(
       ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
       reject,

@@ -45,7 +45,7 @@ export function SlotLevelTile({status, onPress}: SlotLevelTileProps): ReactEleme
           />
         )}
         {slot.par < slot.capacity && <View style={[styles.par, {bottom: getHeight(slot.par)}]} />}
-        <AppText variant="caption" numberOfLines={1}>
+        <AppText variant="caption" numberOfLines={1} style={styles.code}>
           {slot.code}
         </AppText>
         <AppText variant="subtitle" color={state === 'empty' ? 'danger' : 'text'}>
@@ -63,11 +63,12 @@ const useStyles = createStylesHook(colors => ({
   gauge: {
     alignItems: 'center',
     minHeight: 68,
-    paddingTop: spacing.sm,
     overflow: 'hidden',
     borderRadius: radius.field,
     backgroundColor: colors.surfaceRaised,
   },
+  // Not the gauge's padding, which Yoga would subtract from the level's percentage height.
+  code: {marginTop: spacing.sm},
   empty: {backgroundColor: colors.dangerTint},
   level: {position: 'absolute', left: 0, right: 0, bottom: 0, opacity: 0.35},
   par: {
