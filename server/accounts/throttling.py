@@ -1,7 +1,8 @@
 from functools import partial
-from typing import TYPE_CHECKING
+from time import time
+from typing import TYPE_CHECKING, cast
 
-from django.core.cache import caches
+from django.core.cache import BaseCache, caches
 from rest_framework.request import Request
 from rest_framework.throttling import SimpleRateThrottle, UserRateThrottle
 
@@ -16,15 +17,29 @@ if TYPE_CHECKING:
 
 
 class FallbackThrottle(SimpleRateThrottle):
-    """Counts requests in this process's memory while Redis is unreachable."""
+    """Counts requests in Redis, or in this process's memory while Redis is unreachable.
+
+    Uses an atomic counter, because DRF's list of timestamps loses concurrent requests.
+    """
+
+    num_requests: int
+    duration: int
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
-        check_rate = partial(super().allow_request, request, view)
-        is_allowed = call_redis(check_rate)
-        if is_allowed is None:
-            self.cache = caches["fallback"]
-            return check_rate()
-        return is_allowed
+        key = str(self.get_cache_key(request, view))
+        request_count = call_redis(partial(self.count_request, caches["default"], key))
+        return (request_count or self.count_request(caches["fallback"], key)) <= self.num_requests
+
+    def count_request(self, cache: BaseCache, key: str) -> int:
+        """Return the count of key's current window, which starts with its first request."""
+        self.window_end = cast(float, cache.get_or_set(key, time() + self.duration, self.duration))
+        counter_key = f"{key}_{self.window_end}"
+        # The counter outlives the window, so it cannot expire between these two calls.
+        cache.add(counter_key, 0, 2 * self.duration)
+        return cache.incr(counter_key)
+
+    def wait(self) -> float:
+        return max(self.window_end - time(), 1)
 
     def build_cache_key(self, identifier: str) -> str:
         return self.cache_format % {"scope": self.scope, "ident": hash_token(identifier)}

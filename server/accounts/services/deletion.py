@@ -7,6 +7,7 @@ from rest_framework.exceptions import ValidationError
 from accounts.models import DeviceSession, Invite, Member, SignInLink, User
 from accounts.services.members import end_member_access, lock_member
 from core.errors import ConflictError
+from imports.models import ImportJob
 from notifications.live import close_sockets
 from sync.versioning import publish_changes
 from visits.models import VisitLine, VisitPhoto
@@ -39,8 +40,11 @@ def delete_organization(*, member: Member, name: str) -> None:
     if [row for row in members.select_for_update(no_key=True) if row.active] != [member]:
         raise ConflictError("The organization has other active members.", "other_members")
     DeviceSession.objects.filter(user__member__in=members.filter(active=False)).delete()
-    photos = VisitPhoto.objects.filter(organization=organization)
-    transaction.on_commit(partial(delete_files, list(photos.values_list("file", flat=True))))
+    file_names = [
+        *VisitPhoto.objects.filter(organization=organization).values_list("file", flat=True),
+        *ImportJob.objects.filter(organization=organization).values_list("file", flat=True),
+    ]
+    transaction.on_commit(partial(delete_files, file_names))
     close_sockets("organization", organization.id)
     # One statement. The cascade would load every line into memory to check its RESTRICT keys.
     VisitLine.objects.filter(visit__organization=organization).delete()
@@ -48,5 +52,5 @@ def delete_organization(*, member: Member, name: str) -> None:
 
 
 def delete_files(file_names: list[str]) -> None:
-    for file_name in file_names:
+    for file_name in filter(None, file_names):
         default_storage.delete(file_name)

@@ -1,7 +1,11 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 from rest_framework.throttling import SimpleRateThrottle
 
 from accounts.tests.links import request_link, verify_token
+from core.tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
 
@@ -16,6 +20,21 @@ def test_guessing_link_tokens_is_throttled():
     statuses = [verify_token("ABCDEFGHJKLM").status_code for _ in range(4)]
 
     assert statuses == [400, 400, 400, 429]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_guesses_are_all_counted():
+    statuses = run_concurrently(*[lambda: verify_token("ABCDEFGHJKLM").status_code] * 8)
+
+    assert sorted(statuses) == [400, 400, 400, 429, 429, 429, 429, 429]
+
+
+def test_throttle_ends_after_the_announced_wait(time_machine):
+    *_, refusal = [verify_token("ABCDEFGHJKLM") for _ in range(4)]
+
+    time_machine.move_to(timezone.now() + timedelta(seconds=int(refusal["Retry-After"]) + 1))
+
+    assert verify_token("ABCDEFGHJKLM").status_code == 400
 
 
 def test_guessing_invite_codes_is_throttled(new_user_client):
