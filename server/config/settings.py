@@ -161,7 +161,7 @@ if REDIS_URL:
         "CONFIG": {"hosts": [{"address": REDIS_URL, **REDIS_OPTIONS}]},
     }
 
-CELERY_BROKER_URL = REDIS_URL or "memory://"
+CELERY_BROKER_URL = REDIS_URL or "memory://localhost"
 # socket_timeout must exceed the 1 second for which a worker's read blocks.
 CELERY_BROKER_TRANSPORT_OPTIONS = {**REDIS_OPTIONS, "socket_timeout": 2, "max_retries": 0}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
