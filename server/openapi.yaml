@@ -2529,6 +2529,12 @@ components:
         revision:
           type: integer
           readOnly: true
+        addedMachineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
         excludedMachineIds:
           type: array
           items:
@@ -2544,6 +2550,7 @@ components:
           items:
             $ref: '#/components/schemas/KitLine'
       required:
+      - addedMachineIds
       - date
       - driverUid
       - excludedMachineIds
@@ -2570,6 +2577,12 @@ components:
           minimum: 0
           default: 0
           description: A draft with a lower revision than the stored draft is ignored
+        addedMachineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
         excludedMachineIds:
           type: array
           items:
@@ -3832,11 +3845,15 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RouteMachine'
+        isInProgress:
+          type: boolean
+          description: Its driver has a locked kit
       required:
       - archived
       - driverName
       - driverUid
       - id
+      - isInProgress
       - machineIds
       - machines
       - name

@@ -132,6 +132,7 @@ export function buildKit(fields: Partial<Kit> = {}): Kit {
     date: '2027-01-11',
     status: 'locked',
     revision: 1,
+    addedMachineIds: [],
     excludedMachineIds: [],
     stops: [{machineId: 'machine-1', outcome: 'pending'}],
     lines: [buildKitLine()],

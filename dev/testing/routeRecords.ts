@@ -59,5 +59,5 @@ export function buildRouteSummary(fields: Partial<RouteSummary> = {}): RouteSumm
 }
 
 export function buildRouteDetail(fields: Partial<RouteDetail> = {}): RouteDetail {
-  return {...buildRouteSummary(), machines: ROUTE_MACHINES, ...fields};
+  return {...buildRouteSummary(), machines: ROUTE_MACHINES, isInProgress: false, ...fields};
 }

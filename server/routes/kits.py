@@ -37,6 +37,7 @@ class KitUpload(TypedDict):
     date: date
     status: str
     revision: int
+    added_machine_ids: list[UUID]
     excluded_machine_ids: list[UUID]
     stops: list[KitStopUpload]
     lines: list[KitLineUpload]
@@ -58,6 +59,7 @@ def save_kit(*, member: Member, kit_id: UUID, upload: KitUpload) -> tuple[Kit, b
     if kit.status == KitStatus.DRAFT:
         kit.date = upload["date"]
         kit.revision = upload["revision"]
+        kit.added_machine_ids = upload["added_machine_ids"]
         kit.excluded_machine_ids = upload["excluded_machine_ids"]
         _replace_lines(member, kit, upload["lines"])
         outcomes = {}

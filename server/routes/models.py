@@ -69,6 +69,8 @@ class Kit(SyncedModel):
     status = models.CharField(max_length=16, choices=KitStatus)
     # Counts the edits of the draft on the phone, so a delayed upload cannot replace a newer one.
     revision = models.PositiveIntegerField(default=0)
+    # Machines that the driver added, which are stops whether or not they need service.
+    added_machine_ids = ArrayField(models.UUIDField(), default=list)
     # Machines that need service but that the driver deselected.
     excluded_machine_ids = ArrayField(models.UUIDField(), default=list)
 

@@ -4,6 +4,8 @@ from django.db.models import Exists, F, Func, OuterRef, Prefetch, Q, QuerySet, S
 
 from routes.models import Kit, KitStatus, KitStop, Route, RouteStop, StopOutcome
 
+IS_KIT_IN_PROGRESS = Q(status=KitStatus.LOCKED, driver=F("route__driver"), route__archived=False)
+
 
 def prefetch_route_summaries(routes: QuerySet[Route], today: date) -> QuerySet[Route]:
     """Add machine_count, and current_kits with the kit that shows today's progress first."""
@@ -17,7 +19,13 @@ def prefetch_route_summaries(routes: QuerySet[Route], today: date) -> QuerySet[R
 
 def prefetch_route_details(routes: QuerySet[Route]) -> QuerySet[Route]:
     stops = RouteStop.objects.select_related("machine")
-    return routes.select_related("driver").prefetch_related(Prefetch("stops", stops))
+    return (
+        routes.select_related("driver")
+        .annotate(
+            is_in_progress=Exists(Kit.objects.filter(IS_KIT_IN_PROGRESS, route=OuterRef("id")))
+        )
+        .prefetch_related(Prefetch("stops", stops))
+    )
 
 
 def _get_current_kits(today: date) -> QuerySet[Kit]:
@@ -27,9 +35,8 @@ def _get_current_kits(today: date) -> QuerySet[Kit]:
         )
     )
     stops = KitStop.objects.filter(kit=OuterRef("id"))
-    is_in_progress = Q(status=KitStatus.LOCKED, driver=F("route__driver"))
     return (
-        Kit.objects.filter(is_in_progress | Q(status=KitStatus.DONE, date=today))
+        Kit.objects.filter(IS_KIT_IN_PROGRESS | Q(status=KitStatus.DONE, date=today))
         .annotate(
             completed_stop_count=_count_rows(stops.filter(outcome=StopOutcome.COMPLETED)),
             skipped_stop_count=_count_rows(stops.filter(outcome=StopOutcome.SKIPPED)),

@@ -81,9 +81,10 @@ class RouteMachineSerializer(serializers.Serializer[RouteStop]):
 class RouteDetailSerializer(RouteSerializer):
     driver_name = serializers.CharField(source="driver.display_name", allow_null=True)
     machines = RouteMachineSerializer(many=True, source="stops")
+    is_in_progress = serializers.BooleanField(help_text="Its driver has a locked kit")
 
     class Meta(RouteSerializer.Meta):
-        fields = [*RouteSerializer.Meta.fields, "driver_name", "machines"]
+        fields = [*RouteSerializer.Meta.fields, "driver_name", "machines", "is_in_progress"]
 
 
 class RouteQuerySerializer(serializers.Serializer[None]):
@@ -143,6 +144,7 @@ class KitSerializer(serializers.ModelSerializer[Kit]):
             "date",
             "status",
             "revision",
+            "added_machine_ids",
             "excluded_machine_ids",
             "stops",
             "lines",
@@ -171,6 +173,9 @@ class KitInputSerializer(serializers.Serializer[None]):
         max_value=MAX_REVISION,
         default=0,
         help_text="A draft with a lower revision than the stored draft is ignored",
+    )
+    added_machine_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_KIT_STOPS, default=list
     )
     excluded_machine_ids = serializers.ListField(
         child=serializers.UUIDField(), max_length=MAX_KIT_STOPS, default=list

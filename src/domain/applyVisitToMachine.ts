@@ -4,6 +4,7 @@ import type {
   VisitInputRequest,
   VisitLineInputRequest,
 } from '../services/generatedApi';
+import {getNewLevel} from './visitLines';
 
 function isBefore(timestamp: string, otherTimestamp: string | null): boolean {
   return otherTimestamp !== null && Date.parse(timestamp) < Date.parse(otherTimestamp);
@@ -19,7 +20,7 @@ function applyLineToSlot(slot: Slot, line: VisitLineInputRequest, completedAt: s
     ...slot,
     productId: isSwap ? line.productId : slot.productId,
     plannedProductId: isPlannedSwap ? null : slot.plannedProductId,
-    level: line.counted - line.removed + line.filled,
+    level: getNewLevel(line),
     levelAt: completedAt,
   };
 }

@@ -7,10 +7,15 @@ export interface MachineWithStatus {
   status: MachineStatus;
 }
 
-/** The part of a draft kit that the driver edits. */
-export type KitContents = Pick<Kit, 'stops' | 'excludedMachineIds' | 'lines'>;
+/** The driver's choices in a draft kit, and the `stops` that follow from them. */
+export type KitContents = Pick<Kit, 'stops' | 'addedMachineIds' | 'excludedMachineIds' | 'lines'>;
 
-export const EMPTY_KIT_CONTENTS: KitContents = {stops: [], excludedMachineIds: [], lines: []};
+export const EMPTY_KIT_CONTENTS: KitContents = {
+  stops: [],
+  addedMachineIds: [],
+  excludedMachineIds: [],
+  lines: [],
+};
 
 export interface ListedMachine extends MachineWithStatus {
   /** Counts from 1 among the selected machines. Null if the machine is deselected. */
@@ -33,11 +38,11 @@ export function planKit(
   routeMachines: readonly MachineWithStatus[],
   draft: KitContents = EMPTY_KIT_CONTENTS,
 ): KitPlan {
-  const includedIds = new Set(draft.stops.map(stop => stop.machineId));
+  const addedIds = new Set(draft.addedMachineIds);
   const excludedIds = new Set(draft.excludedMachineIds);
   let stopCount = 0;
   const serviceList = routeMachines
-    .filter(entry => needsService(entry) || includedIds.has(entry.machine.id))
+    .filter(entry => needsService(entry) || addedIds.has(entry.machine.id))
     .map(entry => ({...entry, stopNumber: excludedIds.has(entry.machine.id) ? null : ++stopCount}));
 
   const selectedMachines = serviceList.filter(entry => entry.stopNumber !== null);
@@ -47,26 +52,29 @@ export function planKit(
     demandByProductId,
     contents: {
       stops: selectedMachines.map(({machine}) => ({machineId: machine.id, outcome: 'pending'})),
+      addedMachineIds: draft.addedMachineIds,
       excludedMachineIds: draft.excludedMachineIds,
       lines: buildKitLines(demandByProductId, draft.lines),
     },
   };
 }
 
+/** Reverts `excludeMachines` for machines that need service. */
 export function includeMachines(draft: KitContents, machineIds: readonly string[]): KitContents {
-  const includedIds = new Set([...draft.stops.map(stop => stop.machineId), ...machineIds]);
-  return {
-    ...draft,
-    stops: [...includedIds].map(machineId => ({machineId, outcome: 'pending'})),
-    excludedMachineIds: draft.excludedMachineIds.filter(id => !includedIds.has(id)),
-  };
+  const excludedMachineIds = draft.excludedMachineIds.filter(id => !machineIds.includes(id));
+  return {...draft, excludedMachineIds};
 }
 
 export function excludeMachines(draft: KitContents, machineIds: readonly string[]): KitContents {
-  const excludedIds = new Set([...draft.excludedMachineIds, ...machineIds]);
   return {
     ...draft,
-    stops: draft.stops.filter(stop => !excludedIds.has(stop.machineId)),
-    excludedMachineIds: [...excludedIds],
+    addedMachineIds: draft.addedMachineIds.filter(id => !machineIds.includes(id)),
+    excludedMachineIds: [...new Set([...draft.excludedMachineIds, ...machineIds])],
   };
+}
+
+/** Makes the machine a stop whether or not it needs service. */
+export function addMachine(draft: KitContents, machineId: string): KitContents {
+  const addedMachineIds = [...new Set([...draft.addedMachineIds, machineId])];
+  return {...includeMachines(draft, [machineId]), addedMachineIds};
 }

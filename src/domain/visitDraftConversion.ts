@@ -10,6 +10,7 @@ import {
   isResend,
   type VisitDraft,
 } from './visitDraft';
+import {resolveShortages} from './visitDraftFills';
 
 const STALE_DRAFT_AGE_MS = 4 * millisecondsInHour;
 
@@ -56,6 +57,12 @@ export function createVisitFromDraft(draft: VisitDraft, completedAt: string): Co
     photoIds: draft.photoIds,
     lines: getDraftLines(draft).map(createVisitLine),
   };
+}
+
+/** A visit that finishes no stop of the current kit, and records only what its own kit held. */
+export function createVisitFromStaleDraft(draft: VisitDraft): CompletedVisit {
+  const visit = createVisitFromDraft(resolveShortages(draft, 'noneLeft'), draft.updatedAt);
+  return {...visit, kitId: null};
 }
 
 /** Keeps the draft's note, cash and photos, and drops its counts. */

@@ -9,7 +9,7 @@ import {
   MAX_PHOTO_COUNT,
   type VisitDraft,
 } from './visitDraft';
-import {setLine, setStockAnswer} from './visitDraftFills';
+import {recalculateShortages, setLine, setStockAnswer} from './visitDraftFills';
 
 const MAX_UNDO_STEP_COUNT = 200;
 
@@ -39,7 +39,7 @@ function applyStep(draft: VisitDraft, slot: Slot, line: DraftLine): VisitDraft {
     getLastEditedSlotId(draft) === slot.id
       ? draft.undoStack
       : [...draft.undoStack, step].slice(-MAX_UNDO_STEP_COUNT);
-  return setLine({...draft, undoStack}, slot, line);
+  return recalculateShortages(setLine({...draft, undoStack}, slot, line));
 }
 
 function updateLine(draft: VisitDraft, slot: Slot, changes: Partial<DraftLine>): VisitDraft {
@@ -71,7 +71,12 @@ export function clearSlot(draft: VisitDraft, slot: Slot): VisitDraft {
   const linesBySlotId = {...draft.linesBySlotId};
   delete linesBySlotId[slot.id];
   const undoStack = draft.undoStack.filter(step => step.slotId !== slot.id);
-  const nextDraft = {...draft, linesBySlotId, undoStack, activeSlotId: slot.id};
+  const nextDraft = recalculateShortages({
+    ...draft,
+    linesBySlotId,
+    undoStack,
+    activeSlotId: slot.id,
+  });
   return slot.productId === null ? advancePad(nextDraft, slot.id) : nextDraft;
 }
 
@@ -85,7 +90,8 @@ export function undoLastStep(draft: VisitDraft): VisitDraft {
     return clearSlot(draft, slot);
   }
   const undoStack = draft.undoStack.slice(0, -1);
-  return setLine({...draft, undoStack, activeSlotId: slot.id}, slot, step.line);
+  const nextDraft = setLine({...draft, undoStack, activeSlotId: slot.id}, slot, step.line);
+  return recalculateShortages(nextDraft);
 }
 
 /** A `fillChoice` of null restores the default. An invalid choice is kept, so it can be shown. */

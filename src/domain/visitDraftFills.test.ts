@@ -1,6 +1,13 @@
 import {buildCodedSlot, buildDraft} from '../../dev/testing/visitDrafts';
 import {getDraftLines, type VisitDraft} from './visitDraft';
-import {chooseFill, countSlot, markNoneLeft, swapProduct, undoLastStep} from './visitDraftEdits';
+import {
+  chooseFill,
+  clearSlot,
+  countSlot,
+  markNoneLeft,
+  swapProduct,
+  undoLastStep,
+} from './visitDraftEdits';
 import {
   getShortages,
   inheritStockLimits,
@@ -25,6 +32,18 @@ test('a fill that the kit covers has no shortage', () => {
 
 test('default fills beyond the kit add up to a shortage', () => {
   expect([...getShortages(countSlot(shortDraft, A3, 6))]).toEqual([['cola', 7]]);
+});
+
+test('a corrected count releases its units to a short slot', () => {
+  expect([...getShortages(countSlot(shortDraft, A1, 5))]).toEqual([['cola', 1]]);
+});
+
+test('a cleared count releases its units to a short slot', () => {
+  expect([...getShortages(clearSlot(shortDraft, A1))]).toEqual([]);
+});
+
+test('a short line keeps its identity while other slots are counted', () => {
+  expect(countSlot(shortDraft, A3, 6).linesBySlotId.A2).toBe(shortDraft.linesBySlotId.A2);
 });
 
 test('a stop without a kit has no shortage', () => {

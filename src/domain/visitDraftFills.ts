@@ -53,10 +53,22 @@ export function setLine(draft: VisitDraft, slot: Slot, line: DraftLine): VisitDr
     filled = isOutOfStock(draft, line.productId) ? coveredUnits : freeUnits;
     shortage = filled - coveredUnits;
   }
-  return {
-    ...draft,
-    linesBySlotId: {...draft.linesBySlotId, [slot.id]: {...line, filled, shortage}},
-  };
+  // An unchanged line keeps its identity, so that its row does not render again.
+  const isUnchanged = filled === line.filled && shortage === line.shortage;
+  const nextLine = isUnchanged ? line : {...line, filled, shortage};
+  return {...draft, linesBySlotId: {...draft.linesBySlotId, [slot.id]: nextLine}};
+}
+
+function recalculateLines(draft: VisitDraft, predicate: (line: DraftLine) => boolean): VisitDraft {
+  return draft.machine.slots.reduce((nextDraft, slot) => {
+    const line = draft.linesBySlotId[slot.id];
+    return line && predicate(line) ? setLine(nextDraft, slot, line) : nextDraft;
+  }, draft);
+}
+
+/** Gives the short lines the kit's units that an edit of another line has released. */
+export function recalculateShortages(draft: VisitDraft): VisitDraft {
+  return recalculateLines(draft, line => line.shortage > 0);
 }
 
 /** Records whether the driver has more of a product, and recalculates its default fills. */
@@ -66,14 +78,8 @@ export function setStockAnswer(
   answer: StockAnswer,
 ): VisitDraft {
   const limit = answer === 'noneLeft' ? sumCoveredUnits(getDraftLines(draft), productId) : null;
-  let nextDraft = {...draft, stockLimits: {...draft.stockLimits, [productId]: limit}};
-  for (const slot of draft.machine.slots) {
-    const line = draft.linesBySlotId[slot.id];
-    if (line?.productId === productId) {
-      nextDraft = setLine(nextDraft, slot, line);
-    }
-  }
-  return nextDraft;
+  const stockLimits = {...draft.stockLimits, [productId]: limit};
+  return recalculateLines({...draft, stockLimits}, line => line.productId === productId);
 }
 
 /** The units by product id that default fills take beyond the kit, until the driver answers. */

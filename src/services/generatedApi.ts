@@ -1184,6 +1184,7 @@ export type Kit = {
   date: string;
   status: KitStatus;
   revision: number;
+  addedMachineIds: string[];
   excludedMachineIds: string[];
   stops: KitStop[];
   lines: KitLine[];
@@ -1205,6 +1206,7 @@ export type KitInputRequest = {
   status: KitStatus;
   /** A draft with a lower revision than the stored draft is ignored */
   revision?: number;
+  addedMachineIds?: string[];
   excludedMachineIds?: string[];
   stops: KitStopRequest[];
   lines: KitLineInputRequest[];
@@ -1499,6 +1501,8 @@ export type RouteDetail = {
   archived: boolean;
   driverName: string | null;
   machines: RouteMachine[];
+  /** Its driver has a locked kit */
+  isInProgress: boolean;
 };
 export type RouteInputRequest = {
   name: string;

@@ -5,7 +5,9 @@ from django.utils import timezone
 
 from core.tests.factories import MachineFactory, MemberFactory, create_client
 from routes.access import can_upload_for_machine, can_upload_for_route
+from routes.models import EndedAssignment
 from routes.services import unassign_driver
+from routes.tasks import delete_expired_assignments
 
 
 def get_cursor(client):
@@ -103,3 +105,15 @@ def test_unassigned_driver_can_still_upload(driver, route, machines):
     unassign_driver(member=driver)
 
     assert can_upload_for_machine(member=driver, machine_id=machines[0].id)
+
+
+@pytest.mark.parametrize(("day_count", "expected_row_count"), [(29, 1), (31, 0)])
+def test_ended_assignment_is_deleted_after_30_days(
+    patch_route, time_machine, day_count, expected_row_count
+):
+    patch_route(driverUid=None)
+    time_machine.move_to(timezone.now() + timedelta(days=day_count))
+
+    delete_expired_assignments()
+
+    assert EndedAssignment.objects.count() == expected_row_count

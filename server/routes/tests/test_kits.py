@@ -52,6 +52,13 @@ def test_upload_replaces_a_draft(put_kit):
     assert (get_outcomes(response), get_qty(response)) == (["pending"], 4)
 
 
+@pytest.mark.parametrize("field", ["addedMachineIds", "excludedMachineIds"])
+def test_draft_stores_the_choice_of_machines(put_kit, machines, field):
+    machine_ids = [str(machines[1].id)]
+
+    assert put_kit("draft", ["pending"], **{field: machine_ids}).json()[field] == machine_ids
+
+
 def test_delayed_draft_does_not_replace_a_newer_revision(put_kit):
     put_kit("draft", ["pending"], qty=12, revision=2)
 

@@ -1,5 +1,7 @@
 import uuid
 
+import pytest
+
 from core.tests.factories import MemberFactory, RouteFactory
 
 
@@ -57,6 +59,17 @@ def test_locked_kit_takes_precedence_over_a_finished_one(manager_client, put_kit
     put_kit("done", ["completed"], kit_id=uuid.uuid4())
 
     assert get_summary(manager_client)["progress"]["status"] == "locked"
+
+
+@pytest.mark.parametrize(
+    ("status", "expected"), [("draft", False), ("locked", True), ("done", False)]
+)
+def test_route_is_in_progress_while_its_kit_is_locked(
+    manager_client, put_kit, route, status, expected
+):
+    put_kit(status, ["pending"])
+
+    assert manager_client.get(f"/routes/{route.id}").json()["isInProgress"] is expected
 
 
 def test_machine_count_excludes_archived_machines(manager_client, route, machines):

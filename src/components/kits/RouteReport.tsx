@@ -89,17 +89,26 @@ function buildStockSection({finishedStops, remainingStock}: KitProgress): ListSe
   };
 }
 
+interface RouteReportProps {
+  kits: readonly Kit[];
+  /** Shown between the totals and the stops. */
+  leadingSections?: readonly ListSection[];
+  footer?: ReactElement;
+}
+
 /** The result of finished kits: totals, each stop, and the stock to take back. */
-export function RouteReport({kits}: {kits: readonly Kit[]}): ReactElement {
+export function RouteReport({kits, leadingSections = [], footer}: RouteReportProps): ReactElement {
   const dispatch = useAppDispatch();
   const progress = useAppSelector(state => selectKitProgress(state, kits));
   return (
     <SectionedList
       header={<TotalsCard progress={progress} />}
       sections={[
+        ...leadingSections,
         buildFinishedSection('Stops', progress.finishedStops),
         buildStockSection(progress),
       ]}
+      footer={footer}
       emptyState={<Notice tone="neutral" message="Every stop was taken off the route." />}
       onRefresh={() => dispatch(syncNow())}
     />

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {z} from 'zod';
 
@@ -21,6 +21,8 @@ interface SkipReasonSheetProps {
   /** Resolves to false if the skip could not be stored, which the sheet then shows. */
   onSkip: (reason: string) => Promise<boolean>;
   onClose: () => void;
+  /** Shown above the reasons. */
+  children?: ReactNode;
 }
 
 export function SkipReasonSheet({
@@ -29,6 +31,7 @@ export function SkipReasonSheet({
   confirmLabel,
   onSkip,
   onClose,
+  children,
 }: SkipReasonSheetProps): ReactElement {
   const form = useForm({
     resolver: zodResolver(skipSchema),
@@ -53,6 +56,7 @@ export function SkipReasonSheet({
       error={errors.root?.message}
       submit={{label: confirmLabel, isLoading: isSubmitting, onPress: submitForm}}
       onClose={onClose}>
+      {children}
       <Row isWrapping role="radiogroup" aria-label="Common reasons">
         {COMMON_REASONS.map(reason => (
           <Chip

@@ -2,7 +2,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {LocalDate} from '../../domain/dates';
 import type {LineEdit} from '../../domain/kitLines';
-import {excludeMachines, includeMachines, type KitContents, planKit} from '../../domain/kitPlan';
+import {addMachine, excludeMachines, type KitContents, planKit} from '../../domain/kitPlan';
 import {appendStop} from '../../domain/kitStops';
 import type {RouteDay} from '../../domain/routeDays';
 import type {Kit} from '../../services/generatedApi';
@@ -83,7 +83,7 @@ export function addStop(target: DraftTarget, machineId: string): AppThunk {
         // After a finished route, the stops that were skipped or left out stay deselected.
         const excludedStops = day?.phase === 'finished' ? contents.stops : [];
         const excludedIds = excludedStops.map(stop => stop.machineId);
-        return includeMachines(excludeMachines(contents, excludedIds), [machineId]);
+        return addMachine(excludeMachines(contents, excludedIds), machineId);
       }),
     );
   };

@@ -1,6 +1,5 @@
 import {getLocalDate} from '../../domain/dates';
 import {getRemainingKitStock} from '../../domain/kitStock';
-import {isPendingStop} from '../../domain/kitStops';
 import {getMachineStatus} from '../../domain/stock';
 import type {DraftContext, VisitDraft} from '../../domain/visitDraft';
 import {inheritStockLimits} from '../../domain/visitDraftFills';
@@ -28,12 +27,12 @@ export function selectOpenDraft(state: RootState): VisitDraft | undefined {
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))[0];
 }
 
-/** The started kit that still has a stop at the machine. */
+/** The started kit whose stop at the machine is pending or was skipped. */
 export function selectKitAwaitingMachine(state: RootState, machineId: string): Kit | undefined {
   return selectKits(state).find(
     kit =>
       kit.status === 'locked' &&
-      kit.stops.some(stop => stop.machineId === machineId && isPendingStop(stop)),
+      kit.stops.some(stop => stop.machineId === machineId && stop.outcome !== 'completed'),
   );
 }
 

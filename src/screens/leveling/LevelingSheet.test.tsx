@@ -54,3 +54,12 @@ test('reopens after a kill', async () => {
   expect(await screen.findByRole('heading', {name: 'Level stock'})).toBeOnTheScreen();
   expect(screen.getByText('1 of 2 slots counted')).toBeOnTheScreen();
 });
+
+test('leads to a service visit with open counts instead of leveling', async () => {
+  await openLevelingSheet();
+  await pressButtons('Cancel', 'Visit now', 'Count 3', 'Back');
+
+  await pressButtons('Level stock', 'Open visit');
+
+  expect(screen.getByRole('button', {name: 'A1 count: 3'})).toBeOnTheScreen();
+});

@@ -11,8 +11,9 @@ import {
 import {buildMachine, buildMember} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {createSalesBackend} from '../../../dev/testing/renderSales';
+import {pressButtons} from '../../../dev/testing/renderStop';
 import {buildRouteDetail, buildRouteSummary} from '../../../dev/testing/routeRecords';
-import type {Machine, RouteProgress, RouteSummary} from '../../services/generatedApi';
+import type {Machine, RouteDetail, RouteProgress, RouteSummary} from '../../services/generatedApi';
 import {createRange} from '../../utils/numbers';
 
 const MANAGER = buildMember({role: 'manager'});
@@ -43,8 +44,9 @@ async function openRoutes({
   return backend;
 }
 
-async function openEditor() {
+async function openEditor(fields?: Partial<RouteDetail>) {
   const backend = await openRoutes({machines: [PIER_MACHINE]});
+  backend.setRoute('GET /routes/:id', () => createJsonResponse(buildRouteDetail(fields)));
   await pressControl('button', /Downtown/);
   await screen.findByLabelText('Name');
   return backend;
@@ -204,5 +206,36 @@ describe('the editor', () => {
 
     await screen.findByText('Downtown restored');
     expect(getBodies(backend)).toEqual([{archived: true}, {archived: false}]);
+  });
+});
+
+describe('a route on the road', () => {
+  test('is reassigned after a confirmation', async () => {
+    const backend = await openEditor({isInProgress: true});
+    await pressButtons('Driver: Diego Alvarez');
+    await pressControl('radio', /Priya Nair/);
+
+    await pressButtons('Save', 'Reassign');
+
+    await screen.findByText('Downtown saved');
+    expect(getBodies(backend)).toEqual([{driverUid: 'member-2'}]);
+  });
+
+  test('is archived after a confirmation', async () => {
+    const backend = await openEditor({isInProgress: true});
+
+    await pressButtons('Archive route', 'Archive');
+
+    await screen.findByText('Downtown archived');
+    expect(getBodies(backend)).toEqual([{archived: true}]);
+  });
+
+  test('is renamed without a confirmation', async () => {
+    const backend = await openEditor({isInProgress: true});
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'Uptown');
+
+    await saveRoute();
+
+    expect(getBodies(backend)).toEqual([{name: 'Uptown'}]);
   });
 });

@@ -141,6 +141,15 @@ describe('the fill keypad', () => {
     expect(screen.getByRole('button', {name: 'Fill to: 6'})).toBeVisible();
   });
 
+  test('reopens on the level after units to add were typed', async () => {
+    await openFillPad();
+    await pressButtons('Add: 6', '2', 'Done');
+
+    await pressButtons('A1 fill to: 6', '8');
+
+    expect(screen.getByRole('button', {name: 'A1 fill to: 8'})).toBeVisible();
+  });
+
   test('par takes one tap', async () => {
     const phone = await openFillPad();
 

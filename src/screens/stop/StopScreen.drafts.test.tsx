@@ -10,6 +10,7 @@ import {
   waitForVisitUpload,
 } from '../../../dev/testing/renderStop';
 import {buildCodedSlot} from '../../../dev/testing/visitDrafts';
+import * as slotRemarks from '../../components/counting/slotRemarks';
 import type {SyncChanges} from '../../services/generatedApi';
 import {syncNow} from '../../sync/syncNow';
 
@@ -56,15 +57,60 @@ test('a discarded draft is gone', async () => {
   expect(screen.getByRole('button', {name: 'A1 count: blank'})).toBeVisible();
 });
 
-test('a draft from the day before says so and keeps its date', async () => {
-  const {phone} = await startCount();
-  phone.controls.settings.clockOffsetMs += millisecondsInDay;
+describe('a draft from the day before', () => {
+  async function reopenNextDay() {
+    const {phone} = await startCount();
+    phone.controls.settings.clockOffsetMs += millisecondsInDay;
+    return restartApp(phone);
+  }
 
-  await restartApp(phone);
-  expect(await screen.findByText(/^Unfinished visit from Jan 11/)).toBeVisible();
-  await pressButtons('Complete visit', 'Leave uncounted');
+  test('keeps its date when it is completed unchanged', async () => {
+    const phone = await reopenNextDay();
 
-  expect((await waitForVisitUpload(phone)).body.completedAt).toMatch(/^2027-01-11T14:41/);
+    await pressButtons('Continue it', 'Complete visit', 'Leave uncounted');
+
+    expect((await waitForVisitUpload(phone)).body.completedAt).toMatch(/^2027-01-11T14:41/);
+  });
+
+  test('is saved at its own time', async () => {
+    const phone = await reopenNextDay();
+
+    await pressButtons('Save it and count again');
+
+    expect((await waitForVisitUpload(phone)).body).toMatchObject({
+      completedAt: expect.stringMatching(/^2027-01-11T14:41/),
+      lines: [{counted: 3, filled: 7}],
+    });
+  });
+
+  test.each([
+    ['Save it and count again', 'Expected 10'],
+    ['Discard it', 'Expected 8'],
+  ])('restarts as a blank count after "%s"', async (answer, expectedText) => {
+    await reopenNextDay();
+
+    await pressButtons(answer);
+
+    expect(await screen.findByRole('button', {name: 'A1 count: blank'})).toBeVisible();
+    expect(screen.getAllByText(/^Expected/)[0]).toHaveTextContent(expectedText);
+  });
+});
+
+describe('a draft that crashes its screen', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is not reopened a second time', async () => {
+    const {phone} = await startCount();
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(slotRemarks, 'getSlotRemarks').mockImplementation(() => {
+      throw new Error('getSlotRemarks failed');
+    });
+    await restartApp(phone);
+
+    await pressButtons('Reopen Fillrun');
+
+    expect(await screen.findByRole('heading', {name: 'Today'})).toBeVisible();
+  });
 });
 
 test.each([
@@ -98,7 +144,7 @@ test('a refused visit is fixed and resent with its id and times', async () => {
 
   await pressButtons(/upload/, 'Fix and resend');
   expect(screen.getByText(/^A1: The count plus the fill/)).toBeVisible();
-  await pressButtons('A1 fill to: 10', '5', 'Resend visit');
+  await pressButtons('A1 fill to: 10', '8', 'Resend visit');
 
   expect(await waitForVisitUpload(phone)).toMatchObject({
     id,

@@ -5,6 +5,7 @@ import {pressControl} from '../../../dev/testing/actions';
 import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
 import {buildRoute} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {pressButtons} from '../../../dev/testing/renderStop';
 import {renderToday} from '../../../dev/testing/renderToday';
 import {buildKitWithOutcomes} from '../../../dev/testing/routeRecords';
 
@@ -86,6 +87,15 @@ test('End route skips each remaining stop with one reason', async () => {
   ]);
 });
 
+test('End route leads to a visit that was started and not completed', async () => {
+  await renderToday({kits: [LOCKED_KIT]});
+  await pressButtons(/Gym entrance/, 'Count 5', 'Back');
+
+  await pressButtons('End route', 'Open');
+
+  expect(screen.getByRole('button', {name: 'A1 count: 5'})).toBeOnTheScreen();
+});
+
 test('End route reports a full disk and leaves the stops pending', async () => {
   const {controls} = await renderToday({kits: [LOCKED_KIT]});
   await act(() => controls.updateSettings({isStorageFull: true}));
@@ -120,9 +130,7 @@ test('the summary follows the last stop, with the units filled and left', async 
 test('the summary lists no stock of a product that the driver ran out of', async () => {
   await renderToday({kits: [buildKitWithOutcomes(['pending'])]});
 
-  for (const name of ['Continue', 'Count 3', 'A1 fill to: 10', 'None left', 'Complete visit']) {
-    await pressControl('button', name);
-  }
+  await pressButtons('Continue', 'Count 3', 'A1 fill to: 10', 'None left', 'Complete visit');
 
   await screen.findByRole('heading', {name: 'Route summary'});
   expect(screen.queryByText('Left in your kit')).toBeNull();
@@ -135,6 +143,34 @@ test('a stop added after a finished route starts a kit without the skipped stops
   await pressControl('button', /Clinic hall/);
 
   expect(screen.getByRole('checkbox', {checked: true})).toHaveTextContent(/Clinic hall/);
+});
+
+test('a finished route lists a due machine that was not one of its stops', async () => {
+  await renderToday({kits: [buildKitWithOutcomes(['skipped'], {status: 'done'})]});
+
+  expect(screen.getByRole('button', {name: /Gym entrance/})).toHaveTextContent(/Empty slot/);
+});
+
+test('a second run selects every machine that is still due', async () => {
+  await renderToday({kits: [buildKitWithOutcomes(['skipped'], {status: 'done'})]});
+
+  await pressButtons('New run');
+
+  expect(screen.getByText('2 stops · 2 products')).toBeOnTheScreen();
+});
+
+test.each(['pending', 'skipped'] as const)('"Visit now" completes a %s stop', async outcome => {
+  const {backend} = await renderToday({kits: [buildKitWithOutcomes([outcome, 'pending'])]});
+  await pressControl('tab', 'Machines');
+
+  await pressButtons(/Library lobby/, 'Visit now', 'Count 3', 'Complete visit');
+
+  await waitFor(() =>
+    expect(backend.getRequests('PUT /kits/:id').at(-1)?.body.stops).toMatchObject([
+      {outcome: 'completed'},
+      {outcome: 'pending'},
+    ]),
+  );
 });
 
 test('a stop can be added on the road', async () => {

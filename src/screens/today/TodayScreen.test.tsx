@@ -4,6 +4,7 @@ import {pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {buildMachine, buildOrganization, buildRoute} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
+import {pressButtons} from '../../../dev/testing/renderStop';
 import {renderToday} from '../../../dev/testing/renderToday';
 import {buildRouteData} from '../../../dev/testing/routeRecords';
 
@@ -107,4 +108,15 @@ test('a machine can be added to today from its detail screen', async () => {
   await pressControl('button', 'Add to today');
 
   expect(screen.getByText('On today’s list for Downtown.')).toBeOnTheScreen();
+});
+
+test('a machine that is serviced after its kit was built leaves the list', async () => {
+  await renderToday();
+  await pressButtons('Build kit', 'Back');
+
+  await pressControl('tab', 'Machines');
+  await pressButtons(/Library lobby/, 'Visit now', 'Count 3', 'Complete visit', 'Back');
+  await pressControl('tab', 'Today');
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/Gym entrance/);
 });

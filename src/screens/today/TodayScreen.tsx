@@ -1,7 +1,6 @@
 import {type ReactElement, useState} from 'react';
 
 import {IconButton} from '../../components/IconButton';
-import {RouteReport} from '../../components/kits/RouteReport';
 import {ManagerHeaderActions} from '../../components/ManagerHeaderActions';
 import {Screen} from '../../components/Screen';
 import type {LocalDate} from '../../domain/dates';
@@ -12,6 +11,7 @@ import {useAppSelector} from '../../hooks/useStore';
 import {useToday} from '../../hooks/useToday';
 import {formatLocalDate} from '../../utils/formatDates';
 import {AddStopSheet} from './components/AddStopSheet';
+import {FinishedRoute} from './components/FinishedRoute';
 import {NoRouteToday} from './components/NoRouteToday';
 import {RouteBanner} from './components/RouteBanner';
 import {RouteChoiceSheet} from './components/RouteChoiceSheet';
@@ -50,7 +50,7 @@ export function TodayScreen(): ReactElement {
       return <StartedRoute kit={lockedKit} today={today} onSwitchRoute={openRouteChoice} />;
     }
     if (shownDay.phase === 'finished') {
-      return <RouteReport kits={shownDay.finishedKits} />;
+      return <FinishedRoute day={shownDay} today={today} />;
     }
     return <ServiceList day={shownDay} today={today} onAddStop={() => setOpenSheet('addStop')} />;
   }

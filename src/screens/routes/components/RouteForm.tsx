@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 
@@ -17,6 +17,7 @@ import {formatCount} from '../../../utils/formatNumbers';
 import type {RouteFormValues} from '../routeForm';
 import {useRouteForm} from '../useRouteForm';
 import {DriverField} from './DriverField';
+import {type Interruption, InterruptRouteSheet} from './InterruptRouteSheet';
 import {RouteStopsField} from './RouteStopsField';
 import {WeekdaysField} from './WeekdaysField';
 
@@ -31,6 +32,23 @@ export function RouteForm({route, defaultValues}: RouteFormProps): ReactElement 
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const {form, hasUnsavedChanges, submitForm, toggleArchived} = useRouteForm(defaultValues, route);
   const {errors, isSubmitting} = form.formState;
+  const [interruption, setInterruption] = useState<Interruption | null>(null);
+
+  function handleSave(): void {
+    if (route?.isInProgress && form.getValues('driver')?.uid !== route.driverUid) {
+      setInterruption({label: 'Reassign', applyChange: submitForm});
+    } else {
+      submitForm();
+    }
+  }
+
+  function handleArchive(savedRoute: RouteDetail): void {
+    if (savedRoute.isInProgress) {
+      setInterruption({label: 'Archive', applyChange: () => toggleArchived(savedRoute)});
+    } else {
+      toggleArchived(savedRoute);
+    }
+  }
 
   return (
     <Screen
@@ -42,7 +60,7 @@ export function RouteForm({route, defaultValues}: RouteFormProps): ReactElement 
           variant="headerPrimary"
           isCompact
           isLoading={isSubmitting}
-          onPress={submitForm}
+          onPress={handleSave}
         />
       }>
       {errors.root?.message ? (
@@ -79,10 +97,17 @@ export function RouteForm({route, defaultValues}: RouteFormProps): ReactElement 
           <ArchiveButton
             noun="route"
             isArchived={route.archived}
-            onPress={() => toggleArchived(route)}
+            onPress={() => handleArchive(route)}
           />
         )}
       </Animated.ScrollView>
+      {route && interruption && (
+        <InterruptRouteSheet
+          route={route}
+          interruption={interruption}
+          onClose={() => setInterruption(null)}
+        />
+      )}
       <DiscardGuard isDirty={hasUnsavedChanges} />
     </Screen>
   );

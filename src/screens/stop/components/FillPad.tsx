@@ -35,7 +35,7 @@ function isLevelPrefix(digits: string, slot: Slot, line: DraftLine): boolean {
 /** Takes either the level to fill to or the units added, and shows both. */
 export function FillPad({editor, slot, line, onDone}: FillPadProps): ReactElement {
   const {haptics} = useDevice();
-  const [activeFigure, setActiveFigure] = useState(line.fillChoice?.figure ?? 'level');
+  const [activeFigure, setActiveFigure] = useState<FillChoice['figure']>('level');
   const [digits, setDigits] = useState('');
   const isIncomplete = activeFigure === 'level' && isLevelPrefix(digits, slot, line);
   const isInvalid = validateVisitLine(line, slot.capacity) !== null;

@@ -21,6 +21,7 @@ import {useStopSubtitle} from '../useStopSubtitle';
 import {DiscardButton} from './DiscardButton';
 import {RemoveSheet} from './RemoveSheet';
 import {SkipButton} from './SkipButton';
+import {StaleDraftSheet} from './StaleDraftSheet';
 import {StopNotices} from './StopNotices';
 import {StopPanel} from './StopPanel';
 import {SwapSheet} from './SwapSheet';
@@ -62,6 +63,7 @@ export function StopVisit({initialDraft}: {initialDraft: VisitDraft}): ReactElem
       {openAction?.type === 'remove' && (
         <RemoveSheet editor={editor} slot={openAction.slot} onClose={closeAction} />
       )}
+      <StaleDraftSheet editor={editor} />
     </Screen>
   );
 }

@@ -34,7 +34,8 @@ interface RouteBannerProps {
 export function RouteBanner({day, today, onPress}: RouteBannerProps): ReactElement {
   const styles = useStyles();
   const machines = useAppSelector(state => selectRouteMachines(state, day.route.id, today));
-  const description = day.phase === 'finished' ? 'Done for today' : describeMachines(machines);
+  const isDone = day.phase === 'finished' && !machines.some(needsService);
+  const description = isDone ? 'Done for today' : describeMachines(machines);
   const banner = (
     <Row gap="md" style={styles.banner}>
       <Icon name="navigate" color="onHeader" />
