@@ -501,7 +501,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedMachineInputRequest'
+              $ref: '#/components/schemas/PatchedMachineUpdateRequest'
       security:
       - tokenAuth: []
       responses:
@@ -1109,7 +1109,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedProductInputRequest'
+              $ref: '#/components/schemas/PatchedProductUpdateRequest'
       security:
       - tokenAuth: []
       responses:
@@ -1128,7 +1128,7 @@ paths:
   /products/{id}/price-overrides:
     get:
       operationId: listPriceOverrides
-      description: The machines that have their own price for the product.
+      description: The active machines that have their own price for the product.
       parameters:
       - in: path
         name: id
@@ -1270,7 +1270,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedRouteInputRequest'
+              $ref: '#/components/schemas/PatchedRouteUpdateRequest'
       security:
       - tokenAuth: []
       responses:
@@ -2033,7 +2033,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedWarehouseInputRequest'
+              $ref: '#/components/schemas/PatchedWarehouseUpdateRequest'
       security:
       - tokenAuth: []
       responses:
@@ -2770,6 +2770,10 @@ components:
     MachineInputRequest:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeat with the same id updates the record that it created
         name:
           type: string
           minLength: 1
@@ -3330,7 +3334,7 @@ components:
         next:
           type: string
           nullable: true
-    PatchedMachineInputRequest:
+    PatchedMachineUpdateRequest:
       type: object
       properties:
         name:
@@ -3408,7 +3412,7 @@ components:
           type: integer
           maximum: 100
           minimum: 0
-    PatchedProductInputRequest:
+    PatchedProductUpdateRequest:
       type: object
       properties:
         name:
@@ -3450,7 +3454,7 @@ components:
           minLength: 1
           description: Stored for the calling device only
           maxLength: 64
-    PatchedRouteInputRequest:
+    PatchedRouteUpdateRequest:
       type: object
       properties:
         name:
@@ -3500,7 +3504,7 @@ components:
           minimum: 0
         archived:
           type: boolean
-    PatchedWarehouseInputRequest:
+    PatchedWarehouseUpdateRequest:
       type: object
       properties:
         name:
@@ -3667,6 +3671,10 @@ components:
           nullable: true
         archived:
           type: boolean
+        id:
+          type: string
+          format: uuid
+          description: A repeat with the same id updates the record that it created
       required:
       - name
       - price
@@ -3886,6 +3894,10 @@ components:
           maxItems: 500
         archived:
           type: boolean
+        id:
+          type: string
+          format: uuid
+          description: A repeat with the same id updates the record that it created
       required:
       - name
       - weekdays
@@ -3997,6 +4009,7 @@ components:
       - extra_cells
       - totals_row
       - conflicting_rows
+      - duplicate_barcode
       - ambiguous_name
       - archived_record
       - unknown_product
@@ -4734,6 +4747,10 @@ components:
           maxLength: 120
         archived:
           type: boolean
+        id:
+          type: string
+          format: uuid
+          description: A repeat with the same id updates the record that it created
       required:
       - name
     WarehouseSummary:

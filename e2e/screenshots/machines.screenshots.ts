@@ -68,6 +68,23 @@ test('fleet states', async ({page, business}) => {
   await captureWithText(page, 'Your fleet starts here', 'machines-empty');
 });
 
+test('machine detail states', async ({page, business}) => {
+  const machine = await business.addMachine({slots: []});
+  const response = Promise.withResolvers<void>();
+  await launchAppAs(page, business.manager);
+  await page.route(`**/machines/${machine.id}`, route =>
+    response.promise.then(() => route.fulfill({status: 500})),
+  );
+  await tapTab(page, 'Machines');
+  await tapButton(page, /Library lobby/);
+  await captureScreen(page, 'machines-detail-loading');
+  response.resolve();
+  await captureWithText(page, 'Couldn’t load this', 'machines-detail-failed');
+  await tapButton(page, 'Back');
+  await page.getByRole('textbox', {name: 'Search by name or location'}).fill('Stadium');
+  await captureWithText(page, 'No machines found', 'machines-no-matches');
+});
+
 test('fleet and machine detail for a manager', async ({page, business, driver}) => {
   await createFleet(business, driver);
   await launchAppAs(page, business.manager);
@@ -77,6 +94,8 @@ test('fleet and machine detail for a manager', async ({page, business, driver}) 
   await captureWithText(page, 'full, estimated', 'machines-detail-long');
   await tapTab(page, 'Visits');
   await captureWithText(page, 'No visits yet', 'machines-detail-no-visits');
+  await tapTab(page, 'Photos');
+  await captureWithText(page, 'No photos yet', 'machines-detail-no-photos');
   await tapButton(page, 'Back');
   await tapButton(page, /Pier kiosk/);
   await captureWithText(page, 'No slots yet', 'machines-detail-no-slots');
@@ -92,6 +111,12 @@ test('fleet and machine detail for a manager', async ({page, business, driver}) 
   await tapTab(page, 'Slots');
   await page.getByRole('radio', {name: /^A3, /}).click();
   await captureScreen(page, 'machines-editor-planned-swap');
+  await tapButton(page, 'Remove slot A3');
+  await captureScreen(page, 'machines-editor-remove-slot');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add slot');
+  await captureScreen(page, 'machines-editor-slot-code');
+  await tapButton(page, 'Close');
   await tapButton(page, '3 rows × 6');
   await tapButton(page, 'Decrease Rows');
   await captureScreen(page, 'machines-editor-grid-sheet');

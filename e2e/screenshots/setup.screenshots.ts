@@ -58,6 +58,8 @@ test('products, prices and warehouses', async ({page, business}) => {
   await tapButton(page, /^Main warehouse/);
   await captureScreen(page, 'setup-warehouse-editor');
   await tapButton(page, 'Close');
+  await page.getByRole('radio', {name: 'Archived'}).click();
+  await captureWithText(page, 'No archived warehouses', 'setup-none-archived');
   await openSetupTab(page, 'Products');
   await captureWithText(page, LONG_NAME, 'setup-products');
   await tapButton(page, /^Artisan/);
@@ -66,6 +68,10 @@ test('products, prices and warehouses', async ({page, business}) => {
   await captureScreen(page, 'setup-price-overrides');
   await tapButton(page, /^Library lobby/);
   await captureWithText(page, 'Usually', 'setup-machine-prices');
+  await updateDeviceSettings(page, {isAirplaneMode: true});
+  await fillFields(page, {'Price of Spring water': '1.75'});
+  await tapButton(page, 'Save prices');
+  await captureWithText(page, 'Can’t reach Fillrun', 'setup-machine-prices-offline');
 });
 
 test('import', async ({page, business}) => {

@@ -5,6 +5,7 @@ from rest_framework import serializers
 from accounts.permissions import get_member
 from catalog.barcodes import BARCODE_MAX_LENGTH
 from catalog.models import MAX_CASE_SIZE, Product, Warehouse
+from core.client_ids import create_client_id_field
 from core.models import NAME_MAX_LENGTH
 from core.serializers import MoneyField
 
@@ -55,7 +56,7 @@ class ProductQuerySerializer(CatalogQuerySerializer):
     )
 
 
-class ProductInputSerializer(serializers.Serializer[None]):
+class ProductUpdateSerializer(serializers.Serializer[None]):
     name = serializers.CharField(max_length=NAME_MAX_LENGTH)
     barcode = serializers.CharField(
         max_length=BARCODE_MAX_LENGTH, allow_blank=True, allow_null=True, required=False
@@ -71,9 +72,17 @@ class ProductInputSerializer(serializers.Serializer[None]):
         return barcode or None
 
 
-class WarehouseInputSerializer(serializers.Serializer[None]):
+class ProductInputSerializer(ProductUpdateSerializer):
+    id = create_client_id_field()
+
+
+class WarehouseUpdateSerializer(serializers.Serializer[None]):
     name = serializers.CharField(max_length=NAME_MAX_LENGTH)
     archived = serializers.BooleanField(required=False)
+
+
+class WarehouseInputSerializer(WarehouseUpdateSerializer):
+    id = create_client_id_field()
 
 
 class MachinePriceSerializer(serializers.Serializer[Product]):
@@ -105,6 +114,7 @@ class MachinePricesInputSerializer(serializers.Serializer[None]):
 
 
 class PriceOverrideSerializer(serializers.Serializer[Any]):
+    # Serializes PriceRecord. Any, because the stubs cannot type many=True.
     machine_id = serializers.UUIDField()
     machine_name = serializers.CharField(source="machine.name")
     price = MoneyField()

@@ -8,6 +8,7 @@ from rest_framework.exceptions import ValidationError
 
 from catalog.models import BARCODE_CONSTRAINT_NAME, PriceRecord, Product, Warehouse
 from catalog.prices import filter_current_overrides
+from core.client_ids import is_repeated_create
 from machines.models import Machine
 from sync.versioning import publish_changes
 
@@ -34,6 +35,8 @@ def _save_product(product: Product, *, is_price_changed: bool) -> None:
 
 @transaction.atomic
 def create_product(*, organization_id: UUID, fields: dict[str, Any]) -> Product:
+    if is_repeated_create(Product, organization_id=organization_id, client_id=fields.get("id")):
+        return update_product(product_id=fields["id"], changes=fields)
     product = Product(organization_id=organization_id, **fields)
     _save_product(product, is_price_changed=True)
     return product
@@ -51,17 +54,20 @@ def update_product(*, product_id: UUID, changes: dict[str, Any]) -> Product:
 
 @transaction.atomic
 def create_warehouse(*, organization_id: UUID, fields: dict[str, Any]) -> Warehouse:
+    if is_repeated_create(Warehouse, organization_id=organization_id, client_id=fields.get("id")):
+        return update_warehouse(warehouse_id=fields["id"], changes=fields)
     warehouse = Warehouse.objects.create(organization_id=organization_id, **fields)
     publish_changes(organization_id, Warehouse.objects.filter(id=warehouse.id))
     return warehouse
 
 
 @transaction.atomic
-def update_warehouse(*, warehouse: Warehouse, changes: dict[str, Any]) -> Warehouse:
-    rows = Warehouse.objects.filter(id=warehouse.id)
-    if rows.update(**changes):
-        publish_changes(warehouse.organization_id, rows)
-    return rows.get()
+def update_warehouse(*, warehouse_id: UUID, changes: dict[str, Any]) -> Warehouse:
+    rows = Warehouse.objects.filter(id=warehouse_id)
+    rows.update(**changes)
+    warehouse = rows.get()
+    publish_changes(warehouse.organization_id, rows)
+    return warehouse
 
 
 @transaction.atomic

@@ -22,9 +22,11 @@ from catalog.serializers import (
     ProductInputSerializer,
     ProductQuerySerializer,
     ProductSerializer,
+    ProductUpdateSerializer,
     WarehouseInputSerializer,
     WarehouseSerializer,
     WarehouseSummarySerializer,
+    WarehouseUpdateSerializer,
 )
 from core.pagination import PagePagination
 from core.scoping import ScopedViewSet
@@ -59,18 +61,19 @@ class ProductViewSet(RetrieveModelMixin, ScopedViewSet[Product]):
         )
         return Response(self.get_serializer(product).data, status.HTTP_201_CREATED)
 
-    @extend_schema(request=ProductInputSerializer)
+    @extend_schema(request=ProductUpdateSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         product = services.update_product(
-            product_id=self.get_object().id, changes=validate_body(ProductInputSerializer, request)
+            product_id=self.get_object().id, changes=validate_body(ProductUpdateSerializer, request)
         )
         return Response(self.get_serializer(product).data)
 
     @extend_schema(operation_id="listPriceOverrides", responses=PriceOverrideSerializer(many=True))
     @action(detail=True, url_path="price-overrides", permission_classes=[IsManager])
     def list_price_overrides(self, request: Request, pk: UUID) -> Response:
-        """The machines that have their own price for the product."""
-        overrides = filter_current_overrides(self.get_object().price_records.all())
+        """The active machines that have their own price for the product."""
+        records = self.get_object().price_records.filter(machine__archived=False)
+        overrides = filter_current_overrides(records)
         paginator = PagePagination()
         page = paginator.paginate_queryset(
             overrides.select_related("machine").order_by(Lower("machine__name"), "id"), request
@@ -104,10 +107,11 @@ class WarehouseViewSet(RetrieveModelMixin, ScopedViewSet[Warehouse]):
         )
         return Response(self.get_serializer(warehouse).data, status.HTTP_201_CREATED)
 
-    @extend_schema(request=WarehouseInputSerializer)
+    @extend_schema(request=WarehouseUpdateSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         warehouse = services.update_warehouse(
-            warehouse=self.get_object(), changes=validate_body(WarehouseInputSerializer, request)
+            warehouse_id=self.get_object().id,
+            changes=validate_body(WarehouseUpdateSerializer, request),
         )
         return Response(self.get_serializer(warehouse).data)
 

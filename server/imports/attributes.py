@@ -16,13 +16,10 @@ def select_values(values: RowValues, attributes: Attributes) -> RowValues:
     return {field: values[field] for field in attributes if field in values}
 
 
-def get_record_values(record: Model, attributes: Attributes) -> RowValues:
-    return {field: getattr(record, name, None) for field, name in attributes.items()}
-
-
 def update_record(record: Model, values: RowValues, attributes: Attributes) -> list[Change]:
     """Set values on record in memory, and return those that differed."""
-    changes = list_changes(get_record_values(record, attributes), values)
+    old_values = {field: getattr(record, attributes[field], None) for field in values}
+    changes = list_changes(old_values, values)
     for change in changes:
         setattr(record, attributes[change.field], change.new_value)
     return changes

@@ -17,7 +17,14 @@ AMBIGUOUS_NUMBER = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 PLAIN_NUMBER = re.compile(r"[-+]?(\d+\.?\d*|\.\d+)([eE][-+]?\d{1,2})?")
 GROUPED_INTEGER = re.compile(r"[1-9]\d{0,2}([ '.,])(\d{2,3}\1)*\d{3}")
 # Signs of a subunit, such as ¢ or p, are left out: dropping one would multiply the amount by 100.
-CURRENCY_SIGN = re.compile(r"[A-Z]{0,2}[$£¥฿\u20a0-\u20c0]|(kr|Fr|Rs)\.?|RM?|zł|Kč|Ft|lei|円|元")
+CURRENCY_SIGN = re.compile(
+    r"[A-Z]{0,2}[$£¥฿\u20a0-\u20c0]|(kr|Fr|Rs|Rp|грн|лв|\u0440\u0443\u0431)\.?"
+    r"|RM?|zł|Kč|Ft|lei|TL|円|元|원"
+)
+# The dash of "2,-" stands for a fraction of zero.
+DASH_FRACTION = re.compile(r"(?<=\d)[.,][-\N{EN DASH}]{1,2}(?![-\d])")
+# In these currencies 1,250 and 1.250 can only have a thousands separator.
+WHOLE_UNIT_CURRENCIES = {"CLP", "COP", "HUF", "IDR", "ISK", "JPY", "KRW", "PYG", "VND"}
 AMOUNT_WITH_AFFIXES = re.compile(r"(\D*?) ?([-+]?[.,]?\d(?:.*\d)?) ?(\D*)")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+e\+?|e\+)\d+", re.IGNORECASE)
 # Exports write ="0490" or '0490 so that a spreadsheet keeps the leading zero.
@@ -40,7 +47,9 @@ def parse_barcode(text: str) -> str:
     if SCIENTIFIC_NOTATION.fullmatch(barcode):
         raise RowError(RowErrorCode.SCIENTIFIC_NOTATION)
     if match := re.fullmatch(r"(\d[\d -]*)([.,]00?)?", barcode, re.ASCII):
-        return re.sub("[ -]", "", match[1])
+        digits = re.sub("[ -]", "", match[1])
+        # Exports write 0 for a product without a barcode.
+        return digits if digits.strip("0") else ""
     if not re.fullmatch(r"([\w-]*\d[\w-]*)?", barcode, re.ASCII):
         raise RowError(RowErrorCode.INVALID_BARCODE)
     return barcode
@@ -107,7 +116,7 @@ def parse_coordinates(text: str) -> tuple[float, float]:
 
 
 def parse_money(text: str, currency: str, decimal_separator: str | None) -> Decimal:
-    match = AMOUNT_WITH_AFFIXES.fullmatch(_normalize_number(text))
+    match = AMOUNT_WITH_AFFIXES.fullmatch(DASH_FRACTION.sub("", _normalize_number(text)))
     if not match:
         raise RowError(RowErrorCode.INVALID_NUMBER)
     prefix, digits, suffix = match.groups()
@@ -118,6 +127,8 @@ def parse_money(text: str, currency: str, decimal_separator: str | None) -> Deci
     # The point of "Rs.50" may end the abbreviation or start a fraction.
     if not has_only_currency_affixes or (prefix.isalpha() and digits.startswith(".")):
         raise RowError(RowErrorCode.INVALID_NUMBER)
+    if currency in WHOLE_UNIT_CURRENCIES and AMBIGUOUS_NUMBER.fullmatch(digits):
+        digits = re.sub("[.,]", "", digits)
     amount = _parse_decimal(digits, decimal_separator)
     _check_range(amount, 0, MAX_AMOUNT)
     return abs(amount).quantize(MONEY_PRECISION, ROUND_HALF_UP)

@@ -8,7 +8,8 @@ import charset_normalizer
 from imports.errors import JobError, JobErrorCode
 from imports.sheets import Sheet
 
-DELIMITERS = ",;\t|"
+# The first wins a tie. A comma is last, because it is also a decimal separator.
+DELIMITERS = ";\t|,"
 # A price list has too little prose to tell more code pages apart: "Reese's" with a curly
 # apostrophe would be read as Baltic, and a pound sign as Japanese.
 ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1251"]

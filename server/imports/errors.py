@@ -27,6 +27,7 @@ class RowErrorCode(models.TextChoices):
     EXTRA_CELLS = "extra_cells"
     TOTALS_ROW = "totals_row"
     CONFLICTING_ROWS = "conflicting_rows"
+    DUPLICATE_BARCODE = "duplicate_barcode"
     AMBIGUOUS_NAME = "ambiguous_name"
     ARCHIVED_RECORD = "archived_record"
     UNKNOWN_PRODUCT = "unknown_product"

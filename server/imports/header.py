@@ -6,7 +6,8 @@ from typing import NamedTuple, TypedDict
 
 from imports.fields import TITLES_BY_KIND
 
-NUMERIC_CELL = re.compile(r"\W*\d[\d\W]*")
+# A number, with a currency sign or a short unit: "$1.50", "3,50 zł", "12 pcs".
+NUMERIC_CELL = re.compile(r"\W*\d[\d\W]*(\w{1,3}\.?)?")
 
 
 class NumberedRow(NamedTuple):

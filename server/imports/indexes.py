@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import lru_cache
 from typing import Generic, TypeVar
 from uuid import UUID
 
@@ -10,13 +11,14 @@ from catalog.models import Product, Warehouse
 from imports.errors import JobError, JobErrorCode, RowError, RowErrorCode
 from imports.fields import Field
 from imports.limits import MAX_RECORD_COUNT
-from imports.rows import RowValues
+from imports.rows import PARSER_CACHE_SIZE, RowValues
 from imports.table import clean_text
 from machines.models import Machine
 
 RecordT = TypeVar("RecordT", Product, Warehouse, Machine)
 
 
+@lru_cache(PARSER_CACHE_SIZE)
 def normalize_name(name: str) -> str:
     return clean_text(name).casefold()
 

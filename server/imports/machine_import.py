@@ -1,6 +1,7 @@
 import sys
 from collections import defaultdict
 from decimal import Decimal
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -23,6 +24,7 @@ from imports.slot_draft import SlotsDraft
 from imports.table import unpack_rows
 from machines.forecast import FORECAST_FIELDS, set_forecast
 from machines.models import CapacityChange, Machine, Slot
+from machines.queries import lock_machines
 from machines.slot_edits import EDITABLE_SLOT_FIELDS
 from sync.versioning import publish_changes
 
@@ -35,6 +37,17 @@ class MachineRows(NamedTuple):
     rows: list[NumberedRow]
 
 
+def _insert_slots(slots: list[Slot]) -> None:
+    """Use COPY, because bulk_create spends a third of a large import on building its SQL."""
+    fields = Slot._meta.concrete_fields
+    columns = ", ".join(f'"{field.column}"' for field in fields)
+    get_values = attrgetter(*[field.attname for field in fields])
+    statement = f"COPY {Slot._meta.db_table} ({columns}) FROM STDIN"
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for slot in slots:
+            copy.write_row(get_values(slot))
+
+
 class MachineImport:
     """One run over a file with one row a machine, or one row a slot."""
 
@@ -43,12 +56,13 @@ class MachineImport:
         self.should_save = should_save
         self.parser = RowParser(job)
         self.report = Report(self.parser)
-        machines = job.organization.machine_set.select_related("warehouse").order_by("id")
-        if should_save:
-            machines = machines.select_for_update(no_key=True, of=("self",))
+        if should_save and job.report:
+            # A run that edits any other machine differs from the preview, and is rolled back.
+            lock_machines(job.report["edited_machine_ids"])
+            # Forecasts need the threshold and the time zone as they are under the locks.
+            job.organization.refresh_from_db()
+        machines = job.organization.machine_set.select_related("warehouse")
         self.machines = NameIndex(machines, Field.MACHINE)
-        # Forecasts need the threshold and the time zone as they are once the machines are locked.
-        job.organization.refresh_from_db()
         self.products = ProductIndex(job.organization.product_set.all())
         self.warehouses = NameIndex(job.organization.warehouse_set.all(), Field.WAREHOUSE)
         self.changed_machine_ids: list[UUID] = []
@@ -102,8 +116,10 @@ class MachineImport:
             for row in group.rows:
                 self.report.process_row(row, self._get_label(group, row), draft.merge_values)
             totals.added_machine_count += draft.is_new and draft.is_changed
-            totals.added_slot_count += draft.slots.added_slot_count
+            totals.added_slot_count += len(draft.slots.added_slots)
             totals.kept_product_count += draft.slots.kept_product_count
+            if draft.is_changed and not draft.is_new:
+                self.report.edited_machine_ids.append(str(draft.machine.id))
         return drafts
 
     def _get_label(self, group: MachineRows, row: NumberedRow) -> str:
@@ -139,8 +155,9 @@ class MachineImport:
             unique_fields=["id"],
             update_fields=[*MACHINE_ATTRIBUTES.values(), *FORECAST_FIELDS],
         )
+        _insert_slots([slot for draft in drafts for slot in draft.slots.added_slots])
         Slot.objects.bulk_create(
-            [slot for draft in drafts for slot in draft.slots.changed_slots],
+            [slot for draft in drafts for slot in draft.slots.edited_slots],
             update_conflicts=True,
             unique_fields=["id"],
             update_fields=EDITABLE_SLOT_FIELDS,

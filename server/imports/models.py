@@ -1,4 +1,5 @@
 from django.db import models
+from django.utils import timezone
 
 from core.models import NAME_MAX_LENGTH, OrganizationModel, create_money_field
 from imports.errors import JobErrorCode
@@ -12,6 +13,9 @@ class ImportStatus(models.TextChoices):
     APPLYING = "applying"
     APPLIED = "applied"
     FAILED = "failed"
+
+
+RUNNING_STATUSES = [ImportStatus.READING, ImportStatus.PREVIEWING, ImportStatus.APPLYING]
 
 
 class DecimalSeparator(models.TextChoices):
@@ -28,6 +32,7 @@ class ImportJob(OrganizationModel):
 
     kind = models.CharField(max_length=16, choices=ImportKind)
     status = models.CharField(max_length=16, choices=ImportStatus, default=ImportStatus.READING)
+    status_changed_at = models.DateTimeField(default=timezone.now)
     created_at = models.DateTimeField(auto_now_add=True)
     file_name = models.TextField()
     # Deleted as soon as it has been read.

@@ -3,9 +3,9 @@ from uuid import UUID
 from catalog.models import PriceRecord, Product
 from catalog.services import build_price_record
 from imports.attributes import select_values, update_record
-from imports.errors import JobError, JobErrorCode
+from imports.errors import JobError, JobErrorCode, RowError, RowErrorCode
 from imports.fields import Field
-from imports.indexes import ProductIndex
+from imports.indexes import ProductIndex, normalize_name
 from imports.limits import MAX_RECORD_COUNT
 from imports.models import ImportJob
 from imports.progress import set_progress
@@ -36,6 +36,7 @@ class ProductImport:
             products.select_for_update(no_key=True) if should_save else products
         )
         self.file_values: dict[UUID, RowValues] = {}
+        self.file_names: dict[UUID, str] = {}
         self.changed_products: set[Product] = set()
         self.repriced_products: set[Product] = set()
 
@@ -60,6 +61,9 @@ class ProductImport:
             require_fields(values, Field.PRODUCT, Field.PRICE)
             product = Product(organization_id=self.job.organization_id, name=values[Field.PRODUCT])
             self.products.add_record(product)
+        name = normalize_name(values.get(Field.PRODUCT, ""))
+        if name and self.file_names.setdefault(product.id, name) != name:
+            raise RowError(RowErrorCode.DUPLICATE_BARCODE, Field.BARCODE)
 
         values = select_values(values, PRODUCT_ATTRIBUTES)
         if product.barcode is not None:

@@ -28,8 +28,8 @@ class RowOutcome(models.TextChoices):
 
 class Change(NamedTuple):
     field: Field
-    old_value: Any
-    new_value: Any
+    old_value: object
+    new_value: object
 
 
 class RowEffect(NamedTuple):
@@ -61,7 +61,7 @@ def list_changes(old_values: RowValues, new_values: RowValues) -> list[Change]:
     ]
 
 
-def _format_value(value: Any) -> str:
+def _format_value(value: object) -> str:
     if isinstance(value, Product | Warehouse):
         return value.name
     if isinstance(value, Decimal):
@@ -83,6 +83,8 @@ class Report:
         self.totals = Totals()
         self.row_counts: Counter[str] = Counter()
         self.listed_rows: list[dict[str, Any]] = []
+        # The stored machines that the file changes, which are the only ones that applying it locks.
+        self.edited_machine_ids: list[str] = []
 
     def process_row(
         self, row: NumberedRow, label: str, merge_values: Callable[[RowValues], RowEffect]
@@ -125,4 +127,5 @@ class Report:
             "row_counts": {outcome: self.row_counts[outcome] for outcome in RowOutcome.values},
             "totals": vars(self.totals),
             "rows": sorted(self.listed_rows, key=lambda row: row["number"]),
+            "edited_machine_ids": self.edited_machine_ids,
         }

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Callable
 from functools import lru_cache, partial
-from typing import Any, cast
+from typing import Any
 
 from catalog.models import MAX_CASE_SIZE
 from core.models import NAME_MAX_LENGTH
@@ -13,23 +13,21 @@ from imports.fields import NAME_FIELD_BY_KIND, Field
 from imports.header import NumberedRow
 from imports.models import ImportJob
 from machines.models import (
+    ACCESS_NOTES_MAX_LENGTH,
+    LOCATION_MAX_LENGTH,
     MAX_CAPACITY,
     MAX_SERVICE_INTERVAL_DAYS,
     SLOT_CODE_MAX_LENGTH,
-    Machine,
 )
 
-# A row's parsed cells. A blank cell has no entry.
+# A row's parsed cells, each of its parser's type. A blank cell has no entry.
 RowValues = dict[Field, Any]
 
 BLANK_CELLS = {"", "-", "\N{EN DASH}", "\N{EM DASH}", "n/a", "N/A", "NULL"}
 FORMULA_ERROR = re.compile(r"#(N/A|[A-Z/0]+[!?]|##+)")
 TOTALS_LABEL = re.compile(r"((grand |sub)?totals?|sum):?", re.IGNORECASE)
 # One row a slot repeats most cells many times.
-PARSER_CACHE_SIZE = 1024
-
-LOCATION_MAX_LENGTH = cast(int, Machine._meta.get_field("location_text").max_length)
-ACCESS_NOTES_MAX_LENGTH = cast(int, Machine._meta.get_field("access_notes").max_length)
+PARSER_CACHE_SIZE = 4096
 
 PARSER_BY_FIELD: dict[Field, Callable[[str], Any]] = {
     Field.PRODUCT: partial(cells.parse_text, max_length=NAME_MAX_LENGTH),
@@ -65,15 +63,15 @@ class RowParser:
             currency=job.organization.currency,
             decimal_separator=job.decimal_separator,
         )
-        parsers = PARSER_BY_FIELD | {Field.PRICE: parse_money, Field.COST: parse_money}
-        self.parsers = {
-            field: lru_cache(PARSER_CACHE_SIZE)(parsers[field]) for field in self.column_indexes
-        }
+        self.parsers = PARSER_BY_FIELD | {Field.PRICE: parse_money, Field.COST: parse_money}
+        self.parse_text = lru_cache(PARSER_CACHE_SIZE)(self._parse_text)
 
     def get_text(self, row: NumberedRow, field: Field) -> str:
-        indexes = self.column_indexes.get(field, [])
-        texts = [row.cells[index] for index in indexes if index < len(row.cells)]
-        return " ".join([text for text in texts if text not in BLANK_CELLS])
+        texts = []
+        for index in self.column_indexes.get(field, ()):
+            if index < len(row.cells) and row.cells[index] not in BLANK_CELLS:
+                texts.append(row.cells[index])
+        return " ".join(texts)
 
     def parse_row(self, row: NumberedRow) -> RowValues:
         # An unquoted "1,50" shifts the later cells, even if the one that overflows is blank.
@@ -81,12 +79,13 @@ class RowParser:
             raise RowError(RowErrorCode.EXTRA_CELLS)
         if TOTALS_LABEL.fullmatch(self.get_text(row, self.name_field)):
             raise RowError(RowErrorCode.TOTALS_ROW)
-        values = {
-            field: self.parse_text(self.get_text(row, field), field) for field in self.parsers
+        return {
+            field: value
+            for field in self.column_indexes
+            if (value := self.parse_text(self.get_text(row, field), field)) != ""
         }
-        return {field: value for field, value in values.items() if value != ""}
 
-    def parse_text(self, text: str, field: Field) -> Any:
+    def _parse_text(self, text: str, field: Field) -> Any:
         if not text:
             return ""
         if FORMULA_ERROR.fullmatch(text):

@@ -1,7 +1,10 @@
 import logging
+from datetime import timedelta
 from typing import Any
 
 from django.core.files.uploadedfile import UploadedFile
+from django.db import transaction
+from django.utils import timezone
 from kombu.exceptions import OperationalError
 from rest_framework.exceptions import ValidationError
 
@@ -10,12 +13,14 @@ from core.errors import ConflictError
 from imports.errors import JobError, JobErrorCode
 from imports.fields import TITLES_BY_KIND
 from imports.header import Assignment
-from imports.models import ImportJob, ImportStatus
+from imports.models import RUNNING_STATUSES, ImportJob, ImportStatus
 from imports.tasks import advance_import, record_failure
 
 logger = logging.getLogger(__name__)
 
 FIRST_WAREHOUSE_NAME = "Main warehouse"
+# How long a step may wait for a worker.
+WORKER_TIMEOUT = timedelta(minutes=3)
 
 
 def start_import(
@@ -53,6 +58,21 @@ def apply_import(*, job: ImportJob, skip_refused_rows: bool) -> None:
     _restart_job(job, status=ImportStatus.APPLYING)
 
 
+def fail_abandoned_step(*, job: ImportJob) -> None:
+    """End a step that no worker holds after WORKER_TIMEOUT, as when its worker was killed."""
+    cutoff = timezone.now() - WORKER_TIMEOUT
+    with transaction.atomic():
+        abandoned_job = (
+            ImportJob.objects.select_for_update(no_key=True, skip_locked=True)
+            .filter(id=job.id, status__in=RUNNING_STATUSES, status_changed_at__lt=cutoff)
+            .first()
+        )
+        if abandoned_job:
+            logger.error("Import %s has no worker with status = %s", job.id, job.status)
+            record_failure(abandoned_job, JobError(JobErrorCode.SERVER_ERROR))
+            job.refresh_from_db()
+
+
 def _check_assignment(job: ImportJob, assignment: Assignment) -> None:
     if assignment["field"] not in TITLES_BY_KIND[job.kind]:
         detail = f"field = {assignment['field']} does not apply to kind = {job.kind}."
@@ -64,7 +84,9 @@ def _check_assignment(job: ImportJob, assignment: Assignment) -> None:
 
 def _restart_job(job: ImportJob, **changes: Any) -> None:
     ready_jobs = ImportJob.objects.filter(id=job.id, status=ImportStatus.READY)
-    if not ready_jobs.update(error_code=None, error_row_number=None, **changes):
+    if not ready_jobs.update(
+        status_changed_at=timezone.now(), error_code=None, error_row_number=None, **changes
+    ):
         raise ConflictError(f"status = {job.status}, but must be ready.", "import_not_ready")
     job.refresh_from_db()
     _queue_job(job)

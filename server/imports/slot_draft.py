@@ -35,9 +35,9 @@ class SlotsDraft:
         self.price_overrides = price_overrides
         self.merged_codes: set[str] = set()
         self.file_prices: dict[UUID, Decimal] = {}
-        self.added_slot_count = 0
         self.kept_product_count = 0
-        self.changed_slots: list[Slot] = []
+        self.added_slots: list[Slot] = []
+        self.edited_slots: list[Slot] = []
         self.capacity_changes: list[CapacityChange] = []
         self.price_records: list[PriceRecord] = []
 
@@ -113,8 +113,7 @@ class SlotsDraft:
 
     def _add_slot(self, code: str, fields: SlotFields) -> list[Change]:
         slot = self.slots_by_code[code] = build_slot(machine=self.machine, fields=fields)
-        self.changed_slots.append(slot)
-        self.added_slot_count += 1
+        self.added_slots.append(slot)
         given_values = {Field.PAR: fields.get("par"), Field.LEVEL: slot.level or None}
         return list_changes({}, self._get_slot_values(slot) | given_values)
 
@@ -124,7 +123,7 @@ class SlotsDraft:
             self.capacity_changes.append(capacity_change)
         changes = list_changes(old_values, self._get_slot_values(slot))
         if changes:
-            self.changed_slots.append(slot)
+            self.edited_slots.append(slot)
         return changes
 
     def _set_price(self, product: Product, price: Decimal) -> list[Change]:

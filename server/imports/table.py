@@ -4,6 +4,7 @@ import gzip
 import json
 import re
 import unicodedata
+from collections import Counter
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -77,14 +78,19 @@ def _iterate_clean_rows(sheet: Sheet) -> Iterator[NumberedRow]:
 
 
 def _score_sheet(sheet: Sheet, kind: str) -> tuple[int, ...]:
-    """Prefer a sheet that is named after the kind, then the best header, then the most cells."""
-    scores: list[tuple[int, ...]] = [()]
-    is_named_after_kind = NAME_FIELD_BY_KIND[kind] in sheet.name.casefold()
+    """Prefer a sheet named after the kind, then known titles, then the most rows of one width."""
+    rows = []
     # The wrong delimiter makes quotes look unbalanced. The right one raises again when it is read.
     with suppress(JobError):
         for row in islice(_iterate_clean_rows(sheet), LEADING_ROW_COUNT):
-            scores.append((is_named_after_kind, *score_header(row, kind), len(row.cells)))
-    return max(scores)
+            rows.append(row)
+    if not rows:
+        return ()
+    is_named_after_kind = NAME_FIELD_BY_KIND[kind] in sheet.name.casefold()
+    known_title_count, *header_score = max(score_header(row, kind) for row in rows)
+    row_counts_by_width = Counter(len(row.cells) for row in rows if len(row.cells) > 1)
+    aligned_row_count = max(row_counts_by_width.values(), default=0)
+    return (is_named_after_kind, known_title_count, aligned_row_count, *header_score)
 
 
 def _pack_rows(

@@ -7,14 +7,15 @@ from typing import Any
 from uuid import UUID
 
 from celery import shared_task
-from django.db import connection, transaction
+from django.db import transaction
 from django.utils import timezone
 
+from core.locks import acquire_advisory_lock
 from imports.errors import JobError, JobErrorCode
 from imports.fields import NAME_FIELD_BY_KIND, ImportKind
 from imports.header import assign_columns
 from imports.machine_import import MachineImport
-from imports.models import ImportJob, ImportStatus
+from imports.models import RUNNING_STATUSES, ImportJob, ImportStatus
 from imports.product_import import ProductImport
 from imports.progress import clear_progress, set_progress
 from imports.table import read_table
@@ -27,23 +28,8 @@ JOB_RETENTION = timedelta(days=1)
 @shared_task(acks_late=True)
 def advance_import(job_id: UUID) -> None:
     """Run the steps that the job's status calls for, until it waits for the manager or ends."""
-    job = ImportJob.objects.select_related("organization").filter(id=job_id).first()
-    if job is None:
-        return
-    try:
-        if job.status == ImportStatus.READING:
-            _read_file(job)
-            job.refresh_from_db()
-        if job.status == ImportStatus.PREVIEWING:
-            _preview_rows(job)
-        elif job.status == ImportStatus.APPLYING:
-            _apply_rows(job)
-    except JobError as error:
-        record_failure(job, error)
-    except Exception:
-        # Whatever went wrong, the app must not keep waiting for the job.
-        logger.exception("Import %s failed with status = %s", job.id, job.status)
-        record_failure(job, JobError(JobErrorCode.SERVER_ERROR))
+    while _run_next_step(job_id):
+        pass
 
 
 @shared_task
@@ -63,9 +49,33 @@ def record_failure(job: ImportJob, error: JobError) -> None:
     )
 
 
+@transaction.atomic
+def _run_next_step(job_id: UUID) -> bool:
+    """Return False if no step is due. The job's row lock shows that its worker is alive."""
+    jobs = ImportJob.objects.select_for_update(no_key=True, of=("self",))
+    job = jobs.select_related("organization").filter(id=job_id, status__in=RUNNING_STATUSES).first()
+    if job is None:
+        return False
+    try:
+        with transaction.atomic():
+            if job.status == ImportStatus.READING:
+                _read_file(job)
+            elif job.status == ImportStatus.PREVIEWING:
+                _preview_rows(job)
+            else:
+                _apply_rows(job)
+    except JobError as error:
+        record_failure(job, error)
+    except Exception:
+        # Whatever went wrong, the app must not keep waiting for the job.
+        logger.exception("Import %s failed with status = %s", job.id, job.status)
+        record_failure(job, JobError(JobErrorCode.SERVER_ERROR))
+    return True
+
+
 def _finish_step(job: ImportJob, next_status: ImportStatus, **results: Any) -> None:
     jobs = ImportJob.objects.filter(id=job.id, status=job.status)
-    jobs.update(status=next_status, file="", **results)
+    jobs.update(status=next_status, status_changed_at=timezone.now(), file="", **results)
     clear_progress(job)
 
 
@@ -89,16 +99,9 @@ def _preview_rows(job: ImportJob) -> None:
     _finish_step(job, ImportStatus.READY, report=report)
 
 
-@transaction.atomic
 def _apply_rows(job: ImportJob) -> None:
     # An organization's imports run one at a time, so that two cannot add the same record.
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))",
-            [f"import:{job.organization_id}"],
-        )
-    if not ImportJob.objects.filter(id=job.id, status=ImportStatus.APPLYING).exists():
-        return
+    acquire_advisory_lock(f"import:{job.organization_id}")
     report = _process_rows(job, should_save=True)
     if report != job.report:
         job.report = report

@@ -6,7 +6,6 @@ from django.template.loader import render_to_string
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
-from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.parsers import MultiPartParser
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -24,7 +23,7 @@ from imports.serializers import (
 )
 
 
-class ImportViewSet(RetrieveModelMixin, ScopedViewSet[ImportJob]):
+class ImportViewSet(ScopedViewSet[ImportJob]):
     """An import runs in a worker. Poll it until its status is ready, applied or failed."""
 
     model = ImportJob
@@ -32,6 +31,11 @@ class ImportViewSet(RetrieveModelMixin, ScopedViewSet[ImportJob]):
 
     def get_queryset(self) -> QuerySet[ImportJob]:
         return super().get_queryset().defer("packed_rows")
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        job = self.get_object()
+        services.fail_abandoned_step(job=job)
+        return Response(self.get_serializer(job).data)
 
     @extend_schema(
         operation_id="uploadImport",

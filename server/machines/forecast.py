@@ -6,18 +6,19 @@ Every write to a machine, its slots, or the organization's threshold or time zon
 
 from collections.abc import Iterable
 from datetime import date, timedelta
+from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db import transaction
 
 from accounts.models import Organization
 from machines.models import Machine, Slot
-from machines.queries import load_slot_stock
+from machines.queries import load_slot_stock, lock_machines
 from machines.rules import SALES_ROUNDING_SCALE, SlotStock, estimate_level, get_min_stocked_level
 
 FORECAST_FIELDS = ["overdue_on", "empty_on", "service_due_on"]
 # A rate halves with each visit that finds no sales, so unbounded dates would exceed date.max.
 MAX_FORECAST_DAYS = 36_500
-BATCH_SIZE = 250
+BATCH_SIZE = 100
 
 
 def find_date_below_level(slot: Slot | SlotStock, min_level: int, level_date: date) -> date | None:
@@ -64,16 +65,24 @@ def refresh_forecast(*, machine: Machine, slots: Iterable[Slot]) -> None:
     machine.save(update_fields=FORECAST_FIELDS)
 
 
-def refresh_forecasts(*, machines: QuerySet[Machine], organization: Organization) -> None:
-    """Lock `machines` and save their forecasts for the in-memory settings of `organization`."""
-    locked_machines = list(machines.select_for_update(no_key=True, of=("self",)).order_by("id"))
-    for start in range(0, len(locked_machines), BATCH_SIZE):
-        batch = locked_machines[start : start + BATCH_SIZE]
-        slots_by_machine_id = load_slot_stock(batch)
-        for machine in batch:
-            slots = slots_by_machine_id[machine.id]
-            set_forecast(machine=machine, slots=slots, organization=organization)
-        # An upsert, because bulk_update builds a CASE branch for each row and field.
-        Machine.objects.bulk_create(
-            batch, update_conflicts=True, unique_fields=["id"], update_fields=FORECAST_FIELDS
-        )
+def refresh_forecasts(*, organization_id: UUID) -> None:
+    """Save every machine's forecast, one transaction a batch, so that an upload waits for one."""
+    machines = Machine.objects.filter(organization_id=organization_id)
+    machine_ids = list(machines.values_list("id", flat=True))
+    for start in range(0, len(machine_ids), BATCH_SIZE):
+        _refresh_batch(organization_id, machine_ids[start : start + BATCH_SIZE])
+
+
+@transaction.atomic(savepoint=False)
+def _refresh_batch(organization_id: UUID, machine_ids: list[UUID]) -> None:
+    machines = lock_machines(machine_ids)
+    # Read under the locks, as in refresh_forecast.
+    organization = Organization.objects.get(id=organization_id)
+    slots_by_machine_id = load_slot_stock(machines)
+    for machine in machines:
+        slots = slots_by_machine_id[machine.id]
+        set_forecast(machine=machine, slots=slots, organization=organization)
+    # An upsert, because bulk_update builds a CASE branch for each row and field.
+    Machine.objects.bulk_create(
+        machines, update_conflicts=True, unique_fields=["id"], update_fields=FORECAST_FIELDS
+    )

@@ -5,6 +5,7 @@ from typing import Any
 from rest_framework import serializers
 
 from catalog.models import Warehouse
+from core.client_ids import create_client_id_field
 from core.models import NAME_MAX_LENGTH
 from core.scoping import ScopedRelatedField
 from machines.models import MAX_CAPACITY, MAX_SLOT_COUNT, SLOT_CODE_MAX_LENGTH, Machine
@@ -64,7 +65,7 @@ class MachineSlotInputSerializer(OpeningSlotFieldsSerializer):
     )
 
 
-class MachineInputSerializer(serializers.ModelSerializer[Machine]):
+class MachineUpdateSerializer(serializers.ModelSerializer[Machine]):
     warehouse_id = ScopedRelatedField(Warehouse, source="warehouse")
     slots: serializers.ListSerializer[None] = serializers.ListSerializer(
         child=MachineSlotInputSerializer(),
@@ -94,3 +95,10 @@ class MachineInputSerializer(serializers.ModelSerializer[Machine]):
             detail = "lat and lng must both be finite numbers or both be null."
             raise serializers.ValidationError({"lat": detail}, code="invalid_pin")
         return attrs
+
+
+class MachineInputSerializer(MachineUpdateSerializer):
+    id = create_client_id_field()
+
+    class Meta(MachineUpdateSerializer.Meta):
+        fields = ["id", *MachineUpdateSerializer.Meta.fields]

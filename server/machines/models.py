@@ -7,6 +7,8 @@ from django.db.models.functions import Lower
 from catalog.models import Product, Warehouse
 from core.models import NAME_MAX_LENGTH, OrganizationModel, SyncedModel
 
+LOCATION_MAX_LENGTH = 300
+ACCESS_NOTES_MAX_LENGTH = 1000
 MAX_SERVICE_INTERVAL_DAYS = 60
 MAX_CAPACITY = 99
 MAX_SLOT_COUNT = 200
@@ -15,8 +17,8 @@ SLOT_CODE_MAX_LENGTH = 8
 
 class Machine(SyncedModel):
     name = models.CharField(max_length=NAME_MAX_LENGTH)
-    location_text = models.CharField(max_length=300, blank=True)
-    access_notes = models.CharField(max_length=1000, blank=True)
+    location_text = models.CharField(max_length=LOCATION_MAX_LENGTH, blank=True)
+    access_notes = models.CharField(max_length=ACCESS_NOTES_MAX_LENGTH, blank=True)
     lat = models.FloatField(null=True, validators=[MinValueValidator(-90), MaxValueValidator(90)])
     lng = models.FloatField(null=True, validators=[MinValueValidator(-180), MaxValueValidator(180)])
     warehouse = models.ForeignKey(Warehouse, on_delete=models.RESTRICT, related_name="machines")

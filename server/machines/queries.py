@@ -1,5 +1,5 @@
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -20,6 +20,11 @@ class MachineSummary:
     machine: Machine
     slot_count: int
     status: MachineStatus
+
+
+def lock_machines(machine_ids: Iterable[UUID]) -> list[Machine]:
+    machines = Machine.objects.filter(id__in=machine_ids).order_by("id")
+    return list(machines.select_for_update(no_key=True))
 
 
 def prefetch_active_slots(machines: QuerySet[Machine]) -> QuerySet[Machine]:

@@ -59,7 +59,7 @@ class MachineSerializer(serializers.ModelSerializer[Machine]):
 
 
 class MachineSummarySerializer(serializers.Serializer[Any]):
-    # Serializes machines.queries.MachineSummary.
+    # Serializes machines.queries.MachineSummary. Any, because the stubs cannot type many=True.
     id = serializers.UUIDField(source="machine.id")
     name = serializers.CharField(source="machine.name")
     location_text = serializers.CharField(source="machine.location_text")

@@ -14,6 +14,7 @@ from machines import queries, services
 from machines.input_serializers import (
     MachineInputSerializer,
     MachineQuerySerializer,
+    MachineUpdateSerializer,
     SlotInputSerializer,
     SlotQuerySerializer,
     SlotUpdateSerializer,
@@ -61,10 +62,10 @@ class MachineViewSet(ScopedViewSet[Machine]):
         machine = services.create_machine(organization=self.member.organization, **fields)
         return self.build_response(machine.id, status.HTTP_201_CREATED)
 
-    @extend_schema(request=MachineInputSerializer)
+    @extend_schema(request=MachineUpdateSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         machine = self.get_object()
-        fields = validate_body(MachineInputSerializer, request)
+        fields = validate_body(MachineUpdateSerializer, request)
         services.update_machine(machine_id=machine.id, **fields)
         return self.build_response(machine.id)
 

@@ -7,6 +7,7 @@ from django.core.validators import MaxValueValidator, MinValueValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from core.client_ids import create_client_id_field
 from core.models import NAME_MAX_LENGTH
 from routes.models import (
     MAX_KIT_LINE_QTY,
@@ -92,7 +93,7 @@ class RouteQuerySerializer(serializers.Serializer[None]):
     archived = serializers.BooleanField(default=False)
 
 
-class RouteInputSerializer(serializers.Serializer[None]):
+class RouteUpdateSerializer(serializers.Serializer[None]):
     name = serializers.CharField(max_length=NAME_MAX_LENGTH)
     driver_uid = serializers.UUIDField(source="driver_id", allow_null=True, required=False)
     weekdays = serializers.ListField(
@@ -110,6 +111,10 @@ class RouteInputSerializer(serializers.Serializer[None]):
 
     def validate_weekdays(self, weekdays: list[int]) -> list[int]:
         return sorted(set(weekdays))
+
+
+class RouteInputSerializer(RouteUpdateSerializer):
+    id = create_client_id_field()
 
 
 class KitStopSerializer(serializers.ModelSerializer[KitStop]):

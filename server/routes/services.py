@@ -1,12 +1,13 @@
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.db.models import QuerySet
 from rest_framework.exceptions import ValidationError
 
 from accounts.models import Member
+from core.client_ids import is_repeated_create
 from machines.models import Machine
 from routes.models import EndedAssignment, Route, RouteStop
 from sync.versioning import publish_changes
@@ -22,8 +23,14 @@ class Assignment:
 
 @transaction.atomic
 def create_route(*, organization_id: UUID, name: str, weekdays: list[int], **fields: Any) -> Route:
-    route = Route.objects.create(organization_id=organization_id, name=name, weekdays=weekdays)
-    return update_route(route=route, **fields)
+    client_id = fields.pop("id", None)
+    if is_repeated_create(Route, organization_id=organization_id, client_id=client_id):
+        route = Route.objects.get(id=client_id)
+    else:
+        route = Route.objects.create(
+            id=client_id or uuid4(), organization_id=organization_id, name=name, weekdays=weekdays
+        )
+    return update_route(route=route, name=name, weekdays=weekdays, **fields)
 
 
 @transaction.atomic

@@ -20,6 +20,7 @@ from routes.serializers import (
     RouteInputSerializer,
     RouteQuerySerializer,
     RouteSummarySerializer,
+    RouteUpdateSerializer,
 )
 from routes.services import create_route, update_route
 
@@ -49,10 +50,10 @@ class RouteViewSet(ScopedViewSet[Route]):
         route = create_route(organization_id=self.member.organization_id, **fields)
         return self._build_detail_response(route, status.HTTP_201_CREATED)
 
-    @extend_schema(request=RouteInputSerializer)
+    @extend_schema(request=RouteUpdateSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         route = self.get_object()
-        fields = validate_body(RouteInputSerializer, request)
+        fields = validate_body(RouteUpdateSerializer, request)
         return self._build_detail_response(update_route(route=route, **fields))
 
     def _build_detail_response(

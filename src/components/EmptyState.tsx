@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Tone} from '../theme/colors';
 import {spacing} from '../theme/metrics';
@@ -7,6 +7,9 @@ import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {Column} from './Stack';
+
+// On a shorter window, the full illustration pushes the buttons off the screen.
+const MIN_HEIGHT_FOR_FULL_SIZE = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -18,10 +21,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({icon, title, message, tone, children}: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE;
   return (
-    <Column gap="xl" style={styles.container}>
+    <Column gap={isCompact ? 'md' : 'xl'} style={styles.container}>
       <Column style={styles.illustration}>
-        <IconTile icon={icon} tone={tone} size={104} />
+        <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 104} />
       </Column>
       <Column gap="sm">
         <AppText role="heading" variant="subtitle" align="center">

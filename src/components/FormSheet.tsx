@@ -37,13 +37,13 @@ export function FormSheet({
       subtitle={subtitle}
       isFullHeight={isFullHeight}
       onClose={requestClose}
+      notice={error ? <Notice tone="danger" message={error} /> : null}
       footer={
         <>
           <Button label="Cancel" variant="neutral" isFlexible onPress={requestClose} />
           <Button isFlexible {...submit} />
         </>
       }>
-      {error ? <Notice tone="danger" message={error} /> : null}
       {children}
       {isConfirmingDiscard && (
         <DiscardSheet onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />

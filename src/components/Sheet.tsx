@@ -16,6 +16,8 @@ interface SheetProps {
   subtitle?: string;
   onClose: () => void;
   children?: ReactNode;
+  /** Stays visible above the footer, wherever the content is scrolled. */
+  notice?: ReactNode;
   /** Buttons that stay visible below the content. */
   footer?: ReactNode;
   /** Takes the full height and leaves scrolling to `children`, for a virtualized list. */
@@ -31,6 +33,7 @@ export function Sheet({
   subtitle,
   onClose,
   children,
+  notice,
   footer,
   isFullHeight,
 }: SheetProps): ReactElement {
@@ -78,6 +81,7 @@ export function Sheet({
               {children}
             </SheetScrollView>
           )}
+          {notice ? <View style={styles.gutter}>{notice}</View> : null}
           {footer ? <Row style={styles.gutter}>{footer}</Row> : null}
         </Entrance>
       </KeyboardAvoidingView>

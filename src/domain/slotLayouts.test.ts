@@ -1,6 +1,13 @@
 import {buildProduct, buildSlot} from '../../dev/testing/records';
-import {convertToSlotDraft, convertToSlotInput} from './slotDrafts';
-import {copyLayout, DEFAULT_GRID, generateGrid, measureGrid, suggestNextCode} from './slotLayouts';
+import {convertToSlotDraft, convertToSlotInput, createSlotDraft} from './slotDrafts';
+import {
+  copyLayout,
+  DEFAULT_GRID,
+  generateGrid,
+  measureGrid,
+  restoreSavedSlots,
+  suggestNextCode,
+} from './slotLayouts';
 
 const buildSavedSlots = (codes: string[]) =>
   codes.map(code => convertToSlotDraft(buildSlot({id: `slot-${code}`, code})));
@@ -56,6 +63,24 @@ describe('copyLayout', () => {
     const [slot] = copyLayout(buildSavedSlots(['a1']), [buildSlot({code: 'A1'})], {});
 
     expect(slot?.original?.id).toBe('slot-a1');
+  });
+});
+
+describe('restoreSavedSlots', () => {
+  const savedSlots = buildSavedSlots(['A1']);
+
+  test('a new slot with a product takes the id of the removed one', () => {
+    const newSlot = {...createSlotDraft('A1', 5), productId: 'product-2'};
+
+    expect(restoreSavedSlots([newSlot], savedSlots).map(convertToSlotInput)).toEqual([
+      {id: 'slot-A1', code: 'A1', productId: 'product-2', capacity: 5, par: 5},
+    ]);
+  });
+
+  test('a new slot with the former code of a renamed one stays new', () => {
+    const slots = [createSlotDraft('A1', 5), ...savedSlots.map(slot => ({...slot, code: 'B1'}))];
+
+    expect(restoreSavedSlots(slots, savedSlots)[0]?.original).toBeNull();
   });
 });
 

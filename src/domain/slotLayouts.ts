@@ -86,6 +86,27 @@ export function copyLayout(
   });
 }
 
+/**
+ * Gives a new slot the identity of a removed saved slot with its code, as the server does on saving.
+ * Unless the new slot has a product, the saved one comes back as it was.
+ */
+export function restoreSavedSlots(
+  slots: readonly SlotDraft[],
+  savedSlots: readonly SlotDraft[],
+): SlotDraft[] {
+  const keptIds = new Set(slots.map(({original}) => original?.id));
+  const removedSlots = savedSlots.filter(({original}) => original && !keptIds.has(original.id));
+  return slots.map(slot => {
+    const savedSlot = slot.original ? undefined : findSlotByCode(removedSlots, slot.code);
+    if (!savedSlot) {
+      return slot;
+    }
+    return slot.productId === null
+      ? {...savedSlot, code: slot.code}
+      : {...slot, original: savedSlot.original};
+  });
+}
+
 /** Returns the first unused code that counts on from `code`: A6 for A5, 0010 for 0009. */
 export function suggestNextCode(slots: readonly SlotDraft[], code: string): string {
   const nextCode = code.replace(/\d*$/, digits =>

@@ -185,7 +185,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/machines/${queryArg.id}`,
           method: "PATCH",
-          body: queryArg.patchedMachineInputRequest,
+          body: queryArg.patchedMachineUpdateRequest,
         }),
         invalidatesTags: ["machines"],
       }),
@@ -377,7 +377,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/products/${queryArg.id}`,
           method: "PATCH",
-          body: queryArg.patchedProductInputRequest,
+          body: queryArg.patchedProductUpdateRequest,
         }),
         invalidatesTags: ["products"],
       }),
@@ -420,7 +420,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/routes/${queryArg.id}`,
           method: "PATCH",
-          body: queryArg.patchedRouteInputRequest,
+          body: queryArg.patchedRouteUpdateRequest,
         }),
         invalidatesTags: ["routes"],
       }),
@@ -634,7 +634,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/warehouses/${queryArg.id}`,
           method: "PATCH",
-          body: queryArg.patchedWarehouseInputRequest,
+          body: queryArg.patchedWarehouseUpdateRequest,
         }),
         invalidatesTags: ["warehouses"],
       }),
@@ -718,7 +718,7 @@ export type GetMachineApiArg = {
 export type UpdateMachineApiResponse = /** status 200  */ Machine;
 export type UpdateMachineApiArg = {
   id: string;
-  patchedMachineInputRequest: PatchedMachineInputRequest;
+  patchedMachineUpdateRequest: PatchedMachineUpdateRequest;
 };
 export type GetMachinePricesApiResponse = /** status 200  */ MachinePrices;
 export type GetMachinePricesApiArg = {
@@ -810,7 +810,7 @@ export type GetProductApiArg = {
 export type UpdateProductApiResponse = /** status 200  */ Product;
 export type UpdateProductApiArg = {
   id: string;
-  patchedProductInputRequest: PatchedProductInputRequest;
+  patchedProductUpdateRequest: PatchedProductUpdateRequest;
 };
 export type ListPriceOverridesApiResponse =
   /** status 200  */ PaginatedPriceOverrideList;
@@ -836,7 +836,7 @@ export type GetRouteApiArg = {
 export type UpdateRouteApiResponse = /** status 200  */ RouteDetail;
 export type UpdateRouteApiArg = {
   id: string;
-  patchedRouteInputRequest: PatchedRouteInputRequest;
+  patchedRouteUpdateRequest: PatchedRouteUpdateRequest;
 };
 export type GetSalesApiResponse = /** status 200  */ SalesSummary;
 export type GetSalesApiArg = {
@@ -968,7 +968,7 @@ export type GetWarehouseApiArg = {
 export type UpdateWarehouseApiResponse = /** status 200  */ Warehouse;
 export type UpdateWarehouseApiArg = {
   id: string;
-  patchedWarehouseInputRequest: PatchedWarehouseInputRequest;
+  patchedWarehouseUpdateRequest: PatchedWarehouseUpdateRequest;
 };
 export type ErrorDetail = {
   code: string;
@@ -1072,6 +1072,7 @@ export type RowErrorCode =
   | "extra_cells"
   | "totals_row"
   | "conflicting_rows"
+  | "duplicate_barcode"
   | "ambiguous_name"
   | "archived_record"
   | "unknown_product"
@@ -1273,6 +1274,8 @@ export type MachineSlotInputRequest = {
   id?: string;
 };
 export type MachineInputRequest = {
+  /** A repeat with the same id updates the record that it created */
+  id?: string;
   name: string;
   locationText?: string;
   accessNotes?: string;
@@ -1284,7 +1287,7 @@ export type MachineInputRequest = {
   /** All active slots. Stored slots that are missing from it are archived. */
   slots?: MachineSlotInputRequest[];
 };
-export type PatchedMachineInputRequest = {
+export type PatchedMachineUpdateRequest = {
   name?: string;
   locationText?: string;
   accessNotes?: string;
@@ -1443,8 +1446,10 @@ export type ProductInputRequest = {
   cost?: string | null;
   caseSize?: number | null;
   archived?: boolean;
+  /** A repeat with the same id updates the record that it created */
+  id?: string;
 };
-export type PatchedProductInputRequest = {
+export type PatchedProductUpdateRequest = {
   name?: string;
   barcode?: string | null;
   price?: string;
@@ -1511,8 +1516,10 @@ export type RouteInputRequest = {
   weekdays: number[];
   machineIds?: string[];
   archived?: boolean;
+  /** A repeat with the same id updates the record that it created */
+  id?: string;
 };
-export type PatchedRouteInputRequest = {
+export type PatchedRouteUpdateRequest = {
   name?: string;
   driverUid?: string | null;
   /** 1 is Monday */
@@ -1782,8 +1789,10 @@ export type PaginatedWarehouseSummaryList = {
 export type WarehouseInputRequest = {
   name: string;
   archived?: boolean;
+  /** A repeat with the same id updates the record that it created */
+  id?: string;
 };
-export type PatchedWarehouseInputRequest = {
+export type PatchedWarehouseUpdateRequest = {
   name?: string;
   archived?: boolean;
 };

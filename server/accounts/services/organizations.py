@@ -4,8 +4,7 @@ from django.db import transaction
 
 from accounts.models import Member, Organization, Role, User
 from accounts.services.members import create_member
-from machines.forecast import refresh_forecasts
-from machines.models import Machine
+from machines.tasks import queue_forecast_refresh
 from sync.versioning import publish_changes
 
 
@@ -17,16 +16,15 @@ def create_organization(*, user: User, display_name: str, **fields: Any) -> Memb
     )
 
 
-@transaction.atomic
 def update_organization(*, organization: Organization, changes: dict[str, Any]) -> Organization:
     changed_fields = {
         name for name, value in changes.items() if getattr(organization, name) != value
     }
     for name in changed_fields:
         setattr(organization, name, changes[name])
+    with transaction.atomic():
+        organization.save(update_fields=changed_fields)
+        publish_changes(organization.id)
     if changed_fields & {"time_zone", "restock_threshold_pct"}:
-        machines = Machine.objects.filter(organization=organization)
-        refresh_forecasts(machines=machines, organization=organization)
-    organization.save(update_fields=changed_fields)
-    publish_changes(organization.id)
+        queue_forecast_refresh(organization.id)
     return organization

@@ -123,6 +123,16 @@ def test_product_lists_only_current_overrides(
     assert [(row["machineName"], row["price"]) for row in rows] == expected_rows
 
 
+def test_product_lists_no_override_of_an_archived_machine(
+    manager_client, machine, product, set_machine_price
+):
+    set_machine_price("3.00", day=10)
+
+    manager_client.patch(f"/machines/{machine.id}", {"archived": True})
+
+    assert manager_client.get(f"/products/{product.id}/price-overrides").json()["results"] == []
+
+
 def test_price_for_another_organizations_product_is_refused(manager_client, machine):
     body = {"prices": [{"productId": ProductFactory().id, "price": "1.00"}]}
 

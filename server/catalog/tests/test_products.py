@@ -1,5 +1,9 @@
+from functools import partial
+from uuid import uuid4
+
 import pytest
 
+from core.tests.concurrency import run_concurrently
 from core.tests.factories import ProductFactory
 from core.tests.responses import get_errors
 
@@ -108,3 +112,28 @@ def test_list_needs_no_query_per_product(
 
     with django_assert_max_num_queries(2):
         manager_client.get("/products")
+
+
+def test_repeated_create_saves_its_values_to_the_same_product(manager_client):
+    body = {"id": uuid4(), "name": "Cola", "price": "1.50", "barcode": "0490"}
+    manager_client.post("/products", body)
+
+    manager_client.post("/products", body | {"name": "Cola Zero"})
+
+    assert list_names(manager_client) == ["Cola Zero"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_creates_with_one_id_add_one_product(manager_client):
+    body = {"id": uuid4(), "name": "Cola", "price": "1.50"}
+
+    responses = run_concurrently(*[partial(manager_client.post, "/products", body)] * 2)
+
+    assert [response.status_code for response in responses] == [201, 201]
+    assert list_names(manager_client) == ["Cola"]
+
+
+def test_id_of_another_organizations_product_is_refused(manager_client):
+    body = {"id": ProductFactory().id, "name": "Cola", "price": "1.50"}
+
+    assert get_errors(manager_client.post("/products", body)) == [("id", "unique")]

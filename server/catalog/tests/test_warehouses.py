@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from core.tests.factories import MachineFactory, WarehouseFactory
 
 
@@ -33,3 +35,12 @@ def test_empty_update_returns_the_warehouse_unchanged(manager_client, organizati
     warehouse = WarehouseFactory(organization=organization, name="Garage")
 
     assert manager_client.patch(f"/warehouses/{warehouse.id}", {}).json()["name"] == "Garage"
+
+
+def test_repeated_create_saves_its_name_to_the_same_warehouse(manager_client):
+    body = {"id": uuid4(), "name": "Garage"}
+    manager_client.post("/warehouses", body)
+
+    manager_client.post("/warehouses", body | {"name": "North depot"})
+
+    assert list_rows(manager_client) == [("North depot", 0)]

@@ -13,6 +13,9 @@ class ImportClient:
         body = {"kind": kind, "file": file}
         return self.api_client.post("/imports/upload", body, format="multipart").json()
 
+    def get_job(self, job):
+        return self.api_client.get(f"/imports/{job['id']}").json()
+
     def set_options(self, job, **options):
         return self.api_client.post(f"/imports/{job['id']}/preview", options).json()
 

@@ -24,6 +24,9 @@ def get_error_code(parse, *args):
         ("1,50 €", "1.5"),
         ("1.50 usd", "1.5"),
         ("12,50 kr.", "12.5"),
+        ("12,50 TL", "12.5"),
+        ("15,- Kč", "15"),
+        ("2.\N{EN DASH}", "2"),
         ("1,250.50", "1250.5"),
         ("1.250,50", "1250.5"),
         ("1 250,50", "1250.5"),
@@ -47,6 +50,7 @@ def test_amount_is_read_in_any_notation(text, expected):
         ("Rs.50", "invalid_number"),
         ("about 2", "invalid_number"),
         ("2 for $3", "invalid_number"),
+        ("1,-5", "invalid_number"),
         ("1.2.3", "invalid_number"),
         ("(1.50)", "invalid_number"),
         ("NaN", "invalid_number"),
@@ -61,6 +65,11 @@ def test_unclear_amount_is_refused(text, expected_code):
 @pytest.mark.parametrize(("separator", "expected"), [(".", "1250"), (",", "1.25")])
 def test_decimal_separator_decides_an_ambiguous_amount(separator, expected):
     assert cells.parse_money("1,250", "USD", separator) == Decimal(expected)
+
+
+@pytest.mark.parametrize(("text", "currency"), [("¥1,200", "JPY"), ("$1.200", "CLP")])
+def test_currency_without_decimals_has_no_ambiguous_amount(text, currency):
+    assert cells.parse_money(text, currency, None) == Decimal(1200)
 
 
 @settings(derandomize=True, deadline=None, database=None)

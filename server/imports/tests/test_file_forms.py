@@ -98,6 +98,21 @@ def test_file_without_a_header_keeps_its_first_row(importer):
     assert job["rowCount"] == 2
 
 
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param("Nazwa;Cena\nCola, zero, puszka;3,50\nSok;4,00\n", id="commas in a name"),
+        pytest.param("Nazwa;Cena\nWoda 0,5 l;3,50 zł\nSok;4,00 zł\n", id="currency suffix"),
+        pytest.param("Nazwa;Cena;\nWoda;3,50 zł;\nSok;4,00 zł;nowość\n", id="untitled note"),
+    ],
+)
+def test_semicolon_file_with_unknown_titles_keeps_its_header_and_rows(importer, content):
+    job = importer.upload_file("products", content)
+
+    assert [column["title"] for column in job["columns"][:2]] == ["Nazwa", "Cena"]
+    assert job["rowCount"] == 2
+
+
 def test_refusal_names_the_row_as_the_spreadsheet_numbers_it(importer):
     content = "Price list\n\nName,Price,Barcode\n\nCola,1.50,4.9E+10\n"
 

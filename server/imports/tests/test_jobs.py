@@ -6,7 +6,7 @@ from django.db import connection
 from django.utils import timezone
 
 from catalog.models import Product
-from core.tests.concurrency import run_concurrently
+from core.tests.concurrency import run_concurrently, run_while_locked
 from core.tests.factories import ProductFactory
 from imports.models import ImportJob
 from imports.tasks import advance_import, delete_expired_imports
@@ -101,6 +101,47 @@ def test_concurrent_imports_of_one_file_add_its_rows_once(importer):
     run_concurrently(*[partial(advance_import, job_id) for job_id in job_ids])
 
     assert list_product_names() == ["Cola", "Water"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_import_does_not_lock_a_machine_that_it_leaves_unchanged(importer):
+    importer.import_file("machines", "Machine,Location\nLobby,Library\nGym,North")
+    job = importer.upload_file("machines", "Machine,Location\nLobby,Library\nGym,South\nPool,")
+
+    job = run_while_locked(Machine.objects.filter(name="Lobby"), partial(importer.apply_job, job))
+
+    assert job["status"] == "applied"
+
+
+@pytest.mark.parametrize(
+    ("status", "elapsed_minutes", "expected"),
+    [
+        ("applying", 2, ("applying", None)),
+        ("applying", 4, ("ready", "server_error")),
+        ("reading", 4, ("failed", "server_error")),
+    ],
+)
+def test_step_without_a_worker_fails_after_three_minutes(
+    importer, time_machine, status, elapsed_minutes, expected
+):
+    job = importer.upload_file("products", VALID_CSV)
+    ImportJob.objects.update(status=status)
+    time_machine.move_to(timezone.now() + timedelta(minutes=elapsed_minutes))
+
+    job = importer.get_job(job)
+
+    assert (job["status"], job["errorCode"]) == expected
+
+
+@pytest.mark.django_db(transaction=True)
+def test_step_that_a_worker_holds_has_no_timeout(importer):
+    job = importer.upload_file("products", VALID_CSV)
+    an_hour_ago = timezone.now() - timedelta(hours=1)
+    ImportJob.objects.update(status="applying", status_changed_at=an_hour_ago)
+
+    job = run_while_locked(ImportJob.objects.all(), partial(importer.get_job, job))
+
+    assert job["status"] == "applying"
 
 
 def test_repeated_apply_and_task_have_no_effect(importer):

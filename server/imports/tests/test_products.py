@@ -100,3 +100,15 @@ def test_product_of_another_organization_is_not_matched(importer):
     report = importer.import_file("products", "Name,Price,Barcode\nCola,1.50,0490")
 
     assert report["rowCounts"]["added"] == 1
+
+
+def test_barcode_of_zero_is_no_barcode(importer):
+    importer.import_file("products", "Name,Price,UPC\nCola,1.50,0\nWater,1.50,0")
+
+    assert dict(Product.objects.values_list("name", "barcode")) == {"Cola": None, "Water": None}
+
+
+def test_second_name_for_one_barcode_is_refused(importer):
+    refusals = importer.list_refusals("products", "Name,Price,UPC\nCola,1,490\nCola Zero,1,490")
+
+    assert refusals == [(3, "duplicate_barcode", "barcode")]

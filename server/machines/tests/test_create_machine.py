@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 import time_machine
 
@@ -18,6 +20,16 @@ def test_machine_is_created_with_its_slots(post_machine, product):
     assert get_slot_values(response, "code", "productId", "capacity", "par", "level") == [
         ("A1", str(product.id), 10, 6, 4)
     ]
+
+
+def test_repeated_create_saves_its_slots_to_the_same_machine(post_machine):
+    machine_id = uuid4()
+    post_machine(id=machine_id, slots=build_entries(1))
+
+    response = post_machine(id=machine_id, slots=build_entries(2, capacity=12))
+
+    assert Machine.objects.get().id == machine_id
+    assert get_slot_values(response, "code", "capacity") == [("A1", 12), ("A2", 12)]
 
 
 def test_new_slot_defaults_to_empty_with_par_at_capacity(post_machine):

@@ -26,6 +26,15 @@ def test_created_route_keeps_the_order_of_its_machines(manager_client, organizat
     assert [machine["name"] for machine in response.json()["machines"]] == ["Pier", "Clinic", "Gym"]
 
 
+def test_repeated_create_saves_its_values_to_the_same_route(manager_client):
+    route_id = uuid.uuid4()
+    post_route(manager_client, id=route_id)
+
+    post_route(manager_client, id=route_id, name="Pier")
+
+    assert list_route_names(manager_client) == ["Pier"]
+
+
 def test_manager_can_be_the_driver(manager_client, manager):
     response = post_route(manager_client, driverUid=manager.id)
 

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useForm} from 'react-hook-form';
 
+import {useClientId} from '../../hooks/useClientId';
 import {useMembership} from '../../hooks/useMembership';
 import {setFormErrors} from '../../services/errorMessages';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../../services/generatedApi';
 import {FormSheet} from '../FormSheet';
 import {Notice} from '../Notice';
+import {ArchiveButton} from '../setup/ArchiveButton';
 import {TextButton} from '../TextButton';
 import {ProductFields} from './ProductFields';
 import {createProductSchema, getProductFormValues, PRODUCT_ERROR_MESSAGES} from './productForm';
@@ -25,6 +27,7 @@ interface ProductSheetProps {
   canAddAnother?: boolean;
   /** Called before `onClose`. */
   onSaved?: (product: Product) => void;
+  onToggleArchived?: (product: Product) => void;
   onClose: () => void;
   /** Shown below the fields. */
   children?: ReactNode;
@@ -36,10 +39,12 @@ export function ProductSheet({
   initialBarcode,
   canAddAnother,
   onSaved,
+  onToggleArchived,
   onClose,
   children,
 }: ProductSheetProps): ReactElement {
   const {currency} = useMembership().organization;
+  const {clientId, renewClientId} = useClientId();
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
   const [addedName, setAddedName] = useState<string>();
@@ -54,13 +59,13 @@ export function ProductSheet({
 
   function saveProduct(input: ProductInputRequest): Promise<Product> {
     if (!product) {
-      return createProduct({productInputRequest: input}).unwrap();
+      return createProduct({productInputRequest: {id: clientId, ...input}}).unwrap();
     }
     // Sending only the edited fields keeps what another manager changed meanwhile.
     const changes = Object.fromEntries(
       Object.entries(input).filter(([name]) => name in dirtyFields),
     );
-    return updateProduct({id: product.id, patchedProductInputRequest: changes}).unwrap();
+    return updateProduct({id: product.id, patchedProductUpdateRequest: changes}).unwrap();
   }
 
   function createSubmitHandler(onSuccess: (savedProduct: Product) => void): () => void {
@@ -77,6 +82,7 @@ export function ProductSheet({
   });
   const saveAndReset = createSubmitHandler(savedProduct => {
     setAddedName(savedProduct.name);
+    renewClientId();
     form.setFocus('name');
     form.reset(getProductFormValues({}, currency));
   });
@@ -99,6 +105,14 @@ export function ProductSheet({
         />
       )}
       {children}
+      {product && onToggleArchived && (
+        <ArchiveButton
+          noun="product"
+          isArchived={product.archived}
+          isDisabled={isDirty}
+          onPress={() => onToggleArchived(product)}
+        />
+      )}
     </FormSheet>
   );
 }

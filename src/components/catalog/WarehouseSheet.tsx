@@ -1,9 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
 import {NAME_MAX_LENGTH} from '../../domain/limits';
+import {useClientId} from '../../hooks/useClientId';
 import {setFormErrors} from '../../services/errorMessages';
 import {
   useCreateWarehouseMutation,
@@ -12,6 +13,7 @@ import {
 } from '../../services/generatedApi';
 import {FormSheet} from '../FormSheet';
 import {FormTextField} from '../FormTextField';
+import {ArchiveButton} from '../setup/ArchiveButton';
 
 const warehouseSchema = z.object({name: z.string().trim().min(1, 'Enter a name.')});
 
@@ -20,17 +22,17 @@ interface WarehouseSheetProps {
   warehouse?: Warehouse;
   /** Called before `onClose`. */
   onSaved?: (warehouse: Warehouse) => void;
+  onToggleArchived?: (warehouse: Warehouse) => void;
   onClose: () => void;
-  /** Shown below the field. */
-  children?: ReactNode;
 }
 
 export function WarehouseSheet({
   warehouse,
   onSaved,
+  onToggleArchived,
   onClose,
-  children,
 }: WarehouseSheetProps): ReactElement {
+  const {clientId} = useClientId();
   const [createWarehouse] = useCreateWarehouseMutation();
   const [updateWarehouse] = useUpdateWarehouseMutation();
   const form = useForm({
@@ -41,8 +43,8 @@ export function WarehouseSheet({
 
   const submitForm = form.handleSubmit(async input => {
     const request = warehouse
-      ? updateWarehouse({id: warehouse.id, patchedWarehouseInputRequest: input})
-      : createWarehouse({warehouseInputRequest: input});
+      ? updateWarehouse({id: warehouse.id, patchedWarehouseUpdateRequest: input})
+      : createWarehouse({warehouseInputRequest: {id: clientId, ...input}});
     try {
       const savedWarehouse = await request.unwrap();
       onSaved?.(savedWarehouse);
@@ -69,7 +71,14 @@ export function WarehouseSheet({
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      {children}
+      {warehouse && onToggleArchived && (
+        <ArchiveButton
+          noun="warehouse"
+          isArchived={warehouse.archived}
+          isDisabled={isDirty}
+          onPress={() => onToggleArchived(warehouse)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import {FillBar} from './FillBar';
 /** A short bar with its percentage. `fillPct` is null for a machine without products. */
 export function FillLevel({fillPct}: {fillPct: number | null}): ReactElement {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.container}>
       {fillPct !== null && (
         <View style={styles.bar}>
           <FillBar fillPct={fillPct} />
@@ -22,5 +22,7 @@ export function FillLevel({fillPct}: {fillPct: number | null}): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Stays at the right edge when it wraps onto a line of its own.
+  container: {marginLeft: 'auto'},
   bar: {width: 56},
 });

@@ -1,5 +1,4 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 
 import type {MachineSummary} from '../../services/generatedApi';
 import {formatInteger} from '../../utils/formatNumbers';
@@ -52,7 +51,7 @@ export function MachineCard({
           </AppText>
         </Column>
       </Row>
-      <Row isWrapping style={styles.status}>
+      <Row isWrapping>
         {status.reasons.length > 0 ? (
           <ServiceReasonBadges reasons={status.reasons} />
         ) : (
@@ -74,7 +73,3 @@ export function MachineCard({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  status: {justifyContent: 'space-between'},
-});

@@ -5,6 +5,6 @@ import {useUpdateMachineMutation} from '../../services/generatedApi';
 export function useMachineArchiving(): (machine: ArchivableRecord) => Promise<void> {
   const [updateMachine] = useUpdateMachineMutation();
   return useArchiveWithUndo((id, archived) =>
-    updateMachine({id, patchedMachineInputRequest: {archived}}).unwrap(),
+    updateMachine({id, patchedMachineUpdateRequest: {archived}}).unwrap(),
   );
 }

@@ -102,6 +102,16 @@ test('refused rows are left out only after a confirmation', async () => {
   expect(backend.getRequests('POST /imports/:id/apply')).toEqual([]);
 });
 
+test('leaving a preview that has not been imported asks first', async () => {
+  await openImport({report: buildReport({added: 2})});
+  await pressButton('Choose a file');
+  await screen.findByText('2 rows');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a file that changes nothing offers no import', async () => {
   await openImport({report: buildReport({unchanged: 3})});
 

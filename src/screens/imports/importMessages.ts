@@ -57,6 +57,7 @@ export function describeRefusal({code, field, value}: RefusalCause): string {
     extra_cells: 'It has more cells than the header. Put quotes around a value with a comma in it.',
     totals_row: 'This looks like a row of totals.',
     conflicting_rows: `${cell} differs from an earlier row with the same name.`,
+    duplicate_barcode: `An earlier row gives the barcode ${value} to another product.`,
     ambiguous_name: `${cell} matches more than one of yours. Rename one of them.`,
     archived_record: `That ${field} is archived. Restore it in Setup first.`,
     unknown_product: `You have no product “${value}”. Add it first, or give it a name and a price.`,

@@ -15,6 +15,7 @@ test('a new machine defaults to the only warehouse and a weekly visit', async ()
   const phone = await renderNewMachine();
 
   expect(await saveMachine(phone)).toEqual({
+    id: expect.any(String),
     name: 'Gym entrance',
     locationText: '',
     accessNotes: '',
@@ -71,6 +72,18 @@ test('saving offline says so and keeps the input', async () => {
 
   expect(await screen.findByText(/^Can’t reach Fillrun/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gym entrance');
+});
+
+test('saving again after a failure repeats the new machine’s id', async () => {
+  const {backend} = await renderNewMachine();
+  backend.setRoute('POST /machines', () => ({status: 504}));
+
+  await pressControl('button', 'Save');
+  await screen.findByRole('alert');
+  await pressControl('button', 'Save');
+
+  const [firstId, secondId] = backend.getRequests('POST /machines').map(({body}) => body.id);
+  expect(secondId).toBe(firstId);
 });
 
 test('leaving with unsaved input asks first', async () => {

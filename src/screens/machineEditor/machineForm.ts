@@ -8,7 +8,7 @@ import type {MessagesByCode} from '../../services/errorMessages';
 import type {
   Machine,
   MachineInputRequest,
-  PatchedMachineInputRequest,
+  PatchedMachineUpdateRequest,
   Warehouse,
 } from '../../services/generatedApi';
 
@@ -75,7 +75,7 @@ export function getMachineInput({pin, slots, ...fields}: MachineFormValues): Mac
 export function getMachineChanges(
   values: MachineFormValues,
   initialValues: MachineFormValues,
-): PatchedMachineInputRequest {
+): PatchedMachineUpdateRequest {
   function isEdited(inputName: string): boolean {
     const isPin = inputName === 'lat' || inputName === 'lng';
     const name = isPin ? 'pin' : (inputName as keyof MachineFormValues);

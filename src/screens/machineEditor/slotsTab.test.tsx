@@ -147,6 +147,25 @@ test('a saved slot is removed after a confirmation', async () => {
   expect(await saveMachine(phone)).toEqual({slots: []});
 });
 
+test('a saved slot that is removed and added again comes back with its product', async () => {
+  await renderVisitedSlot();
+  await pressControl('button', 'Remove slot A1');
+  await pressControl('button', 'Remove slot');
+
+  await pressControl('button', 'Create 30 slots');
+
+  expect(screen.getByRole('radio', {name: /^A1, Cola 330 ml/})).toBeOnTheScreen();
+});
+
+test('a grid with other codes says that it renames the slots', async () => {
+  await renderNewGrid();
+  await pressControl('button', '2 rows × 2');
+
+  await pressControl('radio', '101 …');
+
+  expect(screen.getByText(/renames every slot: A1 becomes 101/)).toBeOnTheScreen();
+});
+
 test('leaving with an edited slot asks first', async () => {
   await renderVisitedSlot();
   await pressControl('button', 'Increase Capacity');

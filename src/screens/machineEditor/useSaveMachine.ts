@@ -1,3 +1,4 @@
+import {useClientId} from '../../hooks/useClientId';
 import {useAppDispatch} from '../../hooks/useStore';
 import {
   api,
@@ -13,6 +14,7 @@ export function useSaveMachine(
   initialValues: MachineFormValues,
 ): (values: MachineFormValues) => Promise<Machine> {
   const dispatch = useAppDispatch();
+  const {clientId} = useClientId();
   const [createMachine] = useCreateMachineMutation();
   const [updateMachine] = useUpdateMachineMutation();
 
@@ -20,9 +22,9 @@ export function useSaveMachine(
     const request = machineId
       ? updateMachine({
           id: machineId,
-          patchedMachineInputRequest: getMachineChanges(values, initialValues),
+          patchedMachineUpdateRequest: getMachineChanges(values, initialValues),
         })
-      : createMachine({machineInputRequest: getMachineInput(values)});
+      : createMachine({machineInputRequest: {id: clientId, ...getMachineInput(values)}});
     const machine = await request.unwrap();
     // An editor that is reopened before the refetch arrives must not start from the old slots.
     dispatch(api.util.updateQueryData('getMachine', {id: machine.id}, () => machine));

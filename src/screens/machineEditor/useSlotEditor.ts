@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 
 import {sortSlots} from '../../domain/slotCodes';
 import type {SlotDraft} from '../../domain/slotDrafts';
+import {restoreSavedSlots} from '../../domain/slotLayouts';
 import type {MachineForm} from './machineForm';
 
 export interface SlotEditor {
@@ -18,14 +19,14 @@ export interface SlotEditor {
 }
 
 /** The form's slots and the selection among them. */
-export function useSlotEditor(form: MachineForm): SlotEditor {
+export function useSlotEditor(form: MachineForm, initialSlots: readonly SlotDraft[]): SlotEditor {
   const {field, formState} = useController({control: form.control, name: 'slots'});
   const [selectedCode, selectSlot] = useState<string>();
   const slots = field.value;
   const selectedSlot = slots.find(({code}) => code === selectedCode) ?? slots[0];
 
   function setSlots(nextSlots: SlotDraft[], nextSelection?: SlotDraft): void {
-    field.onChange(sortSlots(nextSlots));
+    field.onChange(sortSlots(restoreSavedSlots(nextSlots, initialSlots)));
     if (nextSelection) {
       selectSlot(nextSelection.code);
     }

@@ -24,7 +24,10 @@ export function MachinesTab(): ReactElement {
       renderItem={machine => (
         <ArchivableRow
           title={machine.name}
-          subtitle={[formatCount(machine.slotCount, 'slot'), machine.locationText]
+          subtitle={[
+            machine.slotCount > 0 ? formatCount(machine.slotCount, 'slot') : 'No slots yet',
+            machine.locationText,
+          ]
             .filter(Boolean)
             .join(' · ')}
           leading={<IconTile icon="grid-outline" tone={machine.archived ? 'neutral' : 'accent'} />}

@@ -105,6 +105,7 @@ describe('a new route', () => {
 
     expect(getBodies(backend, 'POST /routes')).toEqual([
       {
+        id: expect.any(String),
         name: 'Harbor',
         driverUid: 'member-1',
         weekdays: [1, 2, 3, 4, 5, 6],

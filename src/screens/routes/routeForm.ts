@@ -2,7 +2,7 @@ import {shallowEqual} from 'react-redux';
 import {z} from 'zod';
 
 import type {
-  PatchedRouteInputRequest,
+  PatchedRouteUpdateRequest,
   RouteDetail,
   RouteInputRequest,
 } from '../../services/generatedApi';
@@ -47,7 +47,7 @@ export function getRouteInput(values: RouteFormValues): RouteInputRequest {
 export function getRouteChanges(
   initialValues: RouteFormValues,
   values: RouteFormValues,
-): PatchedRouteInputRequest {
+): PatchedRouteUpdateRequest {
   const initialInput: Record<string, unknown> = getRouteInput(initialValues);
   return Object.fromEntries(
     Object.entries(getRouteInput(values)).filter(

@@ -3,6 +3,7 @@ import {useEffect, useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 
 import {useArchiveWithUndo} from '../../hooks/useArchiveWithUndo';
+import {useClientId} from '../../hooks/useClientId';
 import {useToast} from '../../hooks/useToast';
 import {useAppNavigation} from '../../navigation/rootStack';
 import {getErrorMessage} from '../../services/errorMessages';
@@ -26,6 +27,7 @@ interface RouteFormState {
 export function useRouteForm(defaultValues: RouteFormValues, route?: RouteDetail): RouteFormState {
   const navigation = useAppNavigation();
   const showToast = useToast();
+  const {clientId} = useClientId();
   const [createRoute] = useCreateRouteMutation();
   const [updateRoute] = useUpdateRouteMutation();
   // A refetch changes `defaultValues`, but the form keeps those of its first render.
@@ -45,9 +47,9 @@ export function useRouteForm(defaultValues: RouteFormValues, route?: RouteDetail
     const {error} = await (route
       ? updateRoute({
           id: route.id,
-          patchedRouteInputRequest: getRouteChanges(initialValues, values),
+          patchedRouteUpdateRequest: getRouteChanges(initialValues, values),
         })
-      : createRoute({routeInputRequest: getRouteInput(values)}));
+      : createRoute({routeInputRequest: {id: clientId, ...getRouteInput(values)}}));
     if (error) {
       form.setError('root', {message: getErrorMessage(error, ERROR_MESSAGES)});
       return;
@@ -57,7 +59,7 @@ export function useRouteForm(defaultValues: RouteFormValues, route?: RouteDetail
   });
 
   const toggleArchived = useArchiveWithUndo(async (id, archived) => {
-    await updateRoute({id, patchedRouteInputRequest: {archived}}).unwrap();
+    await updateRoute({id, patchedRouteUpdateRequest: {archived}}).unwrap();
     setIsSaved(!isDirty);
   });
 

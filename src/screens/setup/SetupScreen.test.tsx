@@ -24,7 +24,14 @@ test.each(['1.50', '1,50'])('the price %s is saved as 1.50', async price => {
   await pressButton('Save product');
 
   expect(backend.getRequests('POST /products').map(request => request.body)).toEqual([
-    {name: 'Cola', price: '1.50', cost: null, caseSize: null, barcode: null},
+    {
+      id: expect.any(String),
+      name: 'Cola',
+      price: '1.50',
+      cost: null,
+      caseSize: null,
+      barcode: null,
+    },
   ]);
 });
 
@@ -81,6 +88,28 @@ test('"Save and add another" leaves a blank form open', async () => {
 
   expect(await screen.findByText('Cola added')).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
+
+test('each product of "Save and add another" has its own id', async () => {
+  const {backend} = await renderSetup();
+  await enterProduct('Cola', '1.50');
+  await pressButton('Save and add another');
+  await screen.findByText('Cola added');
+
+  await fillField('Name', 'Water');
+  await fillField('Price', '1');
+  await pressButton('Save product');
+
+  expect(new Set(backend.getRequests('POST /products').map(({body}) => body.id)).size).toBe(2);
+});
+
+test('an edited product cannot be archived, which would discard the edit', async () => {
+  await renderSetup({backend: createSetupBackend([cola])});
+  await pressButton(/Cola 330 ml/);
+
+  await fillField('Price', '1.75');
+
+  expect(screen.getByRole('button', {name: 'Archive product'})).toBeDisabled();
 });
 
 test('an edit sends only the changed field', async () => {

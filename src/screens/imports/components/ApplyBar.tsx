@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {DiscardGuard} from '../../../components/DiscardGuard';
 import {TotalBar} from '../../../components/TotalBar';
 import type {ImportReport} from '../../../services/generatedApi';
 import {formatCount} from '../../../utils/formatNumbers';
@@ -39,6 +40,7 @@ export function ApplyBar({report, isPending, onApply}: ApplyBarProps): ReactElem
           onPress: refused > 0 ? () => setIsConfirming(true) : onApply,
         }}
       />
+      <DiscardGuard isDirty={!isPending} />
       {isConfirming && (
         <ConfirmSheet
           title={`Leave out ${formatCount(refused, 'refused row')}?`}

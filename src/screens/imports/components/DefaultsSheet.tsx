@@ -69,6 +69,7 @@ export function DefaultsSheet({job, onClose}: DefaultsSheetProps): ReactElement 
         control={control}
         name="defaultPrice"
         label="Price of new products"
+        placeholder="Optional"
         hint={`In ${currency}. You can change each one later.`}
         inputMode="decimal"
       />
@@ -78,6 +79,7 @@ export function DefaultsSheet({job, onClose}: DefaultsSheetProps): ReactElement 
             control={control}
             name="defaultCapacity"
             label="Capacity of new slots"
+            placeholder="Optional"
             inputMode="numeric"
           />
           <FormTextField

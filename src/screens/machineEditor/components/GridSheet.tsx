@@ -4,7 +4,12 @@ import {FormSheet} from '../../../components/FormSheet';
 import {Notice} from '../../../components/Notice';
 import {MAX_COLUMN_COUNT} from '../../../domain/slotCodes';
 import {countAssignedSlots, type SlotDraft} from '../../../domain/slotDrafts';
-import {generateGrid, MAX_ROW_COUNT, measureGrid} from '../../../domain/slotLayouts';
+import {
+  findSlotByCode,
+  generateGrid,
+  MAX_ROW_COUNT,
+  measureGrid,
+} from '../../../domain/slotLayouts';
 import {formatCount} from '../../../utils/formatNumbers';
 import {GridFields} from './GridFields';
 
@@ -25,6 +30,7 @@ export function GridSheet({slots, onApply, onClose}: GridSheetProps): ReactEleme
   });
   const nextSlots = generateGrid(slots, options);
   const removedCount = countAssignedSlots(slots) - countAssignedSlots(nextSlots);
+  const isRenaming = !nextSlots.some(({code}) => findSlotByCode(slots, code));
 
   function applyGrid(): void {
     onApply(nextSlots);
@@ -39,6 +45,12 @@ export function GridSheet({slots, onApply, onClose}: GridSheetProps): ReactEleme
       submit={{label: `Use ${formatCount(nextSlots.length, 'slot')}`, onPress: applyGrid}}
       onClose={onClose}>
       <GridFields options={options} onChange={setOptions} />
+      {isRenaming && (
+        <Notice
+          tone="warning"
+          message={`This renames every slot: ${slots[0]?.code} becomes ${nextSlots[0]?.code}, and so on.`}
+        />
+      )}
       {removedCount > 0 && (
         <Notice
           tone="warning"

@@ -55,7 +55,7 @@ export function MachineEditor({
   const [activeTab, setActiveTab] = useState(initialTab);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({resolver: zodResolver(machineSchema), defaultValues: initialValues});
-  const slotEditor = useSlotEditor(form);
+  const slotEditor = useSlotEditor(form, initialValues.slots);
   const saveMachine = useSaveMachine(machine?.id, initialValues);
   const {errors, isDirty, isSubmitting} = form.formState;
 

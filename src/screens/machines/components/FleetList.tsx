@@ -30,6 +30,12 @@ export function FleetList(): ReactElement {
           title="Your fleet starts here"
           message="Add a machine to see how full it is and when it needs service.">
           <Button label="Add a machine" icon="add" onPress={addMachine} />
+          <Button
+            label="Import a spreadsheet"
+            icon="document-text-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('Import', {kind: 'machines'})}
+          />
         </EmptyState>
       </ScrollBody>
     );

@@ -23,7 +23,7 @@ export function AddToRouteSheet({machine, onClose}: AddToRouteSheetProps): React
       return;
     }
     const machineIds = [...new Set([...route.machineIds, machine.id])];
-    const {data} = await updateRoute({id: route.id, patchedRouteInputRequest: {machineIds}});
+    const {data} = await updateRoute({id: route.id, patchedRouteUpdateRequest: {machineIds}});
     if (data) {
       onClose();
     }

@@ -3,7 +3,6 @@ import {type ReactElement, useState} from 'react';
 import {PRODUCT_ERROR_MESSAGES} from '../../../components/catalog/productForm';
 import {ProductSheet} from '../../../components/catalog/ProductSheet';
 import {ScanButton} from '../../../components/catalog/ScanButton';
-import {ArchiveButton} from '../../../components/setup/ArchiveButton';
 import {SetupList} from '../../../components/setup/SetupList';
 import {findProductByBarcode} from '../../../domain/barcodes';
 import {selectProducts} from '../../../features/snapshot/snapshotSelectors';
@@ -22,10 +21,9 @@ export function ProductsTab(): ReactElement {
   const [editor, setEditor] = useState<{product?: Product; barcode?: string} | null>(null);
   const [updateProduct] = useUpdateProductMutation();
   const toggleArchived = useArchiveWithUndo(
-    (id, archived) => updateProduct({id, patchedProductInputRequest: {archived}}).unwrap(),
+    (id, archived) => updateProduct({id, patchedProductUpdateRequest: {archived}}).unwrap(),
     PRODUCT_ERROR_MESSAGES,
   );
-  const editedProduct = editor?.product;
 
   return (
     <>
@@ -55,24 +53,16 @@ export function ProductsTab(): ReactElement {
       />
       {editor && (
         <ProductSheet
-          product={editedProduct}
+          product={editor.product}
           initialBarcode={editor.barcode}
-          canAddAnother={!editedProduct}
+          canAddAnother={!editor.product}
           onSaved={() => showToast({message: 'Product saved'})}
+          onToggleArchived={product => {
+            setEditor(null);
+            toggleArchived(product);
+          }}
           onClose={() => setEditor(null)}>
-          {editedProduct && (
-            <>
-              <PriceOverrides productId={editedProduct.id} />
-              <ArchiveButton
-                noun="product"
-                isArchived={editedProduct.archived}
-                onPress={() => {
-                  setEditor(null);
-                  toggleArchived(editedProduct);
-                }}
-              />
-            </>
-          )}
+          {editor.product && <PriceOverrides productId={editor.product.id} />}
         </ProductSheet>
       )}
     </>

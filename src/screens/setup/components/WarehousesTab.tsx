@@ -3,7 +3,6 @@ import {type ReactElement, useState} from 'react';
 import {WarehouseSheet} from '../../../components/catalog/WarehouseSheet';
 import {IconTile} from '../../../components/IconTile';
 import {ArchivableRow} from '../../../components/setup/ArchivableRow';
-import {ArchiveButton} from '../../../components/setup/ArchiveButton';
 import {SetupList} from '../../../components/setup/SetupList';
 import {useArchiveWithUndo} from '../../../hooks/useArchiveWithUndo';
 import {api, useUpdateWarehouseMutation, type Warehouse} from '../../../services/generatedApi';
@@ -13,9 +12,8 @@ export function WarehousesTab(): ReactElement {
   const [editor, setEditor] = useState<{warehouse?: Warehouse} | null>(null);
   const [updateWarehouse] = useUpdateWarehouseMutation();
   const toggleArchived = useArchiveWithUndo((id, archived) =>
-    updateWarehouse({id, patchedWarehouseInputRequest: {archived}}).unwrap(),
+    updateWarehouse({id, patchedWarehouseUpdateRequest: {archived}}).unwrap(),
   );
-  const editedWarehouse = editor?.warehouse;
 
   return (
     <>
@@ -30,7 +28,11 @@ export function WarehousesTab(): ReactElement {
         renderItem={warehouse => (
           <ArchivableRow
             title={warehouse.name}
-            subtitle={`Supplies ${formatCount(warehouse.machineCount, 'machine')}`}
+            subtitle={
+              warehouse.machineCount > 0
+                ? `Supplies ${formatCount(warehouse.machineCount, 'machine')}`
+                : 'No machines yet'
+            }
             leading={
               <IconTile icon="business-outline" tone={warehouse.archived ? 'neutral' : 'accent'} />
             }
@@ -41,18 +43,14 @@ export function WarehousesTab(): ReactElement {
         )}
       />
       {editor && (
-        <WarehouseSheet warehouse={editedWarehouse} onClose={() => setEditor(null)}>
-          {editedWarehouse && (
-            <ArchiveButton
-              noun="warehouse"
-              isArchived={editedWarehouse.archived}
-              onPress={() => {
-                setEditor(null);
-                toggleArchived(editedWarehouse);
-              }}
-            />
-          )}
-        </WarehouseSheet>
+        <WarehouseSheet
+          warehouse={editor.warehouse}
+          onToggleArchived={warehouse => {
+            setEditor(null);
+            toggleArchived(warehouse);
+          }}
+          onClose={() => setEditor(null)}
+        />
       )}
     </>
   );
