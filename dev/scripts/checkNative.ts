@@ -12,7 +12,10 @@ type Platform = 'android' | 'ios';
 
 const BUILD_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'native');
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
-const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
+const UNLINKED_PACKAGE: Record<Platform, string> = {
+  android: 'react-native-background-fetch',
+  ios: 'react-native-vision-camera-barcode-scanner',
+};
 
 function runCommand(command: string, args: string[]): string {
   return execFileSync(command, args, {
@@ -59,7 +62,7 @@ function checkBundle(platform: Platform): void {
   const config: {dependencies: Record<string, {platforms: Record<Platform, object | null>}>} =
     JSON.parse(runCommand('npx', ['react-native', 'config']));
   for (const [name, {platforms}] of Object.entries(config.dependencies)) {
-    const isExpected = platform === 'android' || name !== ANDROID_ONLY_PACKAGE;
+    const isExpected = name !== UNLINKED_PACKAGE[platform];
     const isBundled = sources.some(source => source.startsWith(`node_modules/${name}/`));
     assert.equal(platforms[platform] !== null, isExpected, `Autolinking of ${name} on ${platform}`);
     assert.ok(isExpected || !isBundled, `The ${platform} bundle imports the unlinked ${name}`);

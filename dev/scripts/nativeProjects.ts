@@ -19,11 +19,13 @@ export function checkAndroidProject(): void {
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
   ];
   assertFileContains('android/app/src/main/AndroidManifest.xml', [
     ...permissions.map(name => `"android.permission.${name}" />`),
     'android:allowBackup="false"',
     'android:dataExtractionRules',
+    'android:name=".BackgroundFetchJob"',
     'android:scheme="fillrun"',
     'android:path="/auth/open"',
   ]);

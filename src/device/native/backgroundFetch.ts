@@ -2,15 +2,10 @@ import SystemFetch from 'react-native-background-fetch';
 
 import type {BackgroundFetch} from '../DeviceServices';
 
-const SCHEDULE = {
-  // In minutes; the shortest interval that either system accepts.
-  minimumFetchInterval: 15,
-  requiredNetworkType: SystemFetch.NETWORK_TYPE_ANY,
-  stopOnTerminate: false,
-  startOnBoot: true,
-  enableHeadless: true,
-};
+// In minutes; the shortest interval that iOS accepts.
+const SCHEDULE = {minimumFetchInterval: 15};
 
+/** For iOS. Android uses backgroundFetch.android.ts. */
 export const backgroundFetch: BackgroundFetch = {
   registerTask(task) {
     async function runTask(taskId: string): Promise<void> {
@@ -21,10 +16,6 @@ export const backgroundFetch: BackgroundFetch = {
       }
     }
 
-    // Android calls the headless task instead of the configured one once the app is closed.
-    SystemFetch.registerHeadlessTask(async ({taskId, timeout}) =>
-      timeout ? SystemFetch.finish(taskId) : runTask(taskId),
-    );
     // iOS rejects while the user has Background App Refresh turned off.
     SystemFetch.configure(SCHEDULE, runTask, SystemFetch.finish).catch(error =>
       console.warn('Background fetch is unavailable', error),

@@ -6,6 +6,9 @@
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <!-- BackgroundFetchJob waits for a network and stays scheduled after a restart. -->
+    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+    <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
 
     <!-- Libraries declare these for features that Fillrun does not use. -->
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
@@ -52,5 +55,9 @@
             <data android:scheme="https" android:host="${apiHost}" android:path="/auth/open" />
         </intent-filter>
       </activity>
+      <service
+        android:name=".BackgroundFetchJob"
+        android:permission="android.permission.BIND_JOB_SERVICE"
+        android:exported="false" />
     </application>
 </manifest>
