@@ -1,5 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
+import type {Route} from '../src/services/generatedApi';
+import {createRange} from '../src/utils/numbers';
 import {expect, test} from './support/fixtures';
 import {launchAppAs, tapButton, tapTab} from './support/phone';
 import {startRoute} from './support/routes';
@@ -10,17 +12,19 @@ async function getCenter(locator: Locator): Promise<{x: number; y: number}> {
   return {x: x + width / 2, y: y + height / 2};
 }
 
-async function dragFirstStopToEnd(page: Page): Promise<void> {
+async function dragFirstStop(page: Page, targetIndex: number): Promise<void> {
   const handles = page.getByTestId('drag-handle');
   await handles.first().hover();
   const start = await getCenter(handles.first());
-  const target = await getCenter(handles.last());
+  const target = await getCenter(handles.nth(targetIndex));
 
   await page.mouse.down();
-  // The row grows once the drag is active, and the last row moves up once it has been passed.
+  // The row grows once the drag is active, and the target row moves up once it is passed.
   await expect.poll(async () => (await getCenter(handles.first())).x).toBeGreaterThan(start.x);
   await page.mouse.move(target.x, target.y, {steps: 20});
-  await expect.poll(async () => (await getCenter(handles.last())).y).toBeLessThan(target.y);
+  await expect
+    .poll(async () => (await getCenter(handles.nth(targetIndex))).y)
+    .toBeLessThan(target.y);
   await page.mouse.up();
 }
 
@@ -40,13 +44,37 @@ test('dragging a stop in the editor reorders the driver’s list', async ({
   await tapTab(page, 'Routes');
   await tapButton(page, /Downtown/);
 
-  await dragFirstStopToEnd(page);
+  await dragFirstStop(page, 2);
   await expect(page.getByRole('button', {name: '3 Library'})).toBeVisible();
   await tapButton(page, 'Save');
   await expect(page.getByText('Downtown saved')).toBeVisible();
 
   await launchAppAs(secondPage, driver);
   await expect(secondPage.getByRole('checkbox')).toContainText(['Clinic', 'Gym', 'Library']);
+});
+
+test('dragging in a long route keeps the stops that are not shown yet', async ({
+  page,
+  business,
+  driver,
+}) => {
+  const machines = [];
+  for (const index of createRange(45)) {
+    machines.push(await business.addMachine({name: `Kiosk ${index + 1}`, slots: []}));
+  }
+  const route = await business.addRoute(driver, machines);
+  await launchAppAs(page, business.manager);
+  await tapTab(page, 'Routes');
+  await tapButton(page, /Downtown/);
+
+  await dragFirstStop(page, 1);
+  await expect(page.getByRole('button', {name: /^2 Kiosk 1 /})).toBeVisible();
+  await tapButton(page, 'Save');
+  await expect(page.getByText('Downtown saved')).toBeVisible();
+
+  const [firstId, secondId, ...otherIds] = route.machineIds;
+  const {machineIds} = await business.manager.api.get<Route>(`/routes/${route.id}`);
+  expect(machineIds).toEqual([secondId, firstId, ...otherIds]);
 });
 
 test('Routes follows the driver’s progress without a reload', async ({

@@ -66,6 +66,9 @@ test('routes and the editor', async ({page, business, driver}) => {
   await page.getByRole('radio', {name: '(you)'}).waitFor();
   await captureScreen(page, 'routes-editor-driver');
   await tapButton(page, 'Close');
+  await tapButton(page, 'Archive route');
+  await captureScreen(page, 'routes-editor-on-the-road');
+  await tapButton(page, 'Cancel');
   await updateDeviceSettings(page, {isAirplaneMode: true});
   await tapButton(page, 'Save');
   await page.getByRole('alert').waitFor();

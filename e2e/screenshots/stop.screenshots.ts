@@ -1,10 +1,12 @@
+import {millisecondsInDay} from 'date-fns/constants';
+
 import type {Account, Business} from '../../dev/client/Business';
 import {getTimestampDaysAgo, uploadServiceVisit} from '../../dev/client/visits';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureWithText} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import {launchAppAs, tapButton, updateDeviceSettings} from '../support/phone';
 import {startRoute} from '../support/routes';
-import {countSlots, openMachine} from '../support/stop';
+import {countSlots, openMachine, skipStop} from '../support/stop';
 
 const PRODUCT_NAMES = [
   'Cola 330 ml',
@@ -145,4 +147,54 @@ test('a stop with long names and large slots, offline', async ({page, business, 
   await tapButton(page, '0');
   await tapButton(page, 'Complete visit');
   await captureScreen(page, 'stop-write-failed');
+});
+
+test('a first fill and an interrupted visit', async ({page, business, driver}) => {
+  const {id: productId} = await business.addProduct();
+  const slots = [{productId}, {productId}];
+  await business.addRoute(driver, [
+    await business.addMachine({name: 'Gym entrance', slots}),
+    await business.addMachine({slots}),
+  ]);
+  await launchAppAs(page, driver);
+  await startRoute(page);
+  await tapButton(page, 'Complete visit');
+  await captureScreen(page, 'stop-first-fill');
+  await tapButton(page, 'I filled them from empty');
+  await captureWithText(page, 'Visit saved', 'stop-next');
+
+  await countSlots(page, [0]);
+  await tapButton(page, 'Discard this visit');
+  await captureScreen(page, 'stop-discard');
+  await tapButton(page, 'Keep');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'End route');
+  await captureScreen(page, 'today-end-route-open-visit');
+  await tapButton(page, 'Cancel');
+  await openMachine(page);
+  await tapButton(page, 'Level stock');
+  await captureScreen(page, 'leveling-open-visit');
+  await updateDeviceSettings(page, {clockOffsetMs: millisecondsInDay});
+  await tapButton(page, 'Open visit');
+  await captureWithText(page, 'Unfinished visit', 'stop-unfinished');
+});
+
+test('a stop whose machine is no longer on the phone', async ({page, business, driver}) => {
+  const route = await business.addRoute(driver, [await business.addMachine({slots: []})]);
+  await launchAppAs(page, driver);
+  await startRoute(page);
+  await captureScreen(page, 'stop-no-slots');
+  await skipStop(page);
+  await tapButton(page, 'Done');
+  await business.manager.api.patch(`/routes/${route.id}`, {machineIds: []});
+  await page.getByText('Done for today').waitFor();
+
+  const response = Promise.withResolvers<void>();
+  await page.route('**/api/machines/*', request =>
+    response.promise.then(() => request.fulfill({status: 500})),
+  );
+  await tapButton(page, /Library lobby/);
+  await captureScreen(page, 'stop-loading');
+  response.resolve();
+  await captureWithText(page, 'Couldn’t load this', 'stop-failed');
 });

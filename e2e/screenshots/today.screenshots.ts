@@ -1,7 +1,7 @@
 import type {Business} from '../../dev/client/Business';
 import {getTimestampDaysAgo, uploadServiceVisit} from '../../dev/client/visits';
 import type {Machine, Product} from '../../src/services/generatedApi';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
 import {completeVisit, countSlots, skipStop} from '../support/stop';
@@ -123,7 +123,7 @@ test('long names and large amounts for a single operator', async ({page, busines
 test('a day without work', async ({page, business, driver}) => {
   const cola = await business.addProduct();
   const machine = await business.addMachine({slots: [{productId: cola.id, level: 10}]});
-  await business.addRoute(driver, [machine], {weekdays: []});
+  const route = await business.addRoute(driver, [machine], {weekdays: []});
   await uploadServiceVisit(driver, machine, {counts: [10]});
   await launchAppAs(page, driver);
 
@@ -134,4 +134,6 @@ test('a day without work', async ({page, business, driver}) => {
   await tapButton(page, /Library lobby/);
   await tapButton(page, 'Build kit');
   await captureScreen(page, 'kit-empty');
+  await business.manager.api.patch(`/routes/${route.id}`, {archived: true});
+  await captureWithText(page, 'no longer yours', 'kit-reassigned');
 });

@@ -16,6 +16,8 @@ const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 8000;
 // Clears the tab bar and a floating button above it.
 const BOTTOM_OFFSET = 148;
+// Clears the screen's title.
+const TOP_OFFSET = 56;
 
 export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
@@ -48,7 +50,9 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
           style={[
             styles.toast,
             !toast.action && styles.inert,
-            {bottom: Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + spacing.lg)},
+            toast.isAtTop
+              ? {top: insets.top + TOP_OFFSET}
+              : {bottom: Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + spacing.lg)},
           ]}>
           <Row isFlexible style={styles.message}>
             <Icon

@@ -32,11 +32,15 @@ export function getDemand(statuses: readonly MachineStatus[]): DemandByProductId
   for (const status of statuses) {
     for (const slotStatus of status.slots) {
       const productId = getProductIdToLoad(slotStatus.slot);
-      if (productId !== null) {
-        const demand = demandByProductId.get(productId) ?? {neededQty: 0, spareQty: 0};
+      const spareQty = getSpareQty(slotStatus);
+      if (productId !== null && slotStatus.unitsToFill + spareQty > 0) {
+        let demand = demandByProductId.get(productId);
+        if (!demand) {
+          demand = {neededQty: 0, spareQty: 0};
+          demandByProductId.set(productId, demand);
+        }
         demand.neededQty += slotStatus.unitsToFill;
-        demand.spareQty += getSpareQty(slotStatus);
-        demandByProductId.set(productId, demand);
+        demand.spareQty += spareQty;
       }
     }
   }
@@ -49,14 +53,12 @@ export function buildKitLines(
   previousLines: readonly KitLine[] = [],
 ): KitLine[] {
   const previousByProductId = new Map(previousLines.map(line => [line.productId, line]));
-  return [...demandByProductId]
-    .filter(([, demand]) => demand.neededQty + demand.spareQty > 0)
-    .map(([productId, {neededQty}]) => {
-      const line = previousByProductId.get(productId);
-      return line
-        ? updateNeededQty(line, neededQty)
-        : {productId, qty: neededQty, neededQty, picked: false};
-    });
+  return [...demandByProductId].map(([productId, {neededQty}]) => {
+    const line = previousByProductId.get(productId);
+    return line
+      ? updateNeededQty(line, neededQty)
+      : {productId, qty: neededQty, neededQty, picked: false};
+  });
 }
 
 function updateNeededQty(line: KitLine, neededQty: number): KitLine {

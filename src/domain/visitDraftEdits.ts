@@ -66,6 +66,10 @@ export function countRemainingAsFull(draft: VisitDraft): VisitDraft {
   );
 }
 
+export function countRemainingAsEmpty(draft: VisitDraft): VisitDraft {
+  return getUncountedSlots(draft).reduce((nextDraft, slot) => countSlot(nextDraft, slot, 0), draft);
+}
+
 /** Makes the slot uncounted again, and points the pad at it if it has a product. */
 export function clearSlot(draft: VisitDraft, slot: Slot): VisitDraft {
   const linesBySlotId = {...draft.linesBySlotId};

@@ -4,6 +4,7 @@ import {
   type DraftLine,
   type FillChoice,
   getDraftLines,
+  getUncountedSlots,
   type StockLimits,
   type VisitDraft,
 } from './visitDraft';
@@ -91,6 +92,11 @@ export function getShortages(draft: VisitDraft): Map<string, number> {
     }
   }
   return shortages;
+}
+
+/** Whether completing the draft needs an answer about a shortage or an uncounted slot. */
+export function needsConfirmation(draft: VisitDraft): boolean {
+  return getShortages(draft).size > 0 || getUncountedSlots(draft).length > 0;
 }
 
 export function resolveShortages(draft: VisitDraft, answer: StockAnswer): VisitDraft {

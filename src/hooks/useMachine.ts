@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 
-import {selectMachine} from '../features/snapshot/snapshotSelectors';
+import {selectMachine, selectMachineWithVisits} from '../features/snapshot/snapshotSelectors';
 import {type Machine, useGetMachineQuery} from '../services/generatedApi';
 import {syncNow} from '../sync/syncNow';
 import {useAppDispatch, useAppSelector} from './useStore';
@@ -17,7 +17,10 @@ export function useMachine(machineId: string): MachineQuery {
   const dispatch = useAppDispatch();
   const ownMachine = useAppSelector(state => selectMachine(state, machineId));
   const query = useGetMachineQuery(ownMachine ? skipToken : {id: machineId});
+  const fetchedMachine = useAppSelector(
+    state => query.currentData && selectMachineWithVisits(state, query.currentData),
+  );
   return ownMachine
     ? {currentData: ownMachine, isFetching: false, refetch: () => dispatch(syncNow())}
-    : query;
+    : {...query, currentData: fetchedMachine};
 }

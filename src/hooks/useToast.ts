@@ -5,6 +5,8 @@ import {useRequiredContext} from './useRequiredContext';
 export interface Toast {
   message: string;
   isError?: boolean;
+  /** Shows it in the header, for a screen whose lower half holds its controls. */
+  isAtTop?: boolean;
   action?: {label: string; onPress: () => void};
 }
 

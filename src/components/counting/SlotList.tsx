@@ -1,6 +1,7 @@
 import {type ReactElement, type ReactNode, useMemo, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {getProductIdToLoad} from '../../domain/kitLines';
 import {groupSlotsByRow} from '../../domain/slotCodes';
 import {getDraftLines, getLastEditedSlotId, type VisitDraft} from '../../domain/visitDraft';
 import {isOutOfStock} from '../../domain/visitDraftFills';
@@ -60,7 +61,7 @@ export function SlotList({
         slot={slot}
         line={line}
         expected={draft.expectedLevels[slot.id] ?? 0}
-        isOutOfStock={isOutOfStock(draft, line?.productId ?? slot.productId)}
+        isOutOfStock={isOutOfStock(draft, line?.productId ?? getProductIdToLoad(slot))}
         productsById={productsById}
         activeControl={slot.id === activeSlotId ? activeControl : null}
         isFirst={index === 0}

@@ -19,10 +19,11 @@ function FillHint({kind, slot, line}: SlotState): ReactElement | null {
     return null;
   }
   const isFull = line.counted - line.removed === slot.capacity;
+  const isShort = line.shortage > 0 || (line.filled === 0 && !isFull);
   return (
     <>
       {' · '}
-      <AppText variant="bodyStrong" color={line.shortage > 0 ? 'warning' : 'success'}>
+      <AppText variant="bodyStrong" color={isShort ? 'warning' : 'success'}>
         {isFull ? 'full' : `add\u00A0${line.filled}`}
       </AppText>
     </>

@@ -13,9 +13,12 @@ import {
   selectRoutes,
 } from '../snapshot/snapshotSelectors';
 
-/** Memoized per machine object, so a visit recalculates one machine and not the whole route. */
+/**
+ * Memoized per machine object, so a visit recalculates one machine and not the whole route.
+ * `machine` comes last, because every argument but the last allocates a map per value.
+ */
 const attachStatus = weakMapMemoize(
-  (machine: Machine, settings: StockSettings, today: LocalDate): MachineWithStatus => ({
+  (settings: StockSettings, today: LocalDate, machine: Machine): MachineWithStatus => ({
     machine,
     status: getMachineStatus(machine, settings, today),
   }),
@@ -44,7 +47,7 @@ export const selectRouteMachines = createSelector(
     }
     return route.machineIds.flatMap(machineId => {
       const machine = machinesById[machineId];
-      return machine && !machine.archived ? attachStatus(machine, organization, today) : [];
+      return machine && !machine.archived ? attachStatus(organization, today, machine) : [];
     });
   },
 );

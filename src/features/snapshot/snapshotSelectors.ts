@@ -60,6 +60,9 @@ const applyVisitMemoized = weakMapMemoize(applyVisitToMachine);
 export const selectMachinesById = createSelector(
   [(state: RootState) => state.snapshot.machines, selectVisitsAheadOfSnapshot],
   (snapshotMachines, visits): Record<string, Machine> => {
+    if (visits.length === 0) {
+      return snapshotMachines;
+    }
     const machines = {...snapshotMachines};
     for (const visit of visits) {
       const machine = machines[visit.machineId];
@@ -73,6 +76,13 @@ export const selectMachinesById = createSelector(
 
 export function selectMachine(state: RootState, machineId: string): Machine | undefined {
   return selectMachinesById(state)[machineId];
+}
+
+/** Lays this phone's visits on top of a machine that is not in the snapshot. */
+export function selectMachineWithVisits(state: RootState, machine: Machine): Machine {
+  return selectVisitsAheadOfSnapshot(state)
+    .filter(visit => visit.machineId === machine.id)
+    .reduce((result, visit) => applyVisitMemoized(result, visit), machine);
 }
 
 const selectKitsAheadOfSnapshot = createShallowEqualSelector(

@@ -17,10 +17,11 @@ const data = buildStopData([buildCodedSlot('A1'), buildCodedSlot('A2')], {
   lastVisitAt: '2027-01-04T15:00:00Z',
 });
 
-test('a stop shows the last visit and the access notes', async () => {
+test('a stop shows the last visit, the location and the access notes', async () => {
   await renderStop(data);
 
   expect(screen.getByText(/last visit Jan 4$/)).toBeVisible();
+  expect(screen.getByText('Main Library')).toBeVisible();
   expect(screen.getByText('Sign in at the front desk.')).toBeVisible();
 });
 
@@ -44,6 +45,27 @@ describe('Complete visit', () => {
     await pressButtons('Count 3', 'Complete visit', answer);
 
     expect((await waitForVisitUpload(phone)).body.lines).toMatchObject(lines);
+  });
+
+  test.each([
+    [10, [], 10],
+    [6, ['Only what the kit held'], 6],
+  ])('fills an empty machine from a kit of %i', async (kitUnits, nextAnswers, filled) => {
+    const phone = await renderStop(buildStopData([buildCodedSlot('A1', {level: 0})], {kitUnits}));
+
+    await pressButtons('Complete visit', 'I filled them from empty');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await pressButtons(...nextAnswers);
+
+    expect((await waitForVisitUpload(phone)).body.lines).toMatchObject([{counted: 0, filled}]);
+  });
+
+  test('does not offer to count slots as empty that were left with stock', async () => {
+    await renderStop(data);
+
+    await pressButtons('Complete visit');
+
+    expect(screen.queryByRole('button', {name: 'I filled them from empty'})).toBeNull();
   });
 
   test('sends the note and the cash', async () => {
@@ -125,27 +147,44 @@ describe('Skip', () => {
   });
 });
 
-test('a manager visits a machine that is on none of their routes, and returns to it', async () => {
-  const backend = createFakeBackend({
-    member: buildMember({role: 'manager'}),
-    routes: [],
-    machines: [],
+describe('a manager at a machine that is on none of their routes', () => {
+  async function openMachine() {
+    const backend = createFakeBackend({
+      member: buildMember({role: 'manager'}),
+      routes: [],
+      machines: [],
+    });
+    backend.setRoute('GET /machines/:id', () => createJsonResponse(buildMachine()));
+    const phone = await renderApp({backend});
+    await screen.findByRole('tab', {name: 'Sales'});
+    await act(() =>
+      phone.controls.messageTaps.emit({
+        id: 'alert-1',
+        title: 'Overdue',
+        body: '',
+        machineId: 'machine-1',
+        visitId: null,
+      }),
+    );
+    return phone;
+  }
+
+  test('visits it and returns to it', async () => {
+    const phone = await openMachine();
+
+    await pressButtons('Visit now', 'Count 3', 'Complete visit');
+
+    expect((await waitForVisitUpload(phone)).body.lines).toMatchObject([{counted: 3, filled: 7}]);
+    expect(screen.getByRole('button', {name: 'Visit now'})).toBeVisible();
   });
-  backend.setRoute('GET /machines/:id', () => createJsonResponse(buildMachine()));
-  const phone = await renderApp({backend});
-  await screen.findByRole('tab', {name: 'Sales'});
-  await act(() =>
-    phone.controls.messageTaps.emit({
-      id: 'alert-1',
-      title: 'Overdue',
-      body: '',
-      machineId: 'machine-1',
-      visitId: null,
-    }),
-  );
 
-  await pressButtons('Visit now', 'Count 3', 'Complete visit');
+  test('sees the result of a visit that is still local', async () => {
+    const {controls} = await openMachine();
+    await pressButtons('Visit now');
+    await act(() => controls.updateSettings({isAirplaneMode: true}));
 
-  expect((await waitForVisitUpload(phone)).body.lines).toMatchObject([{counted: 3, filled: 7}]);
-  expect(screen.getByRole('button', {name: 'Visit now'})).toBeVisible();
+    await pressButtons('Count 3', 'Complete visit');
+
+    expect(await screen.findByText('Last visit Jan 11')).toBeVisible();
+  });
 });

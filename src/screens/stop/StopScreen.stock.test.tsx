@@ -108,6 +108,14 @@ describe('running out', () => {
     expect(screen.getByRole('button', {name: 'A1 fill to: 4'})).toBeVisible();
   });
 
+  test('"None left" does not apply to a slot that is planned for another product', async () => {
+    await renderStop(buildStopData([A1, {...A2, plannedProductId: 'product-2'}], {kitUnits: 2}));
+
+    await pressButtons('Count 3', 'None left');
+
+    expect(screen.getByRole('button', {name: 'A2 fill to: 10'})).toBeVisible();
+  });
+
   test('the fills of an earlier stop are taken from the kit', async () => {
     await renderStop(data);
 

@@ -18,28 +18,28 @@ export function useFinishStop({draft, submitVisit}: DraftEditor): FinishStop {
   const navigation = useAppNavigation();
   const showToast = useToast();
 
-  function leaveStop(): void {
+  function leaveStop(message: string): void {
     const kit =
       draft.kitId && !isResend(draft) ? selectKit(store.getState(), draft.kitId) : undefined;
     const nextStop = kit && getNextStop(kit, draft.machine.id);
     if (!kit) {
+      showToast({message});
       navigation.goBack();
     } else if (nextStop) {
+      showToast({message, isAtTop: true});
       navigation.replace('Stop', {machineId: nextStop.machineId, kitId: kit.id});
     } else {
-      navigation.replace('RouteSummary', {kitId: kit.id});
+      // Replaces this screen, unless the stop was opened from the summary.
+      navigation.popTo('RouteSummary', {kitId: kit.id});
     }
   }
 
   return async visit => {
-    if (!(await submitVisit(visit))) {
-      return false;
-    }
-    showToast({message: visit.kind === 'skipped' ? 'Stop skipped' : 'Visit saved'});
+    const isQueued = await submitVisit(visit);
     // The driver may have gone back during the write.
-    if (navigation.isFocused()) {
-      leaveStop();
+    if (isQueued && navigation.isFocused()) {
+      leaveStop(visit.kind === 'skipped' ? 'Stop skipped' : 'Visit saved');
     }
-    return true;
+    return isQueued;
   };
 }

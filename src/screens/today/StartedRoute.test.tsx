@@ -127,6 +127,17 @@ test('the summary follows the last stop, with the units filled and left', async 
   expect(screen.getByText('3 singles')).toBeOnTheScreen();
 });
 
+test('a stop that is reopened from the summary returns to the same summary', async () => {
+  await renderToday({kits: [buildKitWithOutcomes(['pending'])]});
+  await endRoute('Out of time');
+  await pressButtons(/Library lobby/, 'Count 3', 'Complete visit');
+  await screen.findByRole('heading', {name: 'Route summary'});
+
+  await pressButtons('Back');
+
+  expect(screen.getByRole('heading', {name: 'Today'})).toBeOnTheScreen();
+});
+
 test('the summary lists no stock of a product that the driver ran out of', async () => {
   await renderToday({kits: [buildKitWithOutcomes(['pending'])]});
 

@@ -1,5 +1,5 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {CheckMark} from '../../../components/CheckMark';
@@ -13,8 +13,11 @@ import {spacing} from '../../../theme/metrics';
 import {formatCases} from '../../../utils/formatCases';
 import {NoHistoryLabel} from './NoHistoryLabel';
 
-/** A longer name gets the whole width, with the stepper below it. */
-const MAX_INLINE_NAME_LENGTH = 32;
+/** The gutters, the checkbox and the stepper. */
+const RESERVED_WIDTH = 230;
+/** Includes the space that wrapping at word boundaries leaves unused. */
+const CHARACTER_WIDTH = 10;
+const MAX_INLINE_LINE_COUNT = 2;
 
 interface PickRowProps {
   line: KitLine;
@@ -28,10 +31,17 @@ function describeQty({qty, neededQty}: KitLine, {caseSize}: Product): string {
   return [formatCases(qty, caseSize), shortage].filter(Boolean).join(' · ');
 }
 
+/** Whether `name` needs the whole width, with the stepper below it. */
+function useIsStacked(name: string): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  const nameWidth = name.length * CHARACTER_WIDTH * fontScale;
+  return nameWidth > (width - RESERVED_WIDTH) * MAX_INLINE_LINE_COUNT;
+}
+
 export const PickRow = memo(
   ({line, product, lacksHistory, onChange}: PickRowProps): ReactElement => {
     const {haptics} = useDevice();
-    const isStacked = product.name.length > MAX_INLINE_NAME_LENGTH;
+    const isStacked = useIsStacked(product.name);
     const description = describeQty(line, product);
 
     function togglePicked(): void {

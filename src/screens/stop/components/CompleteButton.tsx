@@ -1,14 +1,9 @@
 import {type ReactElement, useState} from 'react';
 
 import {Button} from '../../../components/Button';
-import {
-  findInvalidSlot,
-  getUncountedSlots,
-  isResend,
-  type VisitDraft,
-} from '../../../domain/visitDraft';
+import {findInvalidSlot, isResend, type VisitDraft} from '../../../domain/visitDraft';
 import {createVisitFromDraft, getCompletionTime} from '../../../domain/visitDraftConversion';
-import {getShortages} from '../../../domain/visitDraftFills';
+import {needsConfirmation} from '../../../domain/visitDraftFills';
 import type {DraftEditor} from '../../../features/visits/useDraftEditor';
 import {useDevice} from '../../../hooks/useDevice';
 import {useFinishStop} from '../useFinishStop';
@@ -39,7 +34,7 @@ export function CompleteButton({editor, actions, isCompact}: CompleteButtonProps
       const counted = draft.linesBySlotId[invalidSlot.id]?.counted ?? 0;
       haptics.playFeedback('error');
       actions.startAction(invalidSlot, counted > invalidSlot.capacity ? 'count' : 'fill');
-    } else if (getShortages(draft).size > 0 || getUncountedSlots(draft).length > 0) {
+    } else if (needsConfirmation(draft)) {
       setIsAsking(true);
     } else {
       completeVisit(draft);

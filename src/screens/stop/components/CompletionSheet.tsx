@@ -5,8 +5,8 @@ import {Button, type ButtonProps} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
 import {Column} from '../../../components/Stack';
 import {getUncountedSlots, type VisitDraft} from '../../../domain/visitDraft';
-import {countRemainingAsFull} from '../../../domain/visitDraftEdits';
-import {getShortages, resolveShortages, type StockAnswer} from '../../../domain/visitDraftFills';
+import {countRemainingAsEmpty, countRemainingAsFull} from '../../../domain/visitDraftEdits';
+import {getShortages, needsConfirmation, resolveShortages} from '../../../domain/visitDraftFills';
 import {selectProductsById} from '../../../features/snapshot/snapshotSelectors';
 import {getProductName} from '../../../features/visits/visitMessages';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
@@ -39,15 +39,23 @@ export function CompletionSheet({
   const shortages = [...getShortages(draft)];
   const uncountedSlots = getUncountedSlots(draft);
 
-  function answerShortages(answer: StockAnswer): void {
-    const nextDraft = resolveShortages(draft, answer);
-    if (uncountedSlots.length > 0) {
+  function applyAnswer(nextDraft: VisitDraft): void {
+    if (needsConfirmation(nextDraft)) {
       setDraft(nextDraft);
     } else {
       onComplete(nextDraft);
     }
   }
 
+  // "These are full" after a first fill would take nothing from the kit.
+  const firstFillAnswers = uncountedSlots.every(slot => slot.level === 0)
+    ? [
+        {
+          label: 'I filled them from empty',
+          onPress: () => applyAnswer(countRemainingAsEmpty(draft)),
+        },
+      ]
+    : [];
   const shortageQuestion: Question = {
     title: 'Did you have spares?',
     subjects: shortages
@@ -56,8 +64,14 @@ export function CompletionSheet({
     explanation:
       'These fills need more than your kit held. Stock that is recorded but never loaded would later count as sold.',
     answers: [
-      {label: 'Only what the kit held', onPress: () => answerShortages('noneLeft')},
-      {label: 'I filled up with spares', onPress: () => answerShortages('hasSpares')},
+      {
+        label: 'Only what the kit held',
+        onPress: () => applyAnswer(resolveShortages(draft, 'noneLeft')),
+      },
+      {
+        label: 'I filled up with spares',
+        onPress: () => applyAnswer(resolveShortages(draft, 'hasSpares')),
+      },
     ],
   };
   const uncountedQuestion: Question = {
@@ -66,6 +80,7 @@ export function CompletionSheet({
     explanation:
       'A full slot is saved at its capacity, with nothing added. An uncounted slot keeps its level, and its sales are booked at the next count.',
     answers: [
+      ...firstFillAnswers,
       {label: 'These are full', onPress: () => onComplete(countRemainingAsFull(draft))},
       {label: 'Leave uncounted', onPress: () => onComplete(draft)},
     ],

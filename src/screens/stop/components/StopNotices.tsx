@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
 import {Notice} from '../../../components/Notice';
-import {Column} from '../../../components/Stack';
+import {Column, Row} from '../../../components/Stack';
 import type {VisitDraft} from '../../../domain/visitDraft';
 import {selectMachine} from '../../../features/snapshot/snapshotSelectors';
 import {selectLocalVisit} from '../../../features/uploads/uploadSelectors';
@@ -22,11 +24,21 @@ export function StopNotices({draft: {id, machine}}: {draft: VisitDraft}): ReactE
   );
   const hasSlots = machine.slots.length > 0;
 
-  if (hasSlots && !isRefused && !isOffRoute && !machine.accessNotes) {
+  if (hasSlots && !isRefused && !isOffRoute && !machine.locationText && !machine.accessNotes) {
     return null;
   }
   return (
     <Column gap="sm" style={styles.notices}>
+      {machine.locationText ? (
+        <Row gap="xs" style={styles.location}>
+          <Icon name="location-outline" size={16} color="textMuted" />
+          <Column isFlexible>
+            <AppText variant="secondaryStrong" color="textMuted">
+              {machine.locationText}
+            </AppText>
+          </Column>
+        </Row>
+      ) : null}
       {isRefused && (
         <Notice
           tone="warning"
@@ -54,4 +66,5 @@ export function StopNotices({draft: {id, machine}}: {draft: VisitDraft}): ReactE
 
 const styles = StyleSheet.create({
   notices: {paddingTop: spacing.md},
+  location: {paddingHorizontal: spacing.sm},
 });

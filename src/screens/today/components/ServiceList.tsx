@@ -13,6 +13,7 @@ import {excludeMachines, includeMachines} from '../../../domain/kitPlan';
 import type {RouteDay} from '../../../domain/routeDays';
 import {selectKitPlan, selectRouteMachines} from '../../../features/kits/kitSelectors';
 import {saveDraftKit} from '../../../features/kits/kitThunks';
+import {useMembership} from '../../../hooks/useMembership';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {useAppNavigation} from '../../../navigation/rootStack';
 import {syncNow} from '../../../sync/syncNow';
@@ -26,14 +27,22 @@ interface ServiceListProps {
 }
 
 function EmptyServiceList({day, today, onAddStop}: ServiceListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const {isManager} = useMembership();
   const machines = useAppSelector(state => selectRouteMachines(state, day.route.id, today));
   if (machines.length === 0) {
     return (
       <EmptyState
         icon="grid-outline"
         title="No machines on this route"
-        message="When a manager adds machines to it, those that need service appear here."
-      />
+        message={`When ${isManager ? 'you add' : 'a manager adds'} machines to it, those that need service appear here.`}>
+        {isManager && (
+          <Button
+            label="Edit route"
+            onPress={() => navigation.navigate('RouteEditor', {routeId: day.route.id})}
+          />
+        )}
+      </EmptyState>
     );
   }
   return (
