@@ -7,6 +7,7 @@ from decimal import Decimal
 from typing import Any, NamedTuple
 
 from django.db import models
+from django.utils.text import Truncator
 
 from catalog.models import Product, Warehouse
 from core.serializers import format_money
@@ -66,7 +67,7 @@ def _format_value(value: object) -> str:
         return value.name
     if isinstance(value, Decimal):
         return format_money(value)
-    return "" if value is None else str(value)[:MAX_TEXT_LENGTH]
+    return "" if value is None else Truncator(str(value)).chars(MAX_TEXT_LENGTH)
 
 
 def _format_change(change: Change) -> dict[str, str]:

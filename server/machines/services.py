@@ -21,7 +21,9 @@ def create_machine(
     *, organization: Organization, slots: Sequence[SlotFields] = (), **fields: Any
 ) -> Machine:
     if is_repeated_create(Machine, organization_id=organization.id, client_id=fields.get("id")):
-        return update_machine(machine_id=fields.pop("id"), slots=slots, **fields)
+        machine = lock_machine(fields.pop("id"))
+        update_opening_levels(machine, slots)
+        return update_machine(machine_id=machine.id, slots=slots, **fields)
     check_warehouse_active(fields["warehouse"])
     machine = Machine.objects.create(organization=organization, **fields)
     replace_slots(machine, slots)
@@ -115,6 +117,16 @@ def replace_slots(machine: Machine, entries: Sequence[SlotFields]) -> None:
         update_fields=EDITABLE_SLOT_FIELDS,
     )
     CapacityChange.objects.bulk_create(capacity_changes)
+
+
+def update_opening_levels(machine: Machine, entries: Sequence[SlotFields]) -> None:
+    """Save the levels of a repeated create, for whose sender the stored slots are still new."""
+    unvisited_slots = []
+    for fields, slot in zip(entries, match_stored_slots(machine, entries), strict=True):
+        if slot is not None and not slot.has_visits:
+            slot.level = slot.opening_level = build_slot(machine=machine, fields=fields).level
+            unvisited_slots.append(slot)
+    Slot.objects.bulk_update(unvisited_slots, ["level", "opening_level"])
 
 
 def match_stored_slots(machine: Machine, entries: Sequence[SlotFields]) -> list[Slot | None]:

@@ -34,6 +34,19 @@ describe('generateGrid', () => {
     expect(slots[2]).toMatchObject({code: '201', original: {id: 'slot-B1'}});
   });
 
+  test('a code that is in the grid by chance does not remove the other slots', () => {
+    const savedSlots = buildSavedSlots(['110', '114', '120', '124']);
+
+    const slots = generateGrid(savedSlots, {...grid, columnCount: 10, codeStyle: 'numbers'});
+
+    expect(slots.filter(slot => slot.original).map(slot => slot.code)).toEqual([
+      '101',
+      '102',
+      '201',
+      '202',
+    ]);
+  });
+
   test.each(['letters', 'numbers'] as const)(
     'the largest grid of %s is measured back',
     codeStyle => {

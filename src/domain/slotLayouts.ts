@@ -8,6 +8,11 @@ export const MAX_ROW_COUNT = 12;
 /** 'letters' gives A1, A2 … B1, and 'numbers' gives 101, 102 … 201. */
 export type CodeStyle = 'letters' | 'numbers';
 
+const PATTERN_BY_CODE_STYLE: Record<CodeStyle, RegExp> = {
+  letters: /^[a-z][1-9]\d?$/i,
+  numbers: /^[1-9]\d?(0[1-9]|1[0-2])$/,
+};
+
 export interface GridOptions {
   rowCount: number;
   columnCount: number;
@@ -48,21 +53,25 @@ export function findSlotByCode(slots: readonly SlotDraft[], code: string): SlotD
   return slots.find(slot => isSameSlotCode(slot.code, code));
 }
 
-/** Keeps the slots whose code is in the grid. If none is, keeps and renames them by position. */
+/** Whether most codes are of `style`. A few can be by chance, such as 110 among 110 … 169. */
+export function usesCodeStyle(slots: readonly SlotDraft[], style: CodeStyle): boolean {
+  const matchingSlots = slots.filter(({code}) => PATTERN_BY_CODE_STYLE[style].test(code));
+  return matchingSlots.length > slots.length / 2;
+}
+
+/** Keeps the slots whose code is in the grid. Slots of another style are renamed by position. */
 export function generateGrid(slots: readonly SlotDraft[], options: GridOptions): SlotDraft[] {
   const rows = groupSlotsByRow(slots);
-  const cells = createRange(options.rowCount).flatMap(rowIndex =>
+  const keepsCodes = usesCodeStyle(slots, options.codeStyle);
+  return createRange(options.rowCount).flatMap(rowIndex =>
     createRange(options.columnCount).map(columnIndex => {
       const code = formatSlotCode(options.codeStyle, rowIndex, columnIndex);
-      const slotAtPosition = rows[rowIndex]?.slots[columnIndex];
-      return {code, slotWithCode: findSlotByCode(slots, code), slotAtPosition};
+      const keptSlot = keepsCodes
+        ? findSlotByCode(slots, code)
+        : rows[rowIndex]?.slots[columnIndex];
+      return keptSlot ? {...keptSlot, code} : createSlotDraft(code, options.capacity);
     }),
   );
-  const hasSharedCode = cells.some(cell => cell.slotWithCode);
-  return cells.map(({code, slotWithCode, slotAtPosition}) => {
-    const keptSlot = hasSharedCode ? slotWithCode : slotAtPosition;
-    return keptSlot ? {...keptSlot, code} : createSlotDraft(code, options.capacity);
-  });
 }
 
 /**

@@ -68,6 +68,12 @@ def test_several_columns_can_form_the_name(importer):
     assert [row["name"] for row in rows] == ["Library Drinks", "Library Snacks"]
 
 
+def test_preview_marks_a_value_that_it_shortens(importer):
+    job = importer.upload_file("machines", "Machine,Notes\nLobby," + "x" * 200)
+
+    assert job["report"]["rows"][0]["changes"][-1]["newValue"] == "x" * 139 + "…"
+
+
 def test_default_capacity_applies_only_to_new_slots(importer, slot):
     job = importer.upload_file("machines", "Machine,Slot\nLobby,a1\nLobby,A2")
 

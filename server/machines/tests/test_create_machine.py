@@ -2,11 +2,13 @@ from uuid import uuid4
 
 import pytest
 import time_machine
+from django.utils import timezone
 
 from core.tests.factories import ProductFactory, WarehouseFactory
 from core.tests.responses import get_errors
-from machines.models import Machine
+from machines.models import Machine, Slot
 from machines.tests.responses import get_slot_values
+from visits.tests.uploads import upload_count
 
 
 def build_entries(count, **fields):
@@ -30,6 +32,23 @@ def test_repeated_create_saves_its_slots_to_the_same_machine(post_machine):
 
     assert Machine.objects.get().id == machine_id
     assert get_slot_values(response, "code", "capacity") == [("A1", 12), ("A2", 12)]
+
+
+def test_repeated_create_saves_an_edited_opening_level(post_machine):
+    machine_id = uuid4()
+    post_machine(id=machine_id, slots=build_entries(1, level=2))
+
+    response = post_machine(id=machine_id, slots=build_entries(1, level=6))
+
+    assert get_slot_values(response, "level", "hasVisits") == [(6, False)]
+
+
+def test_repeated_create_keeps_the_level_of_a_visit(post_machine, manager_client, product):
+    fields = {"id": uuid4(), "slots": build_entries(1, productId=product.id, level=2)}
+    post_machine(**fields)
+    upload_count(manager_client, Slot.objects.get(), 1, timezone.now())
+
+    assert get_slot_values(post_machine(**fields), "level") == [(10,)]
 
 
 def test_new_slot_defaults_to_empty_with_par_at_capacity(post_machine):

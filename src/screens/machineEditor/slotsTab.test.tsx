@@ -32,6 +32,17 @@ async function scanBarcode({controls}: TestPhone, barcode: string) {
   await act(() => controls.barcodeScans.emit(barcode));
 }
 
+test('the size of the first grid survives a change of tab', async () => {
+  await renderNewMachine();
+  await pressControl('tab', 'Slots');
+  await fireEvent.changeText(screen.getByLabelText('Rows'), '2');
+
+  await pressControl('tab', 'Details');
+  await pressControl('tab', 'Slots');
+
+  expect(screen.getByRole('button', {name: 'Create 10 slots'})).toBeOnTheScreen();
+});
+
 test('picking a product advances to the next slot', async () => {
   await renderNewGrid();
 

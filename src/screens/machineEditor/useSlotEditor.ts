@@ -3,7 +3,7 @@ import {useController} from 'react-hook-form';
 
 import {sortSlots} from '../../domain/slotCodes';
 import type {SlotDraft} from '../../domain/slotDrafts';
-import {restoreSavedSlots} from '../../domain/slotLayouts';
+import {DEFAULT_GRID, type GridOptions, restoreSavedSlots} from '../../domain/slotLayouts';
 import type {MachineForm} from './machineForm';
 
 export interface SlotEditor {
@@ -14,6 +14,9 @@ export interface SlotEditor {
   /** Replaces all slots, and selects `nextSelection` if it is given. */
   setSlots: (slots: SlotDraft[], nextSelection?: SlotDraft) => void;
   replaceSelectedSlot: (slot: SlotDraft) => void;
+  /** The grid to create while there are no slots. Kept here, so that it survives a tab change. */
+  firstGrid: GridOptions;
+  setFirstGrid: (options: GridOptions) => void;
   /** The server's reason for refusing the slot. */
   getSlotError: (slot: SlotDraft) => string | undefined;
 }
@@ -22,6 +25,7 @@ export interface SlotEditor {
 export function useSlotEditor(form: MachineForm, initialSlots: readonly SlotDraft[]): SlotEditor {
   const {field, formState} = useController({control: form.control, name: 'slots'});
   const [selectedCode, selectSlot] = useState<string>();
+  const [firstGrid, setFirstGrid] = useState(DEFAULT_GRID);
   const slots = field.value;
   const selectedSlot = slots.find(({code}) => code === selectedCode) ?? slots[0];
 
@@ -37,6 +41,8 @@ export function useSlotEditor(form: MachineForm, initialSlots: readonly SlotDraf
     selectedSlot,
     selectSlot,
     setSlots,
+    firstGrid,
+    setFirstGrid,
     replaceSelectedSlot(replacement) {
       const nextSlots = slots.map(slot => (slot === selectedSlot ? replacement : slot));
       setSlots(nextSlots, replacement);

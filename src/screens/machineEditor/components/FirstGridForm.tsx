@@ -1,24 +1,24 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 
 import {Button} from '../../../components/Button';
 import {Footer} from '../../../components/Footer';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Section} from '../../../components/Section';
-import type {SlotDraft} from '../../../domain/slotDrafts';
-import {DEFAULT_GRID, generateGrid} from '../../../domain/slotLayouts';
+import {generateGrid} from '../../../domain/slotLayouts';
 import {formatCount} from '../../../utils/formatNumbers';
+import type {SlotEditor} from '../useSlotEditor';
 import {GridFields} from './GridFields';
 import {GridPreview} from './GridPreview';
 
 interface FirstGridFormProps {
-  onCreate: (slots: SlotDraft[]) => void;
+  editor: SlotEditor;
   onCopy: () => void;
 }
 
 /** The Slots tab of a machine that has no slots yet. */
-export function FirstGridForm({onCreate, onCopy}: FirstGridFormProps): ReactElement {
-  const [options, setOptions] = useState(DEFAULT_GRID);
-  const slots = generateGrid([], options);
+export function FirstGridForm({editor, onCopy}: FirstGridFormProps): ReactElement {
+  const {firstGrid, setFirstGrid, setSlots} = editor;
+  const slots = generateGrid([], firstGrid);
   return (
     <>
       <ScrollBody>
@@ -30,15 +30,15 @@ export function FirstGridForm({onCreate, onCopy}: FirstGridFormProps): ReactElem
           onPress={onCopy}
         />
         <Section title="Or start from a grid">
-          <GridFields options={options} onChange={setOptions} />
+          <GridFields options={firstGrid} onChange={setFirstGrid} />
         </Section>
-        <GridPreview {...options} />
+        <GridPreview {...firstGrid} />
       </ScrollBody>
       <Footer>
         <Button
           label={`Create ${formatCount(slots.length, 'slot')}`}
           isFlexible
-          onPress={() => onCreate(slots)}
+          onPress={() => setSlots(slots)}
         />
       </Footer>
     </>

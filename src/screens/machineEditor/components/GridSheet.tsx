@@ -4,12 +4,7 @@ import {FormSheet} from '../../../components/FormSheet';
 import {Notice} from '../../../components/Notice';
 import {MAX_COLUMN_COUNT} from '../../../domain/slotCodes';
 import {countAssignedSlots, type SlotDraft} from '../../../domain/slotDrafts';
-import {
-  findSlotByCode,
-  generateGrid,
-  MAX_ROW_COUNT,
-  measureGrid,
-} from '../../../domain/slotLayouts';
+import {generateGrid, MAX_ROW_COUNT, measureGrid, usesCodeStyle} from '../../../domain/slotLayouts';
 import {formatCount} from '../../../utils/formatNumbers';
 import {GridFields} from './GridFields';
 
@@ -30,7 +25,7 @@ export function GridSheet({slots, onApply, onClose}: GridSheetProps): ReactEleme
   });
   const nextSlots = generateGrid(slots, options);
   const removedCount = countAssignedSlots(slots) - countAssignedSlots(nextSlots);
-  const isRenaming = !nextSlots.some(({code}) => findSlotByCode(slots, code));
+  const isRenaming = !usesCodeStyle(slots, options.codeStyle);
 
   function applyGrid(): void {
     onApply(nextSlots);

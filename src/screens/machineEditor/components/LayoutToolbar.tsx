@@ -38,7 +38,7 @@ export function LayoutToolbar({editor, onCopy}: LayoutToolbarProps): ReactElemen
         isDisabled={slots.length >= MAX_SLOT_COUNT}
         onPress={() => setOpenSheet('newSlot')}
       />
-      <Chip label="Copy from…" icon="copy-outline" onPress={onCopy} />
+      <Chip label="Copy…" icon="copy-outline" onPress={onCopy} />
       {openSheet === 'grid' && <GridSheet slots={slots} onApply={setSlots} onClose={closeSheet} />}
       {openSheet === 'newSlot' && (
         <SlotCodeSheet

@@ -47,7 +47,7 @@ export function SlotsTab({form, editor, isNewMachine}: SlotsTabProps): ReactElem
           <SlotPanel editor={editor} slot={editor.selectedSlot} />
         </>
       ) : (
-        <FirstGridForm onCreate={editor.setSlots} onCopy={() => setIsCopying(true)} />
+        <FirstGridForm editor={editor} onCopy={() => setIsCopying(true)} />
       )}
       {isCopying && (
         <CopyMachineSheet
