@@ -773,6 +773,16 @@ paths:
         name: read
         schema:
           type: boolean
+      - in: query
+        name: type
+        schema:
+          enum:
+          - overdue
+          - emptySlot
+          - routeSkipped
+          - visitCompleted
+          type: string
+          minLength: 1
       tags:
       - notifications
       security:
@@ -3395,6 +3405,10 @@ components:
             format: uuid
           description: Omit to mark every notification
           maxItems: 500
+        type:
+          allOf:
+          - $ref: '#/components/schemas/NotificationType'
+          description: Mark only this type
         read:
           type: boolean
     PatchedOrganizationSettingsInputRequest:
@@ -4320,8 +4334,14 @@ components:
       properties:
         unreadCount:
           type: integer
+        unreadCountByType:
+          type: object
+          additionalProperties:
+            type: integer
+          description: Omits a type whose count is 0
       required:
       - unreadCount
+      - unreadCountByType
     VerifyInputRequest:
       type: object
       properties:

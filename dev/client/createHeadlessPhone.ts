@@ -8,7 +8,12 @@ import {browserFileHost} from '../preview/browserFileHost';
 import {createDeviceControls} from '../standIns/deviceControls';
 import {createPhotoFiles} from '../standIns/files';
 import {createNetwork} from '../standIns/network';
-import {createKeyValueStorage, createTokenStorage, TOKEN_KEY} from '../standIns/storage';
+import {
+  createKeyValueStorage,
+  createTokenStorage,
+  SIGNED_OUT_TOKEN_KEY,
+  TOKEN_KEY,
+} from '../standIns/storage';
 import type {Account} from './Business';
 
 export interface HeadlessPhone {
@@ -30,7 +35,8 @@ export async function createHeadlessPhone(
     keyValueStorage: createKeyValueStorage(disk, controls.settings),
     network: createNetwork({httpAdapter, openSocket: openWebSocket}, controls),
     photoFiles: createPhotoFiles(disk, browserFileHost, controls.settings),
-    tokenStorage: createTokenStorage(disk),
+    tokenStorage: createTokenStorage(disk, TOKEN_KEY),
+    signedOutTokenStorage: createTokenStorage(disk, SIGNED_OUT_TOKEN_KEY),
   };
   const store = createStore(device as DeviceServices, api.apiUrl);
   await store.dispatch(syncNow());

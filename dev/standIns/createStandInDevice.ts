@@ -6,7 +6,13 @@ import {FixedSafeAreaProvider} from './FixedSafeAreaProvider';
 import {createNetwork, type Transport} from './network';
 import {PinMap} from './PinMap';
 import {createPushGateway} from './pushGateway';
-import {createKeyValueStorage, createTokenStorage, type Disk} from './storage';
+import {
+  createKeyValueStorage,
+  createTokenStorage,
+  type Disk,
+  SIGNED_OUT_TOKEN_KEY,
+  TOKEN_KEY,
+} from './storage';
 
 const DEVICE_POSITION = {lat: 40.7033, lng: -74.017};
 
@@ -46,7 +52,8 @@ export function createStandInDevice({
     pushGateway: createPushGateway(disk, controls),
     sharing: createSharing(fileHost, controls),
     systemLocale: {languageTag: 'en-US', timeZone: 'America/New_York'},
-    tokenStorage: createTokenStorage(disk),
+    tokenStorage: createTokenStorage(disk, TOKEN_KEY),
+    signedOutTokenStorage: createTokenStorage(disk, SIGNED_OUT_TOKEN_KEY),
     SafeAreaProvider: FixedSafeAreaProvider,
   };
 }

@@ -2,6 +2,7 @@ import type {KeyValueStorage, TokenStorage} from '../../src/device/DeviceService
 import type {DeviceSettings} from './deviceControls';
 
 export const TOKEN_KEY = 'keychain/token';
+export const SIGNED_OUT_TOKEN_KEY = 'keychain/signedOutToken';
 const VALUE_PREFIX = 'values/';
 
 /** What survives a restart of the app: a Map in tests, localStorage in the preview. */
@@ -50,10 +51,10 @@ export function createKeyValueStorage(disk: Disk, settings: DeviceSettings): Key
   };
 }
 
-export function createTokenStorage(disk: Disk): TokenStorage {
+export function createTokenStorage(disk: Disk, key: string): TokenStorage {
   return {
-    readToken: async () => disk.get(TOKEN_KEY) ?? null,
-    writeToken: async token => disk.set(TOKEN_KEY, token),
-    clearToken: async () => disk.delete(TOKEN_KEY),
+    readToken: async () => disk.get(key) ?? null,
+    writeToken: async token => disk.set(key, token),
+    clearToken: async () => disk.delete(key),
   };
 }

@@ -1,6 +1,7 @@
+import {ApiClient} from '../../dev/client/ApiClient';
 import {createEmail} from '../../dev/client/Business';
 import {requestLinkToken} from '../../dev/client/signIn';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {
   getServerUrls,
@@ -14,11 +15,32 @@ import {
 import {requestLinkOnScreen, submitLinkCode} from '../support/signIn';
 
 const LONG_NAME = 'Maximiliana Alexandrina Featherstonehaugh-Villanueva de Souza';
+const OPEN_PAGE_PATH = '/auth/open?token=ABCDEFGHJKLM';
 const UNKNOWN_LINK = 'fillrun://auth/open?token=ABCDEFGHJKLM';
 
+test('the mail and its link on a computer', async ({page, business}) => {
+  const {apiUrl, inboxUrl} = getServerUrls();
+  const [mail] = await new ApiClient(inboxUrl).get<{html: string}[]>(
+    `/api/email?to.address=${business.manager.member.email}`,
+  );
+  await page.setContent(mail?.html ?? '');
+  await captureWithText(page, 'Your sign-in link', 'accounts-mail');
+  await page.goto(apiUrl + OPEN_PAGE_PATH);
+  await captureWithText(page, 'enter this code', 'accounts-open-page-desktop');
+  await page.goto(`${apiUrl}/auth/open`);
+  await captureScreen(page, 'accounts-open-page-incomplete');
+});
+
+test.describe(() => {
+  test.use({hasTouch: true, isMobile: true});
+
+  test('the link in a phone’s browser', async ({page}) => {
+    await page.goto(getServerUrls().apiUrl + OPEN_PAGE_PATH);
+    await captureWithText(page, 'Open the app on this phone', 'accounts-open-page');
+  });
+});
+
 test('sign-in', async ({page}) => {
-  await page.goto(`${getServerUrls().apiUrl}/auth/open?token=ABCDEFGHJKLM`);
-  await captureScreen(page, 'accounts-open-page');
   await launchApp(page);
   await page.getByRole('textbox', {name: 'E-mail'}).waitFor();
   await captureScreen(page, 'accounts-sign-in');
@@ -40,11 +62,11 @@ test('sign-in', async ({page}) => {
 
 test('onboarding', async ({page}) => {
   const token = await requestLinkOnScreen(page, createEmail());
-  await page.getByText('Check your mail').waitFor();
-  await captureScreen(page, 'accounts-check-mail');
+  await captureWithText(page, 'Check your mail', 'accounts-check-mail');
+  await submitLinkCode(page, 'ABCDEFGHJKLM');
+  await captureWithText(page, 'This code isn’t valid', 'accounts-code-refused');
   await submitLinkCode(page, token);
-  await page.getByText('Welcome').waitFor();
-  await captureScreen(page, 'accounts-welcome');
+  await captureWithText(page, 'Welcome', 'accounts-welcome');
   await tapButton(page, /Join with an invite code/);
   await tapButton(page, 'Join');
   await captureScreen(page, 'accounts-join-invalid');
@@ -59,13 +81,14 @@ test('drivers', async ({page, secondPage, business}) => {
   await launchAppAs(page, business.manager);
   await tapTab(page, 'Setup');
   await tapTab(page, 'Drivers');
-  await page.getByText('No drivers yet').waitFor();
-  await captureScreen(page, 'accounts-drivers-empty');
+  await captureWithText(page, 'No drivers yet', 'accounts-drivers-empty');
   await tapButton(page, 'Add first driver');
   await captureScreen(page, 'accounts-new-invite');
   await tapButton(page, 'Create invite');
-  await page.getByText('Driver invite').waitFor();
-  await captureScreen(page, 'accounts-invite');
+  await captureWithText(page, 'Driver invite', 'accounts-invite');
+  await tapButton(page, 'Revoke');
+  await captureScreen(page, 'accounts-revoke-invite');
+  await tapButton(page, 'Cancel');
   await tapButton(page, 'Close');
 
   await business.addMember('manager', {displayName: 'Priya Nair'});
@@ -80,8 +103,7 @@ test('drivers', async ({page, secondPage, business}) => {
     stops: [{machineId: machine.id, outcome: 'pending'}],
     lines: [],
   });
-  await page.getByText('1 route').waitFor();
-  await captureScreen(page, 'accounts-drivers');
+  await captureWithText(page, '1 route', 'accounts-drivers');
   await tapButton(page, /Maximiliana/);
   await captureScreen(page, 'accounts-member');
   await tapButton(page, 'Deactivate driver');
@@ -92,8 +114,23 @@ test('drivers', async ({page, secondPage, business}) => {
   await launchApp(secondPage);
   const token = await requestLinkToken(getServerUrls(), driver.member.email);
   await openLink(secondPage, `fillrun://auth/open?token=${token}`);
-  await secondPage.getByText('Your access is turned off').waitFor();
-  await captureScreen(secondPage, 'accounts-link-deactivated');
+  await captureWithText(secondPage, 'Your access is turned off', 'accounts-link-deactivated');
+});
+
+test('driver list states', async ({page, business}) => {
+  const response = Promise.withResolvers<void>();
+  await page.route(/\/members\?/, route =>
+    response.promise.then(() => route.fulfill({status: 500})),
+  );
+  await launchAppAs(page, business.manager);
+  await tapTab(page, 'Setup');
+  await tapTab(page, 'Drivers');
+  await captureScreen(page, 'accounts-drivers-loading');
+  response.resolve();
+  await captureWithText(page, 'Couldn’t load this', 'accounts-drivers-failed');
+  await updateDeviceSettings(page, {isAirplaneMode: true});
+  await tapButton(page, 'Retry');
+  await captureWithText(page, 'No connection', 'accounts-drivers-offline');
 });
 
 test('a manager’s settings', async ({page, business}) => {
@@ -111,6 +148,12 @@ test('a manager’s settings', async ({page, business}) => {
     await captureScreen(page, `accounts-${title.toLowerCase().replace(' ', '-')}`);
     await tapButton(page, 'Close');
   }
+  await tapButton(page, /Delete account/);
+  await tapButton(page, 'Delete account');
+  await captureWithText(page, 'needs a manager', 'accounts-last-manager');
+  await tapButton(page, 'Close');
+  await tapButton(page, /Maya Chen/);
+  await captureScreen(page, 'accounts-name');
 });
 
 test('a driver’s settings', async ({page, business}) => {

@@ -1,9 +1,13 @@
 import {getTimestampDaysAgo} from '../../dev/client/visits';
-import {captureScreen} from '../support/captureScreen';
+import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
 
 const LIST_URL = /\/notifications\?/;
+const UNREAD_COUNTS = {
+  unreadCount: 1403,
+  unreadCountByType: {emptySlot: 700, routeSkipped: 3, visitCompleted: 700},
+};
 const NOTIFICATIONS = [
   ['routeSkipped', 'Depot break room', 'Skipped: Site closed'],
   ['visitCompleted', 'Library lobby', 'Visit completed. 96 filled.', '171.50'],
@@ -29,11 +33,15 @@ const NOTIFICATIONS = [
 test('notifications', async ({page, business}) => {
   // Morning alerts need Celery beat and the hour, so the list is answered here.
   await page.route(LIST_URL, route => route.fulfill({json: {results: NOTIFICATIONS, next: null}}));
-  await page.route('**/unread-count', route => route.fulfill({json: {unreadCount: 3}}));
+  await page.route('**/unread-count', route => route.fulfill({json: UNREAD_COUNTS}));
   await launchAppAs(page, business.manager);
-  await tapButton(page, 'Notifications, 3 unread');
-  await page.getByText('Depot break room').waitFor();
-  await captureScreen(page, 'alerts-loaded');
+  await tapButton(page, 'Notifications, 1403 unread');
+  await captureWithText(page, 'Depot break room', 'alerts-loaded');
+  await tapButton(page, 'All types');
+  await captureScreen(page, 'alerts-types');
+  await page.unroute(LIST_URL);
+  await page.getByRole('radio', {name: /Overdue machines/}).click();
+  await captureWithText(page, 'Nothing of this type', 'alerts-type-empty');
 });
 
 test('notification states', async ({page, driver}) => {
@@ -43,13 +51,11 @@ test('notification states', async ({page, driver}) => {
   await tapTab(page, 'Notifications');
   await captureScreen(page, 'alerts-loading');
   response.resolve();
-  await page.getByText('Couldn’t load this').waitFor();
-  await captureScreen(page, 'alerts-failed');
+  await captureWithText(page, 'Couldn’t load this', 'alerts-failed');
   await page.unrouteAll();
   await updateDeviceSettings(page, {isAirplaneMode: true});
   await tapButton(page, 'Retry');
   await captureScreen(page, 'alerts-offline');
   await updateDeviceSettings(page, {isAirplaneMode: false});
-  await page.getByText('No notifications yet').waitFor();
-  await captureScreen(page, 'alerts-empty');
+  await captureWithText(page, 'No notifications yet', 'alerts-empty');
 });

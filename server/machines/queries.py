@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
+from django.db.models import Count, Exists, Expression, OuterRef, Prefetch, Q, QuerySet
 from django.db.models.functions import Lower
 
 from accounts.models import Organization
@@ -32,9 +32,11 @@ def prefetch_active_slots(machines: QuerySet[Machine]) -> QuerySet[Machine]:
     return machines.prefetch_related(Prefetch("slots", active_slots, to_attr="active_slots"))
 
 
-def load_slot_stock(machines: Sequence[Machine]) -> defaultdict[UUID, list[SlotStock]]:
+def load_slot_stock(
+    machines: Sequence[Machine], ordering: Sequence[Expression] = ()
+) -> defaultdict[UUID, list[SlotStock]]:
     """Return the active slots by machine id, in one query."""
-    slots = Slot.objects.filter(machine__in=machines, archived=False)
+    slots = Slot.objects.filter(machine__in=machines, archived=False).order_by(*ordering)
     slots_by_machine_id = defaultdict(list)
     for machine_id, *values in slots.values_list("machine_id", *SlotStock._fields):
         slots_by_machine_id[machine_id].append(SlotStock(*values))

@@ -27,11 +27,15 @@ def find_group_names(token: str | None) -> list[str]:
     if session is None or not hasattr(session.user, "member"):
         return []
     member = session.user.member
-    return [
+    group_names = [
         get_group_name("organization", member.organization_id),
         get_group_name("member", member.id),
         get_group_name("session", session.id),
     ]
+    # The app reconnects after a change of role.
+    if member.is_manager:
+        group_names.append(get_group_name("managers", member.organization_id))
+    return group_names
 
 
 class LiveConsumer(AsyncJsonWebsocketConsumer):  # type: ignore[misc]  # Channels has no types.

@@ -10,7 +10,8 @@ from django.db import transaction
 
 from core.circuit_breaker import call_redis
 
-GroupKind = Literal["organization", "member", "session"]
+# The row_id of "managers" is their organization's id.
+GroupKind = Literal["organization", "managers", "member", "session"]
 
 
 def get_group_name(kind: GroupKind, row_id: UUID) -> str:
@@ -18,13 +19,13 @@ def get_group_name(kind: GroupKind, row_id: UUID) -> str:
 
 
 def send_to_sockets(kind: GroupKind, row_id: UUID, content: dict[str, Any]) -> None:
-    """Send content to the sockets of an organization, member or session after the commit."""
+    """Send content to the group's sockets after the commit."""
     event = {"type": "forward.content", "content": content}
     transaction.on_commit(partial(send_event, get_group_name(kind, row_id), event))
 
 
 def close_sockets(kind: GroupKind, row_id: UUID) -> None:
-    """Close the sockets of an organization, member or session after the commit."""
+    """Close the group's sockets after the commit."""
     event = {"type": "revoke.access"}
     transaction.on_commit(partial(send_event, get_group_name(kind, row_id), event))
 

@@ -11,8 +11,9 @@ from django.utils import timezone
 
 from accounts.models import Member, Organization, Role
 from machines.models import Machine
-from machines.queries import prefetch_active_slots
-from machines.rules import ServiceReason, get_machine_status
+from machines.queries import load_slot_stock
+from machines.rules import MachineStatus, ServiceReason, get_machine_status
+from machines.slot_codes import get_natural_order
 from notifications.models import MorningAlertRun, Notification, NotificationType
 from notifications.push import push_morning_summaries
 from notifications.texts import describe_empty_slots, describe_overdue
@@ -20,7 +21,7 @@ from routes.models import RouteStop
 from sync.versioning import publish_changes
 
 ALERT_TIME = time(6)
-MACHINE_CHUNK_SIZE = 200
+MACHINE_BATCH_SIZE = 100
 INSERT_BATCH_SIZE = 1000
 
 
@@ -62,11 +63,9 @@ def generate_alerts(organization: Organization, today: date) -> Iterator[Notific
     managers = Member.objects.filter(organization=organization, role=Role.MANAGER, active=True)
     manager_ids = set(managers.values_list("id", flat=True))
     driver_ids_by_machine = get_driver_ids_by_machine(organization)
-    machines = Machine.objects.filter(
-        Q(overdue_on__lte=today) | Q(empty_on__lte=today), organization=organization, archived=False
-    )
-    for machine in prefetch_active_slots(machines).iterator(MACHINE_CHUNK_SIZE):
-        for notification_type, text in describe_alerts(machine, organization, today).items():
+    for machine, status in iterate_due_machines(organization, today):
+        text_by_type = describe_alerts(machine, status, organization, today)
+        for notification_type, text in text_by_type.items():
             for recipient_id in manager_ids | driver_ids_by_machine[machine.id]:
                 yield Notification(
                     organization_id=organization.id,
@@ -76,6 +75,24 @@ def generate_alerts(organization: Organization, today: date) -> Iterator[Notific
                     text=text,
                     alert_date=today,
                 )
+
+
+def iterate_due_machines(
+    organization: Organization, today: date
+) -> Iterator[tuple[Machine, MachineStatus]]:
+    """Yield the machine that is most overdue last, which puts it first in the newest-first list."""
+    due_machines = Machine.objects.filter(
+        Q(overdue_on__lte=today) | Q(empty_on__lte=today), organization=organization, archived=False
+    )
+    machines = due_machines.order_by("-overdue_on", "-name").iterator()
+    while batch := list(islice(machines, MACHINE_BATCH_SIZE)):
+        slots_by_machine_id = load_slot_stock(batch, get_natural_order())
+        for machine in batch:
+            slots = slots_by_machine_id[machine.id]
+            status = get_machine_status(
+                machine=machine, slots=slots, organization=organization, today=today
+            )
+            yield machine, status
 
 
 def get_driver_ids_by_machine(organization: Organization) -> defaultdict[UUID, set[UUID]]:
@@ -88,11 +105,9 @@ def get_driver_ids_by_machine(organization: Organization) -> defaultdict[UUID, s
     return driver_ids_by_machine
 
 
-def describe_alerts(machine: Machine, organization: Organization, today: date) -> dict[str, str]:
-    slots = machine.active_slots  # type: ignore[attr-defined]  # Set by prefetch_active_slots.
-    status = get_machine_status(
-        machine=machine, slots=slots, organization=organization, today=today
-    )
+def describe_alerts(
+    machine: Machine, status: MachineStatus, organization: Organization, today: date
+) -> dict[str, str]:
     text_by_type: dict[str, str] = {}
     if ServiceReason.OVERDUE in status.reasons:
         last_visit_at = machine.last_visit_at

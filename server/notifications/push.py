@@ -12,7 +12,7 @@ from accounts.models import DeviceSession, Member
 from notifications.live import send_to_sockets
 from notifications.models import Notification, NotificationType
 from notifications.serializers import PushMessageSerializer
-from notifications.texts import describe_alert_counts, describe_machines_in_need
+from notifications.texts import describe_alert_counts, describe_due_machine_count
 
 MAX_MESSAGE_AGE = timedelta(days=1)
 MAX_VISIT_MESSAGES = 10
@@ -62,7 +62,7 @@ def build_morning_messages(notifications: QuerySet[Notification], today: date) -
     machine_count = counts.pop("machine_count")
     if machine_count == 0:
         return []
-    title = describe_machines_in_need(machine_count)
+    title = describe_due_machine_count(machine_count)
     return [PushMessage(id=f"morning-{today}", title=title, body=describe_alert_counts(**counts))]
 
 

@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from accounts.permissions import get_member
 from core.serializers import MoneyField, format_money
-from notifications.models import Notification
+from notifications.models import Notification, NotificationType
 from visits.models import VisitKind
 
 MAX_MARKED_IDS = 500
@@ -48,6 +48,7 @@ class NotificationSerializer(serializers.ModelSerializer[Notification]):
 
 class NotificationQuerySerializer(serializers.Serializer[None]):
     read = serializers.BooleanField(required=False)
+    type = serializers.ChoiceField(NotificationType.choices, required=False)
 
 
 class NotificationInputSerializer(serializers.Serializer[None]):
@@ -56,6 +57,12 @@ class NotificationInputSerializer(serializers.Serializer[None]):
         max_length=MAX_MARKED_IDS,
         required=False,
         help_text="Omit to mark every notification",
+    )
+    type = serializers.ChoiceField(
+        NotificationType.choices,
+        source="notification_type",
+        required=False,
+        help_text="Mark only this type",
     )
     read = serializers.BooleanField()
 
@@ -70,6 +77,9 @@ class NotificationInputSerializer(serializers.Serializer[None]):
 
 class UnreadCountSerializer(serializers.Serializer[Any]):
     unread_count = serializers.IntegerField()
+    unread_count_by_type = serializers.DictField(
+        child=serializers.IntegerField(), help_text="Omits a type whose count is 0"
+    )
 
 
 class PushMessageSerializer(serializers.Serializer[Any]):

@@ -38,10 +38,18 @@ def queue_visit_push(visit_id: UUID) -> None:
     call_redis(lambda: send_visit_push.delay(visit_id))
 
 
-def mark_notifications(*, member: Member, read: bool, ids: list[UUID] | None = None) -> None:
-    """Set read on the member's notifications with these ids, or on all of them without ids."""
+def mark_notifications(
+    *,
+    member: Member,
+    read: bool,
+    ids: list[UUID] | None = None,
+    notification_type: str | None = None,
+) -> None:
+    """Set read on the member's notifications that match both filters; None matches all."""
     notifications = member.notifications.exclude(read=read)
     if ids is not None:
         notifications = notifications.filter(id__in=ids)
+    if notification_type is not None:
+        notifications = notifications.filter(type=notification_type)
     if notifications.update(read=read):
         send_to_sockets("member", member.id, {"type": "notificationsChanged"})

@@ -34,7 +34,7 @@ def describe_empty_slots(codes: list[str]) -> str:
     return f"{', '.join(listed_codes)} and {last_item} are probably empty."
 
 
-def describe_machines_in_need(machine_count: int) -> str:
+def describe_due_machine_count(machine_count: int) -> str:
     verb = "needs" if machine_count == 1 else "need"
     return f"{format_count(machine_count, 'machine')} {verb} service"
 

@@ -1,3 +1,4 @@
+from django.db.models import Count
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -45,7 +46,11 @@ class NotificationViewSet(ScopedViewSet[Notification]):
 
     @extend_schema(operation_id="getUnreadCount", responses=UnreadCountSerializer)
     def count_unread(self, request: Request) -> Response:
-        return Response({"unread_count": self.get_queryset().filter(read=False).count()})
+        unread = self.get_queryset().filter(read=False)
+        count_by_type = dict(unread.values_list("type").annotate(Count("id")))
+        return Response(
+            {"unread_count": sum(count_by_type.values()), "unread_count_by_type": count_by_type}
+        )
 
     @extend_schema(operation_id="listPushMessages", responses=PushMessagesSerializer)
     def list_push_messages(self, request: Request) -> Response:

@@ -10,7 +10,7 @@ from django.utils import timezone
 from accounts.models import Member
 from core.scoping import get_assigned_machine_ids
 from machines.models import Machine
-from routes.models import EndedAssignment, Route
+from routes.models import EndedAssignment, Route, RouteStop
 
 UPLOAD_GRACE_PERIOD = timedelta(days=30)
 
@@ -39,6 +39,14 @@ def can_upload_for_route(*, member: Member, route_id: UUID) -> bool:
         recent_route_ids = _get_recent_assignments(member).values("route_id")
         routes = routes.filter(Q(driver=member, archived=False) | Q(id__in=recent_route_ids))
     return routes.exists()
+
+
+def get_machine_driver_ids(machine_id: UUID) -> set[UUID]:
+    """Return the ids of the members who have the machine on one of their routes."""
+    stops = RouteStop.objects.filter(
+        machine_id=machine_id, route__archived=False, route__driver__isnull=False
+    )
+    return set(stops.values_list("route__driver_id", flat=True))
 
 
 def _get_recent_assignments(member: Member) -> QuerySet[EndedAssignment]:

@@ -70,7 +70,7 @@ def save_kit(*, member: Member, kit_id: UUID, upload: KitUpload) -> tuple[Kit, b
         kit.status = KitStatus.DONE
     kit.save()
     _replace_stops(kit, outcomes)
-    publish_changes(member.organization_id, Kit.objects.filter(id=kit.id))
+    publish_changes(member.organization_id, Kit.objects.filter(id=kit.id), driver_ids=[member.id])
     return kit, is_created
 
 

@@ -9,7 +9,7 @@ from rest_framework.exceptions import PermissionDenied, ValidationError
 
 from accounts.models import Member
 from core.errors import ConflictError
-from routes.access import can_upload_for_machine
+from routes.access import can_upload_for_machine, get_machine_driver_ids
 from sync.versioning import publish_changes
 from visits.models import Visit, VisitPhoto
 
@@ -41,7 +41,9 @@ def add_photo(
                     f"The visit already has {MAX_PHOTOS_PER_VISIT} photos.", "too_many_photos"
                 )
             photo.file.save(f"{photo_id}.jpg", ContentFile(content))
-            publish_changes(visit.organization_id)
+            publish_changes(
+                visit.organization_id, driver_ids=get_machine_driver_ids(visit.machine_id)
+            )
     return photo, is_created
 
 

@@ -13,7 +13,7 @@ from machines.forecast import refresh_forecast
 from machines.models import Machine
 from machines.slot_codes import get_natural_order
 from notifications.services import notify_visit_recorded
-from routes.access import can_upload_for_machine
+from routes.access import can_upload_for_machine, get_machine_driver_ids
 from sync.versioning import publish_changes
 from visits.history import apply_visit
 from visits.lines import build_lines
@@ -96,5 +96,8 @@ def _create_visit(visit: Visit, line_inputs: list[dict[str, Any]]) -> None:
         machine.save(update_fields=["last_visit_at"])
     refresh_forecast(machine=machine, slots=slots)
     notify_visit_recorded(visit=visit, filled_units=visit.units_filled)
+    driver_ids = get_machine_driver_ids(machine.id)
     update_daily_sales(organization_id=visit.organization_id, deltas=deltas)
-    publish_changes(visit.organization_id, Machine.objects.filter(id=machine.id))
+    publish_changes(
+        visit.organization_id, Machine.objects.filter(id=machine.id), driver_ids=driver_ids
+    )

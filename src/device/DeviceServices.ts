@@ -172,6 +172,8 @@ export interface DeviceServices {
   photoFiles: PhotoFiles;
   pushGateway: PushGateway;
   sharing: Sharing;
+  /** Holds the token of a session that has ended on the phone but not yet on the server. */
+  signedOutTokenStorage: TokenStorage;
   systemLocale: SystemLocale;
   tokenStorage: TokenStorage;
   SafeAreaProvider: ComponentType<{children: ReactNode}>;

@@ -31,17 +31,19 @@ export function RootNavigator(): ReactElement {
   useEffect(() => dispatch(watchSignInLinks()), [dispatch]);
 
   return (
-    <NavigationContainer theme={theme}>
-      {membership ? (
-        <MembershipContext value={membership}>
-          {/* A change of role closes the screens of the previous one. */}
-          <MemberNavigator key={membership.member.role} />
-        </MembershipContext>
-      ) : (
-        <RootStack.Navigator screenOptions={STACK_OPTIONS}>
-          {phase === 'noOrganization' ? onboardingScreens : signInScreens}
-        </RootStack.Navigator>
-      )}
+    <>
+      {/* The container holds the open screens, which a change of role must close. */}
+      <NavigationContainer key={membership?.member.role} theme={theme}>
+        {membership ? (
+          <MembershipContext value={membership}>
+            <MemberNavigator />
+          </MembershipContext>
+        ) : (
+          <RootStack.Navigator screenOptions={STACK_OPTIONS}>
+            {phase === 'noOrganization' ? onboardingScreens : signInScreens}
+          </RootStack.Navigator>
+        )}
+      </NavigationContainer>
       {linkToken !== null && (
         <SignInLinkSheet
           key={linkToken}
@@ -49,6 +51,6 @@ export function RootNavigator(): ReactElement {
           onClose={() => dispatch(linkDismissed())}
         />
       )}
-    </NavigationContainer>
+    </>
   );
 }

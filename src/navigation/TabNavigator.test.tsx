@@ -1,8 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../dev/testing/actions';
 import {createFakeBackend} from '../../dev/testing/createFakeBackend';
 import {buildMember, buildRoute} from '../../dev/testing/records';
 import {renderApp} from '../../dev/testing/renderApp';
+import {pullChanges} from '../sync/pullChanges';
 
 test('a driver starts on Today', async () => {
   await renderApp();
@@ -24,4 +26,16 @@ test.each([
   await screen.findByRole('tab', {name: 'Sales'});
 
   expect(screen.queryAllByRole('tab', {name: 'Today'})).toHaveLength(expected);
+});
+
+test('a manager who becomes a driver is taken from the open screen to Today', async () => {
+  const data = {member: buildMember({role: 'manager'})};
+  const {store} = await renderApp({backend: createFakeBackend(data)});
+  await pressButton('Settings');
+
+  data.member = buildMember({role: 'driver'});
+  await act(() => store.dispatch(pullChanges()));
+
+  expect(await screen.findByRole('tab', {name: 'Today'})).toBeSelected();
+  expect(screen.queryByRole('heading', {name: 'Settings'})).toBeNull();
 });

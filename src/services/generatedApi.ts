@@ -265,6 +265,7 @@ const injectedRtkApi = api
           params: {
             page: queryArg.page,
             read: queryArg.read,
+            type: queryArg["type"],
           },
         }),
         providesTags: ["notifications"],
@@ -760,6 +761,7 @@ export type ListNotificationsApiResponse =
 export type ListNotificationsApiArg = {
   page?: number;
   read?: boolean;
+  type?: "overdue" | "emptySlot" | "routeSkipped" | "visitCompleted";
 };
 export type MarkNotificationsApiResponse = /** status 200  */ UnreadCount;
 export type MarkNotificationsApiArg = {
@@ -1376,10 +1378,16 @@ export type PaginatedNotificationList = {
 };
 export type UnreadCount = {
   unreadCount: number;
+  /** Omits a type whose count is 0 */
+  unreadCountByType: {
+    [key: string]: number;
+  };
 };
 export type PatchedNotificationInputRequest = {
   /** Omit to mark every notification */
   ids?: string[];
+  /** Mark only this type */
+  type?: NotificationType;
   read?: boolean;
 };
 export type PushMessage = {

@@ -1,3 +1,4 @@
+import {retrySessionRevocation} from '../features/accounts/sessionRevocation';
 import type {AppThunk} from '../store';
 import {pullChanges} from './pullChanges';
 import {uploadEntries} from './uploadEntries';
@@ -7,6 +8,10 @@ export function syncNow(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {scheduler}) => {
     // Background fetch can call this while the stored session is still being read.
     await scheduler.restoreQueue.waitUntilIdle();
-    await Promise.all([dispatch(pullChanges()), dispatch(uploadEntries())]);
+    await Promise.all([
+      dispatch(pullChanges()),
+      dispatch(uploadEntries()),
+      dispatch(retrySessionRevocation()),
+    ]);
   };
 }

@@ -26,14 +26,14 @@ def create_invite(*, organization: Organization, role: str) -> Invite:
         invite, is_created = Invite.objects.get_or_create(
             code=generate_code(INVITE_CODE_LENGTH), defaults=fields
         )
-    publish_changes(organization.id)
+    publish_changes(organization.id, driver_ids=[])
     return invite
 
 
 @transaction.atomic
 def revoke_invite(*, invite: Invite) -> None:
     invite.delete()
-    publish_changes(invite.organization_id)
+    publish_changes(invite.organization_id, driver_ids=[])
 
 
 @transaction.atomic
@@ -52,5 +52,5 @@ def redeem_invite(*, user: User, code: str, display_name: str) -> Member:
     invite.used_at = timezone.now()
     invite.used_by = member
     invite.save(update_fields=["used_at", "used_by"])
-    publish_changes(invite.organization_id)
+    publish_changes(invite.organization_id, driver_ids=[])
     return member

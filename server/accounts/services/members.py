@@ -62,7 +62,7 @@ def update_member(*, member: Member, changes: dict[str, Any]) -> Member:
         # A manager's notifications name machines and sales that a driver may not see.
         member.notifications.all().delete()
     if (member.is_manager, member.active) == (was_manager, was_active):
-        publish_changes(member.organization_id)
+        publish_changes(member.organization_id, driver_ids=[member.id])
     else:
         publish_changes(member.organization_id, Member.objects.filter(id=member.id))
     return member

@@ -138,6 +138,21 @@ def test_empty_slot_alert_names_the_slots(organization, manager_client, run_task
     assert list_texts(manager_client) == [expected]
 
 
+def test_most_overdue_machine_is_listed_first(organization, manager_client, time_machine):
+    for day in ["02", "01", "03"]:
+        time_machine.move_to(f"2027-01-{day}T19:00:00Z")
+        upload_count(manager_client, SlotFactory(machine__organization=organization, level=8), 8)
+    time_machine.move_to(SIX_IN_NEW_YORK)
+
+    send_morning_alerts()
+
+    assert list_texts(manager_client) == [
+        "Overdue. Last serviced 10 days ago.",
+        "Overdue. Last serviced 9 days ago.",
+        "Overdue. Last serviced 8 days ago.",
+    ]
+
+
 def test_run_takes_no_query_per_machine(manager, run_task, django_assert_max_num_queries):
     SlotFactory.create_batch(30, machine__organization=manager.organization)
 

@@ -1,12 +1,15 @@
+import uuid
+
 import pytest
 from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
-from core.tests.factories import UserFactory, create_client, get_session_token
+from core.tests.factories import MemberFactory, UserFactory, create_client, get_session_token
 from notifications import consumers
 from notifications.tasks import send_morning_alerts
 from notifications.tests.api import register_push_token, upload_skip
+from visits.tests.uploads import post_photo, upload_visit
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -20,6 +23,21 @@ async def run_in_thread(function, *args):
 
 async def receive_types(socket, count):
     return [(await socket.receive_json_from(TIMEOUT_SECONDS))["type"] for _ in range(count)]
+
+
+def upload_visit_with_photo(client, machine):
+    assert post_photo(client, upload_visit(client, machine)["id"]).status_code == 201
+
+
+def upload_kit(client, machine):
+    route_id = machine.route_stops.get().route_id
+    body = {"routeId": route_id, "date": "2027-01-11", "status": "draft", "stops": [], "lines": []}
+    assert client.put(f"/kits/{uuid.uuid4()}", body).status_code == 201
+
+
+@pytest.fixture
+def other_driver_client(organization):
+    return create_client(MemberFactory(organization=organization).user)
 
 
 @pytest.fixture
@@ -73,6 +91,31 @@ async def test_write_sends_a_sync_hint(open_socket, driver_client, manager_clien
     await run_in_thread(manager_client.post, "/warehouses", {"name": "Depot"})
 
     assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "sync"}
+
+
+async def test_visit_sends_a_sync_hint_to_the_machines_driver(
+    open_socket, machine, driver_client, manager_client
+):
+    socket = await open_socket(driver_client)
+
+    await run_in_thread(upload_skip, manager_client, machine)
+
+    assert await receive_types(socket, 1) == ["sync"]
+
+
+@pytest.mark.parametrize("upload_work", [upload_visit_with_photo, upload_kit])
+async def test_drivers_work_sends_a_sync_hint_to_managers_but_not_to_other_drivers(
+    open_socket, machine, driver_client, manager_client, other_driver_client, upload_work
+):
+    manager_socket = await open_socket(manager_client)
+    other_socket = await open_socket(other_driver_client)
+
+    await run_in_thread(upload_work, driver_client, machine)
+    # Events arrive in order, so a hint would come before the close.
+    await run_in_thread(other_driver_client.post, "/auth/logout")
+
+    assert await receive_types(manager_socket, 1) == ["sync"]
+    assert await other_socket.receive_output(TIMEOUT_SECONDS) == UNAUTHORIZED
 
 
 async def test_push_reaches_only_installations_with_a_push_token(

@@ -36,7 +36,8 @@ export function createNativeDeviceServices(settings: BuildSettings): DeviceServi
     pushGateway: createPushGateway(keyValueStorage),
     sharing,
     systemLocale,
-    tokenStorage: createTokenStorage(keyValueStorage),
+    tokenStorage: createTokenStorage(keyValueStorage, 'session'),
+    signedOutTokenStorage: createTokenStorage(keyValueStorage, 'signedOutSession'),
     SafeAreaProvider,
   };
 }

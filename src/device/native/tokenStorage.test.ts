@@ -18,7 +18,7 @@ jest.mock('react-native-keychain', () => {
 async function installApp(installationId: string) {
   const storage = createKeyValueStorage(new Map(), DEFAULT_SETTINGS);
   await storage.setMany({installationId});
-  return createTokenStorage(storage);
+  return createTokenStorage(storage, 'session');
 }
 
 test('a token is read back by the installation that wrote it', async () => {

@@ -1,23 +1,22 @@
-import {getAuthorizationHeaders, sendAuthorizedRequest} from '../../services/authorizedRequest';
+import {sendAuthorizedRequest} from '../../services/authorizedRequest';
 import {api, type VerifyInputRequest} from '../../services/generatedApi';
-import {sendRequest} from '../../services/httpClient';
 import type {AppThunk} from '../../store';
 import {getMemberKeyPrefix} from '../localEntries/entryKeys';
 import {selectToken} from '../session/sessionSelectors';
 import {membershipChanged, sessionEnded} from '../session/sessionSlice';
 import {startSession} from '../session/sessionThunks';
 import {discardLocalEntries} from '../uploads/uploadThunks';
+import {revokeSession} from './sessionRevocation';
 
 /** Rejects with an ApiError, and then leaves the current session as it is. */
 export function signInWithLink(verifyInputRequest: VerifyInputRequest): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {httpClient}) => {
+  return async (dispatch, getState) => {
     const request = api.endpoints.verifySignInLink.initiate({verifyInputRequest}, {track: false});
     const session = await dispatch(request).unwrap();
     const previousToken = selectToken(getState());
     await dispatch(startSession(session.token));
     if (previousToken !== null) {
-      const headers = getAuthorizationHeaders(previousToken);
-      sendRequest(httpClient, {method: 'POST', url: '/auth/logout', headers});
+      dispatch(revokeSession(previousToken));
     }
   };
 }

@@ -9,6 +9,8 @@ import {showNewMessages, uploadPushToken} from './pushThunks';
 const CLOSE_CODE_UNAUTHORIZED = 4401;
 /** Hints that arrive within this time share one pull. */
 const PULL_DELAY_MS = 1000;
+/** A large fleet's manager gets hints constantly, and each pull refetches the open screens. */
+const MIN_PULL_INTERVAL_MS = 5000;
 
 export type LiveEvent =
   {type: 'ready' | 'sync' | 'notificationsChanged'} | {type: 'push'; message: PushMessage};
@@ -20,14 +22,18 @@ export function openLiveSocket(token: string): AppThunk<Unsubscribe> {
     let socket: Socket;
     let isStopped = false;
     let failureCount = 0;
+    let lastPullTime = 0;
     let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
     let pullTimer: ReturnType<typeof setTimeout> | undefined;
 
     function schedulePull(): void {
+      const isAfterRecentPull = device.clock.getTime() - lastPullTime < MIN_PULL_INTERVAL_MS;
+      const delayMs = isAfterRecentPull ? MIN_PULL_INTERVAL_MS : PULL_DELAY_MS;
       pullTimer ??= setTimeout(() => {
         pullTimer = undefined;
+        lastPullTime = device.clock.getTime();
         dispatch(pullChanges());
-      }, PULL_DELAY_MS);
+      }, delayMs);
     }
 
     function handleEvent(event: LiveEvent): void {

@@ -54,6 +54,17 @@ describe('the socket', () => {
     },
   );
 
+  test('pulls 12 times in a minute of constant hints', async () => {
+    const {backend, socket} = await launchWithSocket();
+    const previousCount = backend.getRequests('GET /sync').length;
+
+    const interval = setInterval(() => socket.emitEvent({type: 'sync'}), 100);
+    await jest.advanceTimersByTimeAsync(60_000);
+    clearInterval(interval);
+
+    expect(backend.getRequests('GET /sync')).toHaveLength(previousCount + 12);
+  });
+
   test('reconnects with a growing delay', async () => {
     const {backend} = await launchWithSocket();
     const delays = [];

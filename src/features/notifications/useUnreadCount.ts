@@ -1,8 +1,11 @@
-import {useGetUnreadCountQuery} from '../../services/generatedApi';
+import {type NotificationType, useGetUnreadCountQuery} from '../../services/generatedApi';
 
-export function useUnreadCount(): number {
-  const {unreadCount} = useGetUnreadCountQuery(undefined, {
-    selectFromResult: ({data}) => ({unreadCount: data?.unreadCount ?? 0}),
+/** Counts every type unless `type` is given. */
+export function useUnreadCount(type?: NotificationType): number {
+  const {unreadCount = 0} = useGetUnreadCountQuery(undefined, {
+    selectFromResult: ({data}) => ({
+      unreadCount: type ? data?.unreadCountByType[type] : data?.unreadCount,
+    }),
   });
   return unreadCount;
 }

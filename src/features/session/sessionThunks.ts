@@ -1,7 +1,7 @@
-import {sendAuthorizedRequest} from '../../services/authorizedRequest';
 import type {AppThunk} from '../../store';
 import {pullChanges} from '../../sync/pullChanges';
 import {syncNow} from '../../sync/syncNow';
+import {revokeSession} from '../accounts/sessionRevocation';
 import {getMemberKeyPrefix} from '../localEntries/entryKeys';
 import {entriesLoaded} from '../localEntries/localEntriesSlice';
 import {deleteOrphanedPhotos} from '../localEntries/photoCleanup';
@@ -47,8 +47,11 @@ export function startSession(token: string): AppThunk<Promise<void>> {
 
 /** Works offline. Drafts and waiting uploads stay on the phone until the same member returns. */
 export function signOut(): AppThunk {
-  return dispatch => {
-    dispatch(sendAuthorizedRequest({method: 'POST', url: '/auth/logout'}));
+  return (dispatch, getState) => {
+    const token = selectToken(getState());
+    if (token !== null) {
+      dispatch(revokeSession(token));
+    }
     dispatch(sessionEnded({isExpired: false}));
   };
 }

@@ -8,7 +8,8 @@ import {RootStack} from '../rootStack';
 
 export type AccountParamList = {
   SignIn: undefined;
-  CheckMail: {email: string};
+  /** `email` is absent for someone who already has a code. */
+  CheckMail: {email?: string};
   Welcome: undefined;
   CreateOrganization: undefined;
   JoinOrganization: undefined;

@@ -42,11 +42,14 @@ export function CheckMailScreen({navigation, route}: ScreenProps<'CheckMail'>): 
   return (
     <BrandScreen
       title="Check your mail"
-      message={`Open the link that we sent to ${email}, or type its code. It works for 15 minutes.`}
+      message={`Open the link that we sent to ${email ?? 'you'}, or type its code. It works for 15 minutes.`}
       links={
         <>
-          <TextButton label="Change e-mail" onPress={navigation.goBack} />
-          <ResendButton email={email} />
+          <TextButton
+            label={email ? 'Change e-mail' : 'Ask for a new link'}
+            onPress={navigation.goBack}
+          />
+          {email ? <ResendButton email={email} /> : null}
         </>
       }>
       <FormTextField

@@ -73,6 +73,26 @@ test('the typed code signs in', async () => {
   expect(await screen.findByRole('tab', {name: 'Today'})).toBeSelected();
 });
 
+test('a code can be typed without asking for another mail', async () => {
+  await renderSignedOutApp();
+  await pressButtons('I have a sign-in code');
+  await fireEvent.changeText(await screen.findByLabelText('Code'), LINK_TOKEN);
+
+  await pressButtons('Sign in');
+
+  expect(await screen.findByRole('tab', {name: 'Today'})).toBeSelected();
+});
+
+test('an invite code in the sign-in code field is explained', async () => {
+  await renderSignedOutApp();
+
+  await submitCode('K7M2QX');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /An invite code comes after signing in/,
+  );
+});
+
 test.each([
   ['link_expired', /This code has expired/],
   ['link_used', /This code has already been used/],

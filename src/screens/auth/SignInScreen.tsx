@@ -8,6 +8,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {FormTextField} from '../../components/FormTextField';
 import {Notice} from '../../components/Notice';
+import {TextButton} from '../../components/TextButton';
 import {emailSchema} from '../../domain/accountSchemas';
 import {EMAIL_ERROR_MESSAGES} from '../../features/accounts/accountErrors';
 import {selectIsSessionExpired} from '../../features/session/sessionSelectors';
@@ -62,6 +63,10 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
       <AppText variant="secondary" color="textMuted" align="center">
         New here? The same link gets you started.
       </AppText>
+      <TextButton
+        label="I have a sign-in code"
+        onPress={() => navigation.navigate('CheckMail', {})}
+      />
     </BrandScreen>
   );
 }

@@ -1,6 +1,7 @@
 import {act, render, screen} from '@testing-library/react-native';
 
 import {TOKEN_KEY} from '../../../dev/standIns/storage';
+import {pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createTestPhone} from '../../../dev/testing/createTestPhone';
 import {createJsonResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
@@ -40,8 +41,12 @@ const VISIT: Notification = {
 function createManagerBackend() {
   const backend = createFakeBackend({member: buildMember({role: 'manager'})});
   backend.setRoute('GET /notifications', () => createPageResponse([SKIP, VISIT]));
-  backend.setRoute('GET /notifications/unread-count', () => createJsonResponse({unreadCount: 2}));
-  backend.setRoute('PATCH /notifications', () => createJsonResponse({unreadCount: 0}));
+  backend.setRoute('GET /notifications/unread-count', () =>
+    createJsonResponse({unreadCount: 2, unreadCountByType: {routeSkipped: 1, visitCompleted: 1}}),
+  );
+  backend.setRoute('PATCH /notifications', () =>
+    createJsonResponse({unreadCount: 0, unreadCountByType: {}}),
+  );
   backend.setRoute('PATCH /me', () => createJsonResponse(buildMember({role: 'manager'})));
   backend.setRoute('GET /visits/:id', ({id}) => createJsonResponse(buildVisit({id})));
   return backend;
@@ -52,6 +57,12 @@ async function renderNotifications() {
   await pressButtons('Notifications, 2 unread');
   await screen.findByText(SKIP.text);
   return phone;
+}
+
+async function showSkippedStops() {
+  await pressButtons('All types');
+  await pressControl('radio', /Skipped stops.*1 unread/);
+  await act(waitUntilIdle);
 }
 
 test('notifications are grouped by the organization’s days', async () => {
@@ -80,6 +91,30 @@ test.each([
   await act(waitUntilIdle);
 
   expect(backend.getRequests('PATCH /notifications').map(({body}) => body)).toEqual([expected]);
+});
+
+test('the list is filtered by type', async () => {
+  const {backend} = await renderNotifications();
+
+  await showSkippedStops();
+
+  expect(backend.getRequests('GET /notifications').at(-1)?.params).toEqual({
+    type: 'routeSkipped',
+    page: 1,
+  });
+});
+
+test('Mark all as read marks only the chosen type', async () => {
+  const {backend} = await renderNotifications();
+  await showSkippedStops();
+
+  await pressButtons('Mark all as read');
+  await act(waitUntilIdle);
+
+  expect(backend.getRequests('PATCH /notifications')[0]?.body).toEqual({
+    type: 'routeSkipped',
+    read: true,
+  });
 });
 
 test.each([

@@ -15,6 +15,7 @@ import {useToday} from '../../hooks/useToday';
 import {getErrorMessage} from '../../services/errorMessages';
 import {
   api,
+  type NotificationType,
   type PatchedNotificationInputRequest,
   useMarkNotificationsMutation,
 } from '../../services/generatedApi';
@@ -22,16 +23,21 @@ import {spacing} from '../../theme/metrics';
 import {formatInteger} from '../../utils/formatNumbers';
 import {NoNotifications} from './components/NoNotifications';
 import {NotificationCard} from './components/NotificationCard';
+import {TypeFilter} from './components/TypeFilter';
 import {buildNotificationRows, type NotificationRow} from './notificationRows';
 
 export function NotificationsScreen(): ReactElement {
   const {timeZone} = useMembership().organization;
   const today = useToday();
   const showToast = useToast();
-  const unreadCount = useUnreadCount();
   const [markNotifications] = useMarkNotificationsMutation();
   const [isUnreadOnly, setIsUnreadOnly] = useState(false);
-  const query = usePagedQuery(api.endpoints.listNotifications, isUnreadOnly ? {read: false} : {});
+  const [type, setType] = useState<NotificationType>();
+  const unreadCount = useUnreadCount(type);
+  const query = usePagedQuery(api.endpoints.listNotifications, {
+    type,
+    read: isUnreadOnly ? false : undefined,
+  });
   const rows = useMemo(
     () => buildNotificationRows(query.items, timeZone, today),
     [query.items, timeZone, today],
@@ -71,29 +77,36 @@ export function NotificationsScreen(): ReactElement {
           label="Mark all as read"
           variant="header"
           isDisabled={unreadCount === 0}
-          onPress={() => setRead({read: true})}
+          onPress={() => setRead({type, read: true})}
         />
       }>
-      <Row role="radiogroup" aria-label="Filter" style={styles.filters}>
-        <Chip
-          role="radio"
-          label="All"
-          isSelected={!isUnreadOnly}
-          onPress={() => setIsUnreadOnly(false)}
-        />
-        <Chip
-          role="radio"
-          label={unreadCount > 0 ? `Unread ${formatInteger(unreadCount)}` : 'Unread'}
-          isSelected={isUnreadOnly}
-          onPress={() => setIsUnreadOnly(true)}
-        />
+      <Row isWrapping style={styles.filters}>
+        <Row role="radiogroup" aria-label="Filter">
+          <Chip
+            role="radio"
+            label="All"
+            isSelected={!isUnreadOnly}
+            onPress={() => setIsUnreadOnly(false)}
+          />
+          <Chip
+            role="radio"
+            label={unreadCount > 0 ? `Unread ${formatInteger(unreadCount)}` : 'Unread'}
+            isSelected={isUnreadOnly}
+            onPress={() => setIsUnreadOnly(true)}
+          />
+        </Row>
+        <TypeFilter value={type} onChange={setType} />
       </Row>
       <PagedList
+        // Another filter starts at the top.
+        key={`${type}-${isUnreadOnly}`}
         query={{...query, items: rows}}
         getKey={row => row.key}
         getItemType={row => ('heading' in row ? 'heading' : 'notification')}
         renderItem={renderRow}
-        emptyState={<NoNotifications isUnreadOnly={isUnreadOnly} />}
+        emptyState={
+          <NoNotifications isUnreadOnly={isUnreadOnly} hasTypeFilter={type !== undefined} />
+        }
       />
     </Screen>
   );

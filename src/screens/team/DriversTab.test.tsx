@@ -69,6 +69,15 @@ test('a driver can be made a manager', async () => {
   ]);
 });
 
+test('saving sends no field that was left untouched', async () => {
+  const {backend} = await renderDriversTab([DRIVER]);
+
+  await pressButtons(/Diego Alvarez/, 'Save');
+
+  await screen.findByText('Diego Alvarez saved');
+  expect(backend.getRequests('PATCH /members/:id')[0]?.body).toEqual({});
+});
+
 test('deactivating warns of an unfinished route first', async () => {
   const {backend} = await renderDriversTab([{...DRIVER, hasUnfinishedRoute: true}]);
   await pressButtons(/Diego Alvarez/, 'Deactivate driver');

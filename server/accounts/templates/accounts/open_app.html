@@ -15,6 +15,13 @@ h1 { margin: 0; font-size: 24px; font-weight: 800; }
 p { margin: 0; color: var(--text-muted); }
 a { padding: 16px; border-radius: 16px; background: var(--primary); color: #ffffff; font-weight: 700; text-decoration: none; }
 code { padding: 16px 8px; border-radius: 12px; background: var(--tint); font: 700 22px ui-monospace, monospace; user-select: all; }
+.desktop-only { display: none; }
+/* A computer has no app to open, so the code comes first. */
+@media (hover: hover) and (pointer: fine) {
+.phone-only { display: none; }
+.desktop-only { display: revert; }
+a { order: 1; padding: 12px; background: none; color: var(--text-muted); font-weight: 500; text-decoration: underline; }
+}
 </style>
 </head>
 <body>
@@ -35,9 +42,10 @@ Fillrun
 <main>
 {% if app_url %}
 <h1>Finish signing in</h1>
-<p>Open the app on this phone and you are in.</p>
-<a href="{{ app_url }}">Open Fillrun</a>
-<p>On another device? Type this code in the app:</p>
+<p class="phone-only">Open the app on this phone and you are in.</p>
+<a href="{{ app_url }}">Open Fillrun<span class="desktop-only"> on this device</span></a>
+<p class="phone-only">On another device? Type this code in the app:</p>
+<p class="desktop-only">Go back to the Fillrun app and enter this code:</p>
 <code>{{ code }}</code>
 {% else %}
 <h1>This link is incomplete</h1>

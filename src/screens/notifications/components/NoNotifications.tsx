@@ -3,8 +3,23 @@ import type {ReactElement} from 'react';
 import {EmptyState} from '../../../components/EmptyState';
 import {useMembership} from '../../../hooks/useMembership';
 
-export function NoNotifications({isUnreadOnly}: {isUnreadOnly: boolean}): ReactElement {
+interface NoNotificationsProps {
+  isUnreadOnly: boolean;
+  hasTypeFilter: boolean;
+}
+
+export function NoNotifications({isUnreadOnly, hasTypeFilter}: NoNotificationsProps): ReactElement {
   const {isManager} = useMembership();
+  if (hasTypeFilter) {
+    return (
+      <EmptyState
+        icon="funnel-outline"
+        tone="neutral"
+        title={isUnreadOnly ? 'Nothing unread of this type' : 'Nothing of this type'}
+        message="Choose All types to see the rest."
+      />
+    );
+  }
   if (isUnreadOnly) {
     return (
       <EmptyState

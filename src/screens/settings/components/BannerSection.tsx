@@ -5,6 +5,11 @@ import {AppText} from '../../../components/AppText';
 import {ListGroup} from '../../../components/ListGroup';
 import {Section} from '../../../components/Section';
 import {SwitchRow} from '../../../components/SwitchRow';
+import {
+  listReceivedTypes,
+  MORNING_ALERT_TYPES,
+  NOTIFICATION_TYPE_LABELS,
+} from '../../../domain/notificationTypes';
 import {selectPushToken} from '../../../features/notifications/pushSlice';
 import {useMembership} from '../../../hooks/useMembership';
 import {useAppSelector} from '../../../hooks/useStore';
@@ -14,13 +19,7 @@ import type {NotificationType} from '../../../services/generatedApi';
 import {useSaveSettings} from '../useSaveSettings';
 import {PermissionNotice} from './PermissionNotice';
 
-interface BannerSwitchProps {
-  type: NotificationType;
-  title: string;
-  subtitle: string;
-}
-
-function BannerSwitch({type, ...textProps}: BannerSwitchProps): ReactElement {
+function BannerSwitch({type}: {type: NotificationType}): ReactElement {
   const {member} = useMembership();
   const {saveProfile} = useSaveSettings();
   const showToast = useToast();
@@ -37,7 +36,8 @@ function BannerSwitch({type, ...textProps}: BannerSwitchProps): ReactElement {
 
   return (
     <SwitchRow
-      {...textProps}
+      title={NOTIFICATION_TYPE_LABELS[type]}
+      subtitle={MORNING_ALERT_TYPES.includes(type) ? 'Daily at 6:00' : 'As they happen'}
       leading={<NotificationIcon type={type} />}
       value={isEnabled}
       onChange={handleChange}
@@ -52,14 +52,9 @@ export function BannerSection(): ReactElement {
     <Section title="Notify me about">
       {isDenied && <PermissionNotice />}
       <ListGroup>
-        <BannerSwitch type="overdue" title="Overdue machines" subtitle="Daily at 6:00" />
-        <BannerSwitch type="emptySlot" title="Empty slots" subtitle="Daily at 6:00" />
-        {isManager && (
-          <BannerSwitch type="routeSkipped" title="Skipped stops" subtitle="As they happen" />
-        )}
-        {isManager && (
-          <BannerSwitch type="visitCompleted" title="Completed visits" subtitle="As they happen" />
-        )}
+        {listReceivedTypes(isManager).map(type => (
+          <BannerSwitch key={type} type={type} />
+        ))}
       </ListGroup>
       <AppText variant="secondary" color="textMuted">
         What you turn off still appears in Notifications, without a banner.

@@ -38,9 +38,10 @@ export function MemberSheet({member, onClose}: MemberSheetProps): ReactElement {
   async function saveMember(changes: PatchedMemberInputRequest, outcome: string): Promise<void> {
     const savedMember = await updateMember({
       id: member.uid,
-      // An untouched role is left out, so it cannot undo another manager's change.
+      // An untouched field is left out, so it cannot undo someone else's change.
       patchedMemberInputRequest: {
         ...changes,
+        displayName: changes.displayName === displayName ? undefined : changes.displayName,
         role: changes.role === role ? undefined : changes.role,
       },
     }).unwrap();
