@@ -22,6 +22,10 @@ class MachineSummary:
     status: MachineStatus
 
 
+def lock_machine(machine_id: UUID) -> Machine:
+    return Machine.objects.select_for_update(no_key=True).get(id=machine_id)
+
+
 def lock_machines(machine_ids: Iterable[UUID]) -> list[Machine]:
     machines = Machine.objects.filter(id__in=machine_ids).order_by("id")
     return list(machines.select_for_update(no_key=True))

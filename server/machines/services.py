@@ -11,6 +11,7 @@ from catalog.models import Product, Warehouse
 from core.client_ids import is_repeated_create
 from machines.forecast import refresh_forecast
 from machines.models import MAX_SLOT_COUNT, CapacityChange, Machine, Slot
+from machines.queries import lock_machine
 from machines.slot_codes import normalize_slot_code
 from machines.slot_edits import EDITABLE_SLOT_FIELDS, SlotFields, build_slot, edit_slot
 from sync.versioning import publish_changes
@@ -74,10 +75,6 @@ def update_slot(*, slot: Slot, fields: SlotFields, archived: bool | None = None)
         capacity_change.save()
     publish_machine(machine)
     return slot
-
-
-def lock_machine(machine_id: UUID) -> Machine:
-    return Machine.objects.select_for_update(no_key=True, of=("self",)).get(id=machine_id)
 
 
 def publish_machine(machine: Machine) -> None:
