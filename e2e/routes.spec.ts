@@ -7,6 +7,8 @@ import {launchAppAs, tapButton, tapTab} from './support/phone';
 import {startRoute} from './support/routes';
 import {skipStop} from './support/stop';
 
+const DRAG_ACTIVATION_TIMEOUT_MS = 3000;
+
 async function getCenter(locator: Locator): Promise<{x: number; y: number}> {
   const {x, y, width, height} = await locator.evaluate(element => element.getBoundingClientRect());
   return {x: x + width / 2, y: y + height / 2};
@@ -18,10 +20,16 @@ async function dragFirstStop(page: Page, targetIndex: number): Promise<void> {
   const start = await getCenter(handles.first());
   const target = await getCenter(handles.nth(targetIndex));
 
-  await page.mouse.down();
-  // The row grows once the drag is active, and the target row moves up once it is passed.
-  await expect.poll(async () => (await getCenter(handles.first())).x).toBeGreaterThan(start.x);
+  // The list ignores a press until it has measured its rows. A row grows once its drag is active.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await getCenter(handles.first())).x, {timeout: DRAG_ACTIVATION_TIMEOUT_MS})
+      .toBeGreaterThan(start.x);
+  }).toPass();
   await page.mouse.move(target.x, target.y, {steps: 20});
+  // The target row moves up once it has been passed.
   await expect
     .poll(async () => (await getCenter(handles.nth(targetIndex))).y)
     .toBeLessThan(target.y);

@@ -69,6 +69,7 @@ class RouteSummarySerializer(RouteSerializer):
 
     @extend_schema_field(RouteProgressSerializer(allow_null=True))
     def get_progress(self, route: Any) -> dict[str, Any] | None:
+        """route is untyped, because prefetch_route_summaries adds its current_kits."""
         return RouteProgressSerializer(route.current_kits[0]).data if route.current_kits else None
 
 

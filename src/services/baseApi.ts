@@ -11,6 +11,7 @@ interface ApiRequest {
   params?: Record<string, unknown>;
 }
 
+// RTK Query types `dispatch` without this store's state and dependencies, hence the cast.
 const sendQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (
   {body, ...request},
   {dispatch, signal},

@@ -45,7 +45,7 @@ export function createSyncMiddleware({device, snapshotStorage}: StoreDependencie
     effect: () => device.tokenStorage.clearToken(),
   });
 
-  return listeners.middleware as Middleware;
+  return listeners.middleware;
 }
 
 /** The device's report is only a hint, so a request checks it in either direction. */

@@ -17,9 +17,11 @@ const SIGNED_OUT: SessionState = {
   isExpired: false,
 };
 
+const initialState: SessionState = {...SIGNED_OUT, storageStatus: 'reading'};
+
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: {...SIGNED_OUT, storageStatus: 'reading'} as SessionState,
+  initialState,
   reducers: {
     storageStatusChanged(state, {payload}: PayloadAction<SessionState['storageStatus']>) {
       state.storageStatus = payload;
