@@ -1,10 +1,10 @@
 """Corrects a mistyped price in the price history and on every line that was priced from it."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
-from itertools import groupby
+from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
@@ -37,7 +37,7 @@ class PriceCorrectionPreview:
 
 @dataclass(frozen=True)
 class PricePeriod:
-    """Consecutive records with one price. An edit of the cost alone repeats the price."""
+    """Consecutive records entered with one price. An edit of the cost alone repeats it."""
 
     records: list[PriceRecord]
     is_current: bool
@@ -100,12 +100,31 @@ def correct_price(*, member: Member, visit: Visit, slot_id: UUID, price: Decimal
 
 
 def _get_price_period(record: PriceRecord) -> PricePeriod:
-    history = PriceRecord.objects.filter(
-        product_id=record.product_id, machine=record.machine
-    ).order_by("effective_at", "id")
-    groups = [list(group) for _, group in groupby(history, key=lambda entry: entry.price)]
+    history = PriceRecord.objects.filter(product_id=record.product_id, machine=record.machine)
+    entries = list(history.order_by("effective_at", "id"))
+    corrections = list(Correction.objects.filter(price_record__in=history))
+    groups = [entries[:1]]
+    for previous_entry, entry in pairwise(entries):
+        # Today's values would merge a period with a neighbor whose price it was corrected to, and
+        # a second correction would then reprice the neighbor's sales.
+        entered_price = _get_price_as_of(entry, entry.effective_at, corrections)
+        if entered_price != _get_price_as_of(previous_entry, entry.effective_at, corrections):
+            groups.append([])
+        groups[-1].append(entry)
     records = next(group for group in groups if record in group)
     return PricePeriod(records=records, is_current=records is groups[-1])
+
+
+def _get_price_as_of(
+    record: PriceRecord, timestamp: datetime, corrections: list[Correction]
+) -> Decimal | None:
+    """Return the price that record held at timestamp. corrections is sorted oldest first."""
+    replaced_prices: Iterator[Decimal | None] = (
+        correction.original_price
+        for correction in corrections
+        if correction.price_record_id == record.id and correction.created_at > timestamp
+    )
+    return next(replaced_prices, record.price)
 
 
 def _reprice_lines(lines: QuerySet[VisitLine], price: Decimal) -> list[DailyDelta]:

@@ -71,6 +71,31 @@ def test_correction_spans_a_cost_edit_that_repeated_the_price(
     assert list_daily_sales()[-1] == ("2024-03-08", "Cola", 1, "2.50")
 
 
+def test_second_correction_leaves_an_earlier_period_with_the_same_price(
+    correct_price, mistyped_visit
+):
+    correct_price(mistyped_visit, "2.00")
+
+    correct_price(mistyped_visit, "2.50")
+
+    assert list_daily_sales() == [
+        ("2024-03-04", "Cola", 5, "10.00"),
+        ("2024-03-06", "Cola", 4, "10.00"),
+    ]
+
+
+def test_second_correction_spans_a_cost_edit_made_after_the_first(
+    correct_price, manager_client, mistyped_visit, cola
+):
+    correct_price(mistyped_visit, "2.05")
+    manager_client.patch(f"/products/{cola.id}", {"cost": "0.90"})
+
+    correct_price(mistyped_visit, "2.50")
+
+    cola.refresh_from_db()
+    assert cola.price == Decimal("2.50")
+
+
 def test_correction_leaves_an_equal_price_of_another_machine(
     correct_price, set_price, manager_client, mistyped_visit, other_slot
 ):
