@@ -78,7 +78,11 @@ test('without sales', async ({page, business}) => {
   await captureWithText(page, 'No connection', 'sales-offline');
   await updateDeviceSettings(page, {isAirplaneMode: false});
   await page.reload();
-  await captureWithText(page, 'Sales appear after', 'sales-no-visits');
+  await captureWithText(page, 'Sales appear after', 'sales-first-run');
+  const product = await business.addProduct();
+  const machine = await business.addMachine({slots: [{productId: product.id}]});
+  await business.addRoute(await business.addMember('driver'), [machine]);
+  await captureWithText(page, 'works out what sold', 'sales-no-visits');
 });
 
 test('with sales', async ({page, business}) => {
@@ -103,6 +107,26 @@ test('with sales', async ({page, business}) => {
   await page.getByRole('checkbox').nth(9).click();
   await page.getByRole('checkbox').nth(18).click();
   await captureScreen(page, 'sales-calendar');
+});
+
+test('one machine by week, then without signal', async ({page, business}) => {
+  await recordFiveWeeks(business);
+  await launchAppAs(page, business.manager);
+  await tapButton(page, 'All machines');
+  await page.getByRole('radio', {name: /International/}).waitFor();
+  await captureScreen(page, 'sales-machine-filter');
+  await page.getByRole('radio', {name: /International/}).click();
+  await tapTab(page, 'Custom');
+  await tapButton(page, '90 days');
+  await captureWithText(page, 'Weekly revenue', 'sales-weekly');
+  await page.route(/\/sales\?/, route => route.fulfill({status: 500}));
+  await business.addProduct();
+  await captureWithText(page, 'may be out of date', 'sales-refresh-failed');
+  await updateDeviceSettings(page, {isAirplaneMode: true});
+  await tapButton(page, 'Export as CSV');
+  await captureWithText(page, 'Couldn’t export', 'sales-export-failed');
+  await tapButton(page, 'See all products');
+  await captureWithText(page, 'No connection', 'sales-all-products-offline');
 });
 
 for (const currency of ['USD', 'JPY']) {

@@ -14,7 +14,7 @@ interface BarChartProps {
   title: string;
   values: readonly number[];
   labels: readonly string[];
-  formatTick: (value: number) => string;
+  formatTick: (value: number, axisMax: number) => string;
   selectedIndex: number;
   /** The selected bar as a screen reader announces it. */
   selectedText: string;
@@ -53,7 +53,7 @@ export function BarChart({
       <View aria-hidden style={styles.ticks}>
         {[axisMax, axisMax / 2, 0].map(tick => (
           <AppText key={tick} variant="caption" color="textMuted" allowFontScaling={false}>
-            {formatTick(tick)}
+            {formatTick(tick, axisMax)}
           </AppText>
         ))}
       </View>

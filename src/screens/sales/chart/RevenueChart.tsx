@@ -88,7 +88,7 @@ export function RevenueChart({days, onZoom}: RevenueChartProps): ReactElement | 
         title={TITLE_BY_UNIT[unit]}
         values={values}
         labels={labels}
-        formatTick={value => formatAxisMoney(value, currency)}
+        formatTick={(value, axisMax) => formatAxisMoney(value, axisMax, currency)}
         selectedIndex={selectedIndex}
         selectedText={`${period}: ${revenue}, ${unitsSold}`}
         onSelect={selectBar}

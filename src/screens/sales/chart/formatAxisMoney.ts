@@ -7,11 +7,15 @@ const ABBREVIATIONS = [
   {minValue: 5e3, divisor: 1e3, suffix: 'K'},
 ];
 
-/** Formats a round whole amount as "$1,000", "$25K" or "¥1.5M". Hermes has no compact notation. */
-export function formatAxisMoney(value: number, currency: string): string {
-  const abbreviation = ABBREVIATIONS.find(({minValue}) => value >= minValue);
-  const digits = abbreviation
-    ? `${value / abbreviation.divisor}${abbreviation.suffix}`
-    : formatInteger(value);
+/**
+ * Formats a tick as "$1,000", "$25K" or "¥1.5M", in the unit that suits `axisMax`. Hermes has no
+ * compact notation.
+ */
+export function formatAxisMoney(value: number, axisMax: number, currency: string): string {
+  const abbreviation = ABBREVIATIONS.find(({minValue}) => axisMax >= minValue);
+  const digits =
+    abbreviation && value > 0
+      ? `${value / abbreviation.divisor}${abbreviation.suffix}`
+      : formatInteger(value);
   return formatMoney('0', currency).replace(/0(\.0+)?/, digits);
 }

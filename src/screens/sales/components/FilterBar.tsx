@@ -1,4 +1,5 @@
 import {type ReactElement, useState} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {Chip} from '../../../components/Chip';
 import {MachinePickerSheet} from '../../../components/machines/MachinePickerSheet';
@@ -22,8 +23,8 @@ export function FilterBar({selection, onChange}: FilterBarProps): ReactElement {
   }
 
   return (
-    <Row>
-      <Row isFlexible>
+    <Row style={styles.bar}>
+      <Row isFlexible isWrapping>
         <Chip
           label={route?.name ?? 'All routes'}
           isSelected={route !== undefined}
@@ -61,3 +62,7 @@ export function FilterBar({selection, onChange}: FilterBarProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {alignItems: 'flex-start'},
+});
