@@ -74,3 +74,13 @@ test('a corrected price applies to every sale that had it', async ({page}) => {
   await returnToSales(page);
   await expectFigure(page, 'Revenue: $22.50');
 });
+
+test('cash that the driver did not enter can be added', async ({page}) => {
+  await tapButton(page, 'Add cash collected');
+  await page.getByRole('textbox', {name: 'Amount in USD'}).fill('9,75');
+  await tapButton(page, 'Save amount');
+
+  await expectCorrection(page, 'Amount none → $9.75');
+  await returnToSales(page);
+  await expectFigure(page, 'Cash collected: $9.75');
+});

@@ -1761,6 +1761,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /visits/{id}/cash-correction:
+    post:
+      operationId: correctVisitCash
+      description: A viewset over the rows of `model` that the caller may see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CashCorrectionInputRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        4XX:
+          description: The request was refused
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /visits/{id}/corrections:
     post:
       operationId: correctVisitLine
@@ -2068,6 +2102,17 @@ components:
           type: boolean
           default: false
           description: Without it, a file with a refused row is not applied
+    CashCorrectionInputRequest:
+      type: object
+      properties:
+        cashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+          description: Null if no cash was collected
+      required:
+      - cashCollected
     ColumnAssignment:
       type: object
       properties:
@@ -2164,13 +2209,25 @@ components:
           format: decimal
           pattern: ^-?\d+(\.\d{1,3})?$
           nullable: true
+        originalCashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
+        cashCollected:
+          type: string
+          format: decimal
+          pattern: ^-?\d+(\.\d{1,3})?$
+          nullable: true
       required:
+      - cashCollected
       - correctedByName
       - counted
       - createdAt
       - filled
       - id
       - kind
+      - originalCashCollected
       - originalCounted
       - originalFilled
       - originalPrice
@@ -2185,6 +2242,7 @@ components:
       - line
       - void
       - price
+      - cash
       type: string
     DailySales:
       type: object

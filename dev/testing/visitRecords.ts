@@ -69,6 +69,8 @@ export function buildCorrection(fields: Partial<Correction> = {}): Correction {
     productName: null,
     originalPrice: null,
     price: null,
+    originalCashCollected: null,
+    cashCollected: null,
     ...fields,
   };
 }

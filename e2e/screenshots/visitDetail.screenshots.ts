@@ -62,6 +62,13 @@ test('a manager’s corrections', async ({page, business, driver}) => {
   await tapButton(page, 'Correct price');
   await tapButton(page, 'Save correction');
   await captureWithText(page, 'Slot A2', 'visit-corrected');
+  await tapButton(page, 'Correct the cash');
+  await page.getByRole('textbox', {name: 'Amount in USD'}).fill('18.25');
+  await captureScreen(page, 'visit-correct-cash');
+  await tapButton(page, 'Save amount');
+  await page.getByText('$1,218.25 → $18.25').waitFor();
+  await page.getByText('Void this visit').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'visit-manager-actions');
   await tapButton(page, 'Void this visit');
   await captureScreen(page, 'visit-void');
   await tapButton(page, 'Void visit');

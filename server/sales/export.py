@@ -40,6 +40,8 @@ LINE_COLUMNS = [
 HEADER = [*VISIT_COLUMNS, *LINE_COLUMNS, "Cash collected", "Currency", "Visit ID"]
 
 Cells = list[object]
+# A row of values_list(named=True). Django creates its class at run time.
+NamedRow = Any
 
 
 def generate_csv_chunks(sales_filter: SalesFilter) -> Iterator[str]:
@@ -54,7 +56,7 @@ def generate_csv_chunks(sales_filter: SalesFilter) -> Iterator[str]:
         )
 
 
-def _generate_visit_batches(sales_filter: SalesFilter) -> Iterator[list[Any]]:
+def _generate_visit_batches(sales_filter: SalesFilter) -> Iterator[list[NamedRow]]:
     sort_key = ["local_date", "completed_at", "id"]
     visits = (
         sales_filter.select_visits()
@@ -93,7 +95,7 @@ def _load_line_cells(sales_filter: SalesFilter, visit_ids: list[UUID]) -> dict[U
     return cells_by_visit_id
 
 
-def _build_line_cells(line: Any) -> Cells:
+def _build_line_cells(line: NamedRow) -> Cells:
     has_cost = line.unit_cost is not None
     return [
         _escape_formula(line.code),
@@ -114,7 +116,7 @@ def _build_line_cells(line: Any) -> Cells:
 
 
 def _generate_visit_rows(
-    sales_filter: SalesFilter, visit: Any, line_cells: list[Cells]
+    sales_filter: SalesFilter, visit: NamedRow, line_cells: list[Cells]
 ) -> Iterator[Cells]:
     """Yield the visit's rows. Only the first has its cash, so that the column can be summed."""
     organization = sales_filter.member.organization

@@ -16,6 +16,7 @@ from visits.models import FIGURE_FIELDS, Visit, VisitKind
 TOP_ROW_COUNT = 5
 MAIN_FIGURE_FIELDS = ["revenue", "units_sold"]
 
+# A row of values(), whose keys and value types depend on the query.
 Row = dict[str, Any]
 
 

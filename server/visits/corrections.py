@@ -1,5 +1,6 @@
 """A manager's corrections of a stored visit. request_hash is kept, so a repeat undoes nothing."""
 
+from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
@@ -12,7 +13,7 @@ from sync.versioning import publish_changes
 from visits.history import apply_visit
 from visits.lines import validate_quantities
 from visits.models import Correction, CorrectionKind, Visit, VisitKind, VisitLine
-from visits.queries import get_correctable_line
+from visits.queries import check_not_voided, get_correctable_line
 from visits.services import lock_machine
 from visits.totals import update_daily_sales
 
@@ -49,6 +50,25 @@ def correct_line(
         removed=line.removed,
     )
     _reapply_visit(visit, [line])
+
+
+@transaction.atomic
+def correct_cash(*, member: Member, visit: Visit, cash_collected: Decimal | None) -> None:
+    _lock_visit(visit)
+    check_not_voided(visit)
+    if cash_collected == visit.cash_collected:
+        return
+    Correction.objects.create(
+        organization_id=visit.organization_id,
+        kind=CorrectionKind.CASH,
+        corrected_by=member,
+        visit=visit,
+        original_cash_collected=visit.cash_collected,
+        cash_collected=cash_collected,
+    )
+    visit.cash_collected = cash_collected
+    visit.save(update_fields=["cash_collected"])
+    publish_changes(visit.organization_id)
 
 
 @transaction.atomic

@@ -101,6 +101,10 @@ class LineCorrectionInputSerializer(serializers.Serializer[None]):
     )
 
 
+class CashCorrectionInputSerializer(serializers.Serializer[None]):
+    cash_collected = MoneyField(allow_null=True, help_text="Null if no cash was collected")
+
+
 class PriceCorrectionInputSerializer(serializers.Serializer[None]):
     slot_id = serializers.UUIDField(help_text="A line that was sold at the mistyped price")
     price = MoneyField()

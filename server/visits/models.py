@@ -140,7 +140,12 @@ class VisitLine(SalesFigures):
             ),
         ]
         indexes = [
-            models.Index(fields=["machine", "local_date"]),
+            # Without the included figures, ranking a large route's products scans the whole table.
+            models.Index(
+                name="visit_line_machine_sales",
+                fields=["machine", "local_date", "sold_product"],
+                include=["units_sold", "revenue", "waste_units"],
+            ),
             models.Index(
                 name="visit_line_product_sales",
                 fields=["sold_product", "local_date"],
@@ -171,6 +176,7 @@ class CorrectionKind(models.TextChoices):
     LINE = "line"
     VOID = "void"
     PRICE = "price"
+    CASH = "cash"
 
 
 class Correction(OrganizationModel):
@@ -194,6 +200,9 @@ class Correction(OrganizationModel):
     )
     original_price = create_money_field(null=True)
     price = create_money_field(null=True)
+
+    original_cash_collected = create_money_field(null=True)
+    cash_collected = create_money_field(null=True)
 
     class Meta:
         ordering = ["created_at"]

@@ -17,9 +17,13 @@ def load_summaries(visits: QuerySet[Visit]) -> QuerySet[Visit]:
     return visits.prefetch_related(photos).annotate(units_filled=units_filled)  # type: ignore[no-redef]
 
 
-def get_correctable_line(visit: Visit, slot_id: UUID) -> VisitLine:
+def check_not_voided(visit: Visit) -> None:
     if visit.is_voided:
         raise ConflictError(f"Visit {visit.id} is voided.", "visit_voided")
+
+
+def get_correctable_line(visit: Visit, slot_id: UUID) -> VisitLine:
+    check_not_voided(visit)
     line = visit.lines.select_related("slot").filter(slot_id=slot_id).first()
     if line is None:
         raise ValidationError(

@@ -64,6 +64,8 @@ class CorrectionSerializer(serializers.ModelSerializer[Correction]):
     product_name = serializers.CharField(source="price_record.product.name", allow_null=True)
     original_price = MoneyField(allow_null=True)
     price = MoneyField(allow_null=True)
+    original_cash_collected = MoneyField(allow_null=True)
+    cash_collected = MoneyField(allow_null=True)
 
     class Meta:
         model = Correction
@@ -83,6 +85,8 @@ class CorrectionSerializer(serializers.ModelSerializer[Correction]):
             "product_name",
             "original_price",
             "price",
+            "original_cash_collected",
+            "cash_collected",
         ]
         read_only_fields = fields
 

@@ -16,6 +16,7 @@ from core.scoping import ScopedViewSet
 from core.serializers import validate_body, validate_query
 from visits import corrections, price_corrections
 from visits.input_serializers import (
+    CashCorrectionInputSerializer,
     LineCorrectionInputSerializer,
     PhotoInputSerializer,
     PhotoQuerySerializer,
@@ -91,6 +92,14 @@ class VisitViewSet(ScopedViewSet[Visit]):
         visit = self.get_object()
         body = validate_body(LineCorrectionInputSerializer, request)
         corrections.correct_line(member=self.member, visit=visit, **body)
+        return self.retrieve(request, pk)
+
+    @extend_schema(operation_id="correctVisitCash", request=CashCorrectionInputSerializer)
+    @action(["post"], detail=True, url_path="cash-correction", permission_classes=[IsManager])
+    def correct_cash(self, request: Request, pk: UUID) -> Response:
+        visit = self.get_object()
+        body = validate_body(CashCorrectionInputSerializer, request)
+        corrections.correct_cash(member=self.member, visit=visit, **body)
         return self.retrieve(request, pk)
 
     @extend_schema(operation_id="voidVisit", request=None)

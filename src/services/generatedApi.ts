@@ -547,6 +547,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["visits"],
       }),
+      correctVisitCash: build.mutation<
+        CorrectVisitCashApiResponse,
+        CorrectVisitCashApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/visits/${queryArg.id}/cash-correction`,
+          method: "POST",
+          body: queryArg.cashCorrectionInputRequest,
+        }),
+        invalidatesTags: ["visits"],
+      }),
       correctVisitLine: build.mutation<
         CorrectVisitLineApiResponse,
         CorrectVisitLineApiArg
@@ -923,6 +934,11 @@ export type PutVisitApiResponse =
 export type PutVisitApiArg = {
   id: string;
   visitInputRequest: VisitInputRequest;
+};
+export type CorrectVisitCashApiResponse = /** status 200  */ Visit;
+export type CorrectVisitCashApiArg = {
+  id: string;
+  cashCorrectionInputRequest: CashCorrectionInputRequest;
 };
 export type CorrectVisitLineApiResponse = /** status 200  */ Visit;
 export type CorrectVisitLineApiArg = {
@@ -1686,7 +1702,7 @@ export type VisitLine = {
   unitPrice: string;
   revenue: string;
 };
-export type CorrectionKind = "line" | "void" | "price";
+export type CorrectionKind = "line" | "void" | "price" | "cash";
 export type Correction = {
   id: string;
   kind: CorrectionKind;
@@ -1703,6 +1719,8 @@ export type Correction = {
   productName: string | null;
   originalPrice: string | null;
   price: string | null;
+  originalCashCollected: string | null;
+  cashCollected: string | null;
 };
 export type Visit = {
   id: string;
@@ -1750,6 +1768,10 @@ export type VisitInputRequest = {
   note?: string;
   cashCollected?: string | null;
   lines: VisitLineInputRequest[];
+};
+export type CashCorrectionInputRequest = {
+  /** Null if no cash was collected */
+  cashCollected: string | null;
 };
 export type LineCorrectionInputRequest = {
   slotId: string;
@@ -1862,6 +1884,7 @@ export const {
   useListVisitsQuery,
   useGetVisitQuery,
   usePutVisitMutation,
+  useCorrectVisitCashMutation,
   useCorrectVisitLineMutation,
   useUploadVisitPhotoMutation,
   usePreviewPriceCorrectionQuery,

@@ -111,6 +111,7 @@ CASES = [
     Case("GET /visits", ANY_MEMBER),
     Case("PUT /visits/$new_id", (401, 403, 400, 400, 201), VISIT),
     Case("GET /visits/$visit", ROUTE_RECORD),
+    Case("POST /visits/$visit/cash-correction", MANAGER_RECORD, {"cashCollected": "12.45"}),
     Case("POST /visits/$visit/corrections", MANAGER_RECORD, {"slotId": "$slot", "counted": 4}),
     Case(
         "POST /visits/$visit/photos",

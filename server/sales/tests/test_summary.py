@@ -129,7 +129,7 @@ def test_product_has_no_cash(manager_client, library, cola):
     assert (sales["cashCollected"], sales["machines"][0]["cashCollected"]) == (None, None)
 
 
-def test_voided_visit_leaves_every_figure(manager_client, library, cola):
+def test_voided_visit_is_excluded_from_every_figure(manager_client, library, cola):
     visit = record_sale(manager_client, library, cola, 5, cashCollected="9.50")
     manager_client.post(f"/visits/{visit['id']}/void")
 

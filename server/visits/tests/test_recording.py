@@ -87,6 +87,18 @@ def test_sale_is_dated_in_the_organizations_time_zone(driver_client, slot):
     assert upload_count(driver_client, slot, 3, "2024-03-07T02:30Z")["localDate"] == "2024-03-06"
 
 
+def test_recalculation_after_a_time_zone_change_keeps_the_sale_date(
+    driver_client, organization, slot
+):
+    upload_count(driver_client, slot, 3, "2024-03-07T02:30Z")
+    organization.time_zone = "Asia/Tokyo"
+    organization.save(update_fields=["time_zone"])
+
+    upload_count(driver_client, slot, 8, "2024-03-04T10:00Z")
+
+    assert list_daily_sales() == [("2024-03-06", "Cola", 7, "14.00")]
+
+
 @time_machine.travel("2024-03-06T10:00:00+00:00", tick=False)
 def test_future_timestamps_become_the_time_of_receipt(driver_client, slot):
     visit = upload_count(driver_client, slot, 3, "2031-01-01T00:00Z")

@@ -17,6 +17,7 @@ import {StatusNotice} from './components/StatusNotice';
 import {VisitCard} from './components/VisitCard';
 import {VisitPhotos} from './components/VisitPhotos';
 import {CorrectableLines} from './corrections/CorrectableLines';
+import {CorrectCashButton} from './corrections/CorrectCashButton';
 import {CorrectionHistory} from './corrections/CorrectionHistory';
 import {VoidVisitButton} from './corrections/VoidVisitButton';
 import {convertLocalVisit} from './shownVisit';
@@ -61,6 +62,7 @@ export function VisitDetailScreen({navigation, route}: ScreenProps<'VisitDetail'
             {isManager && serverVisit && !visit.isVoided && visit.kind !== 'skipped' ? (
               <>
                 <CorrectableLines visit={serverVisit} />
+                {visit.kind === 'service' && <CorrectCashButton visit={serverVisit} />}
                 <VoidVisitButton visit={serverVisit} />
               </>
             ) : (

@@ -1,34 +1,47 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
-import {Card} from '../../../components/Card';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
+import {ListGroup} from '../../../components/ListGroup';
 import {Section} from '../../../components/Section';
 import {Column, Row} from '../../../components/Stack';
 import {useMembership} from '../../../hooks/useMembership';
 import type {Correction, CorrectionKind} from '../../../services/generatedApi';
+import {spacing} from '../../../theme/metrics';
 import {formatTimestamp} from '../../../utils/formatDates';
 import {formatMoney} from '../../../utils/formatNumbers';
 
 const ICON_BY_KIND: Record<CorrectionKind, IconName> = {
   line: 'pencil',
   price: 'pricetag-outline',
+  cash: 'cash-outline',
   void: 'ban',
 };
 
 function getSubject({kind, slotCode, productName}: Correction): string | null {
-  return {line: `Slot ${slotCode}`, price: productName, void: 'Voided the visit'}[kind];
+  return {
+    line: `Slot ${slotCode}`,
+    price: productName,
+    cash: 'Cash collected',
+    void: 'Voided the visit',
+  }[kind];
 }
 
 function listChanges(correction: Correction, currency: string): string[] {
-  const formatPrice = (price: string | null): string | null =>
-    price && formatMoney(price, currency);
+  const formatAmount = (amount: string | null): string =>
+    amount === null ? 'none' : formatMoney(amount, currency);
   return [
     ['Counted', correction.originalCounted, correction.counted],
     ['Removed', correction.originalRemoved, correction.removed],
     ['Filled', correction.originalFilled, correction.filled],
-    ['Price', formatPrice(correction.originalPrice), formatPrice(correction.price)],
+    ['Price', formatAmount(correction.originalPrice), formatAmount(correction.price)],
+    [
+      'Amount',
+      formatAmount(correction.originalCashCollected),
+      formatAmount(correction.cashCollected),
+    ],
   ]
     .filter(([, original, value]) => original !== value)
     .map(([label, original, value]) => `${label} ${original} → ${value}`);
@@ -46,9 +59,9 @@ export function CorrectionHistory({
   }
   return (
     <Section title="Corrections">
-      <Card>
+      <ListGroup>
         {corrections.map(correction => (
-          <Row key={correction.id} gap="md">
+          <Row key={correction.id} gap="md" style={styles.row}>
             <IconTile icon={ICON_BY_KIND[correction.kind]} />
             <Column isFlexible>
               <AppText variant="bodyStrong">{getSubject(correction)}</AppText>
@@ -62,7 +75,11 @@ export function CorrectionHistory({
             </Column>
           </Row>
         ))}
-      </Card>
+      </ListGroup>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start', paddingVertical: spacing.md},
+});

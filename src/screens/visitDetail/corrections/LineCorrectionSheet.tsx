@@ -21,6 +21,19 @@ import {CORRECTION_ERROR_MESSAGES} from './errorMessages';
 import {PriceCorrectionSheet} from './PriceCorrectionSheet';
 import {QuantityFields} from './QuantityFields';
 
+/** On a swap, the count and the price are the old product's, and the fill is the new one's. */
+function describeLine({
+  productName,
+  swappedFromProductName,
+  expected,
+  capacity,
+}: VisitLine): string {
+  const products = swappedFromProductName
+    ? `${swappedFromProductName} → ${productName}`
+    : productName;
+  return `${products}\nExpected ${expected} of ${capacity}`;
+}
+
 interface LineCorrectionSheetProps {
   visit: Visit;
   line: VisitLine;
@@ -55,7 +68,7 @@ export function LineCorrectionSheet({
   return (
     <FormSheet
       title={`Correct ${line.slotCode}`}
-      subtitle={`${line.productName} · expected ${line.expected} · holds ${line.capacity}`}
+      subtitle={describeLine(line)}
       isDirty={isDirty}
       error={error && getErrorMessage(error, CORRECTION_ERROR_MESSAGES)}
       submit={{

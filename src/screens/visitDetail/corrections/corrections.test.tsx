@@ -2,7 +2,7 @@ import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {createErrorResponse, createJsonResponse} from '../../../../dev/testing/FakeBackend';
 import {renderVisitDetail} from '../../../../dev/testing/renderVisitDetail';
-import {buildVisit} from '../../../../dev/testing/visitRecords';
+import {buildVisit, buildVisitLine} from '../../../../dev/testing/visitRecords';
 import type {PriceCorrectionPreview} from '../../../services/generatedApi';
 
 const LINE_ROUTE = 'POST /visits/:id/corrections';
@@ -36,7 +36,7 @@ test.each([
 ] as const)('a %s cannot correct a visit with isVoided = %s', async (role, isVoided) => {
   await renderVisitDetail(role, {isVoided});
 
-  expect(screen.queryByRole('button', {name: /^A1|^Void/})).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /^A1|cash|^Void/})).not.toBeOnTheScreen();
 });
 
 test('a corrected count is sent with the fill that keeps the level', async () => {
@@ -53,6 +53,15 @@ test('a corrected count is sent with the fill that keeps the level', async () =>
     removed: 0,
     filled: 6,
   });
+});
+
+test('the sheet of a swap names the product that was counted', async () => {
+  const line = buildVisitLine({isSwap: true, swappedFromProductName: 'Salted chips'});
+  await renderVisitDetail('manager', {lines: [line]});
+
+  await pressButton(/^A1/);
+
+  expect(screen.getByText(/^Salted chips → Cola 330 ml/)).toBeOnTheScreen();
 });
 
 test('a fill above the capacity cannot be saved', async () => {
@@ -100,6 +109,20 @@ test.each([
   await pressButton('Correct price');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a refused cash correction says why and keeps the input', async () => {
+  const {backend} = await renderVisitDetail('manager');
+  backend.setRoute('POST /visits/:id/cash-correction', () =>
+    createErrorResponse(409, 'visit_voided'),
+  );
+  await pressButton('Add cash collected');
+
+  await fireEvent.changeText(screen.getByLabelText('Amount in USD'), '12.45');
+  await pressButton('Save amount');
+
+  expect(await screen.findByText(/has been voided/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount in USD')).toHaveDisplayValue('12.45');
 });
 
 test('voiding asks first', async () => {
