@@ -9,12 +9,12 @@ from django.db.models import Max
 from accounts.models import Member
 from machines.forecast import refresh_forecast
 from machines.models import Machine
+from machines.queries import lock_machine
 from sync.versioning import publish_changes
 from visits.history import apply_visit
 from visits.lines import validate_quantities
 from visits.models import Correction, CorrectionKind, Visit, VisitKind, VisitLine
 from visits.queries import check_not_voided, get_correctable_line
-from visits.services import lock_machine
 from visits.totals import update_daily_sales
 
 

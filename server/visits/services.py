@@ -11,6 +11,7 @@ from accounts.models import Member
 from core.errors import ConflictError
 from machines.forecast import refresh_forecast
 from machines.models import Machine
+from machines.queries import lock_machine
 from machines.slot_codes import get_natural_order
 from notifications.services import notify_visit_recorded
 from routes.access import can_upload_for_machine, get_machine_driver_ids
@@ -23,10 +24,6 @@ from visits.totals import update_daily_sales
 
 def hash_request(body: object) -> str:
     return hashlib.sha256(json.dumps(body, sort_keys=True).encode()).hexdigest()
-
-
-def lock_machine(machine_id: UUID) -> Machine:
-    return Machine.objects.select_for_update(no_key=True).get(id=machine_id)
 
 
 def record_visit(
