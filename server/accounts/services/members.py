@@ -4,7 +4,7 @@ from django.db import IntegrityError, transaction
 from django.db.models import Q
 from rest_framework.exceptions import NotFound
 
-from accounts.models import DeviceSession, Member, Organization, Role, User
+from accounts.models import DeviceSession, Invite, Member, Organization, Role, User
 from core.errors import ConflictError
 from notifications.live import close_sockets
 from routes.services import unassign_driver
@@ -61,6 +61,9 @@ def update_member(*, member: Member, changes: dict[str, Any]) -> Member:
     if was_manager and not member.is_manager:
         # A manager's notifications name machines and sales that a driver may not see.
         member.notifications.all().delete()
+    if was_manager and was_active and not (member.is_manager and member.active):
+        # Every manager can read the open invites, and could rejoin with one.
+        Invite.objects.filter(organization_id=member.organization_id, used_at=None).delete()
     if (member.is_manager, member.active) == (was_manager, was_active):
         publish_changes(member.organization_id, driver_ids=[member.id])
     else:

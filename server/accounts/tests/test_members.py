@@ -155,3 +155,21 @@ def test_member_who_was_restored_meanwhile_does_not_leave(driver):
     session = verify_token(request_link_token(driver.user.email), leaveIfDeactivated=True).json()
 
     assert session["member"]["uid"] == str(driver.id)
+
+
+@pytest.mark.parametrize(
+    ("role", "changes", "expected_invite_count"),
+    [
+        (Role.MANAGER, {"active": False}, 0),
+        (Role.MANAGER, {"role": "driver"}, 0),
+        (Role.DRIVER, {"active": False}, 1),
+    ],
+)
+def test_open_invites_are_revoked_when_a_manager_loses_access(
+    organization, manager_client, role, changes, expected_invite_count
+):
+    manager_client.post("/invites", {"role": "manager"})
+
+    patch_member(manager_client, MemberFactory(organization=organization, role=role), **changes)
+
+    assert len(manager_client.get("/invites").json()["results"]) == expected_invite_count
