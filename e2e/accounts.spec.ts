@@ -1,6 +1,6 @@
 import {createEmail} from '../dev/client/Business';
 import {expect, test} from './support/fixtures';
-import {getServerUrls, launchAppAs, openLink, tapButton, tapTab} from './support/phone';
+import {fillFields, getServerUrls, launchAppAs, openLink, tapButton, tapTab} from './support/phone';
 import {requestLinkOnScreen, submitLinkCode} from './support/signIn';
 
 test('acceptance 10: a driver is shown neither Setup nor Sales', async ({page, driver}) => {
@@ -27,8 +27,7 @@ test('a new user opens the mailed link and creates an organization', async ({
 
   await openLink(page, appUrl ?? '');
   await tapButton(page, /Create an organization/);
-  await page.getByRole('textbox', {name: 'Your name'}).fill('Maya Chen');
-  await page.getByRole('textbox', {name: 'Organization name'}).fill('Harbor Vending');
+  await fillFields(page, {'Your name': 'Maya Chen', 'Organization name': 'Harbor Vending'});
   await tapButton(page, 'Create organization');
 
   await expect(page.getByText('Sales appear after the first completed visit')).toBeVisible();
@@ -52,8 +51,7 @@ test('an invited driver joins, and is signed out on deactivation', async ({
 
   await submitLinkCode(driverPage, await requestLinkOnScreen(driverPage, createEmail()));
   await tapButton(driverPage, /Join with an invite code/);
-  await driverPage.getByRole('textbox', {name: 'Invite code'}).fill(code);
-  await driverPage.getByRole('textbox', {name: 'Your name'}).fill('Diego Alvarez');
+  await fillFields(driverPage, {'Invite code': code, 'Your name': 'Diego Alvarez'});
   await tapButton(driverPage, 'Join');
   await expect(driverPage.getByText('No route today')).toBeVisible();
 

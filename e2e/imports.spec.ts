@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {launchAppAs, tapButton} from './support/phone';
-import {chooseSpreadsheet, fillFields, openSetupTab} from './support/setup';
+import {fillFields, launchAppAs, tapButton} from './support/phone';
+import {chooseSpreadsheet, openSetupTab} from './support/setup';
 
 test('products are previewed by row and cause, then imported without the refused row', async ({
   page,

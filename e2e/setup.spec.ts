@@ -2,10 +2,17 @@ import {pollUntil} from '../dev/client/pollUntil';
 import {listLinkTokens} from '../dev/client/signIn';
 import {uploadServiceVisit} from '../dev/client/visits';
 import {expect, test} from './support/fixtures';
-import {getServerUrls, launchApp, launchAppAs, tapButton, tapTab} from './support/phone';
+import {
+  fillFields,
+  getServerUrls,
+  launchApp,
+  launchAppAs,
+  tapButton,
+  tapTab,
+} from './support/phone';
 import {startRoute} from './support/routes';
 import {expectFigure} from './support/sales';
-import {fillFields, openSetupTab} from './support/setup';
+import {openSetupTab} from './support/setup';
 import {completeVisit, countSlots} from './support/stop';
 
 test('acceptance 1: a new manager sees the empty state and adds the first product', async ({

@@ -1,17 +1,14 @@
 import {getTimestampDaysAgo, uploadServiceVisit} from '../dev/client/visits';
 import {expect, test} from './support/fixtures';
 import {launchAppAs, tapButton} from './support/phone';
+import {addColaMachine} from './support/routes';
 
 test('acceptance 2: a slot below the restock threshold lists its machine as Low stock', async ({
   page,
   business,
   driver,
 }) => {
-  const cola = await business.addProduct();
-  const machine = await business.addMachine({
-    slots: [{productId: cola.id, capacity: 10, level: 3}],
-  });
-  await business.addRoute(driver, [machine]);
+  await addColaMachine(business, driver, [{capacity: 10, level: 3}]);
 
   await launchAppAs(page, driver);
 
@@ -23,12 +20,9 @@ test('acceptance 3: a full machine that was visited yesterday is not listed', as
   business,
   driver,
 }) => {
-  const cola = await business.addProduct();
-  const machine = await business.addMachine({
-    serviceIntervalDays: 7,
-    slots: [{productId: cola.id, capacity: 10, level: 10, levelAt: getTimestampDaysAgo(8)}],
-  });
-  await business.addRoute(driver, [machine]);
+  const machine = await addColaMachine(business, driver, [
+    {capacity: 10, level: 10, levelAt: getTimestampDaysAgo(8)},
+  ]);
   await uploadServiceVisit(driver, machine, {counts: [10], completedAt: getTimestampDaysAgo(1)});
 
   await launchAppAs(page, driver);

@@ -1,21 +1,11 @@
-import type {Account, Business, SlotOptions} from '../dev/client/Business';
+import type {Account} from '../dev/client/Business';
 import {uploadServiceVisit} from '../dev/client/visits';
 import type {Machine, Visit} from '../src/services/generatedApi';
 import {expect, test} from './support/fixtures';
-import {launchAppAs, tapButton} from './support/phone';
-import {startRoute} from './support/routes';
+import {fillFields, launchAppAs, tapButton} from './support/phone';
+import {addColaMachine, startRoute} from './support/routes';
 import {expectFigure} from './support/sales';
 import {completeVisit, countSlots, openMachine} from './support/stop';
-
-/** Adds a machine of "Cola 330 ml" at 2.00 to a route of `driver`. */
-async function addColaMachine(business: Business, driver: Account, slots: Partial<SlotOptions>[]) {
-  const cola = await business.addProduct();
-  const machine = await business.addMachine({
-    slots: slots.map(slot => ({productId: cola.id, ...slot})),
-  });
-  await business.addRoute(driver, [machine]);
-  return machine;
-}
 
 async function listVisits({api}: Account, machine: Machine) {
   return (await api.get<{results: {id: string}[]}>(`/visits?machineId=${machine.id}`)).results;
@@ -89,7 +79,7 @@ test('acceptance 7: a swap shows the new product and keeps the old one on the li
 
   await countSlots(page, [2]);
   await tapButton(page, 'Swap A1');
-  await page.getByRole('textbox', {name: 'Search products'}).fill('lem');
+  await fillFields(page, {'Search products': 'lem'});
   await tapButton(page, /Lemonade 330 ml/);
   await expect(page.getByRole('textbox', {name: 'Units removed'})).toHaveValue('2');
   await tapButton(page, 'Save swap');
@@ -170,7 +160,7 @@ test('cash collected at a stop shows beside the revenue in Sales', async ({
 
   await countSlots(page, [3]);
   await tapButton(page, 'Cash collected');
-  await page.getByRole('textbox', {name: 'Amount in USD'}).fill('9,50');
+  await fillFields(page, {'Amount in USD': '9,50'});
   await tapButton(page, 'Save amount');
   await completeVisit(page, 'I filled up with spares');
 

@@ -4,7 +4,7 @@ import pytest
 from django.core.cache import cache
 
 from accounts.models import Role
-from core.tests.factories import MemberFactory, OrganizationFactory, create_client
+from core.tests.factories import MemberFactory, OrganizationFactory, ProductFactory, create_client
 
 
 @pytest.fixture(autouse=True)
@@ -52,3 +52,8 @@ def manager_client(manager):
 @pytest.fixture
 def driver_client(driver):
     return create_client(driver.user)
+
+
+@pytest.fixture
+def product(organization):
+    return ProductFactory(organization=organization)

@@ -413,6 +413,7 @@ paths:
         name: search
         schema:
           type: string
+          default: ''
           maxLength: 120
       tags:
       - machines
@@ -679,6 +680,7 @@ paths:
         name: search
         schema:
           type: string
+          default: ''
           maxLength: 120
       tags:
       - members

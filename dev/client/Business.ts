@@ -14,12 +14,12 @@ export interface Account {
   api: ApiClient;
 }
 
-interface Person {
+interface MemberOptions {
   email?: string;
   displayName?: string;
 }
 
-interface BusinessOptions extends Person {
+interface BusinessOptions extends MemberOptions {
   name?: string;
   currency?: string;
   timeZone?: string;
@@ -66,7 +66,7 @@ export class Business {
 
   async addMember(
     role: Role,
-    {email = createEmail(), displayName = 'Diego Alvarez'}: Person = {},
+    {email = createEmail(), displayName = 'Diego Alvarez'}: MemberOptions = {},
   ): Promise<Account> {
     const {code} = await this.manager.api.post<{code: string}>('/invites', {role});
     const api = await signInUser(this.urls, email);

@@ -4,7 +4,7 @@ import {
   type DeviceSettings,
 } from '../standIns/deviceControls';
 
-export const SETTINGS_KEY = 'deviceSettings';
+const SETTINGS_KEY = 'deviceSettings';
 
 declare global {
   interface Window {

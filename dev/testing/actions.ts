@@ -10,6 +10,12 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await pressControl('button', name);
 }
 
-export async function fillField(label: string, text: string): Promise<void> {
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}
+
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {Machine, SyncChanges} from '../../src/services/generatedApi';
-import {pressControl} from './actions';
+import {fillField, pressButton, pressControl} from './actions';
 import {createFakeBackend} from './createFakeBackend';
 import type {TestPhone} from './createTestPhone';
 import {createJsonResponse, createPageResponse, type FakeBackend} from './FakeBackend';
@@ -39,13 +39,13 @@ export async function renderMachines(backend = createFleetBackend()): Promise<Te
 
 export async function renderMachineDetail(backend?: FakeBackend): Promise<TestPhone> {
   const phone = await renderMachines(backend);
-  await pressControl('button', /Library lobby/);
+  await pressButton(/Library lobby/);
   return phone;
 }
 
 export async function renderMachineEditor(backend?: FakeBackend): Promise<TestPhone> {
   const phone = await renderMachineDetail(backend);
-  await pressControl('button', 'Edit machine');
+  await pressButton('Edit machine');
   await screen.findByLabelText('Name');
   return phone;
 }
@@ -53,14 +53,14 @@ export async function renderMachineEditor(backend?: FakeBackend): Promise<TestPh
 /** Opens the editor of a new machine and names it "Gym entrance". */
 export async function renderNewMachine(backend?: FakeBackend): Promise<TestPhone> {
   const phone = await renderMachines(backend);
-  await pressControl('button', 'New machine');
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Gym entrance');
+  await pressButton('New machine');
+  await fillField('Name', 'Gym entrance');
   return phone;
 }
 
 /** Presses Save in the editor and returns the body of the request. */
 export async function saveMachine({backend}: TestPhone): Promise<unknown> {
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   await screen.findByText(/ saved$/);
   const requests = [
     ...backend.getRequests('POST /machines'),

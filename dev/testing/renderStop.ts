@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import type {Machine, Slot, SyncChanges} from '../../src/services/generatedApi';
-import {pressControl} from './actions';
+import {pressButton} from './actions';
 import {createFakeBackend} from './createFakeBackend';
 import type {TestPhone} from './createTestPhone';
 import type {FakeRequest} from './FakeBackend';
@@ -41,16 +41,10 @@ export function buildStopData(
   };
 }
 
-export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await pressControl('button', name);
-  }
-}
-
 /** Starts the app and opens the first stop of `data`. */
 export async function renderStop(data: Partial<SyncChanges>): Promise<TestPhone> {
   const phone = await renderApp({backend: createFakeBackend(data)});
-  await pressButtons('Continue');
+  await pressButton('Continue');
   await screen.findByRole('button', {name: 'Complete visit'});
   return phone;
 }
@@ -64,10 +58,4 @@ export function waitForVisitUpload({backend}: TestPhone): Promise<FakeRequest> {
     }
     return request;
   });
-}
-
-/** Kills the app and starts it again from a copy of its disk. */
-export async function restartApp({backend, disk, controls}: TestPhone): Promise<TestPhone> {
-  await screen.unmount();
-  return renderApp({backend, disk: new Map(disk), settings: controls.settings});
 }

@@ -4,6 +4,7 @@ import {requestLinkToken} from '../../dev/client/signIn';
 import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {
+  fillFields,
   getServerUrls,
   launchApp,
   launchAppAs,
@@ -55,7 +56,7 @@ test('sign-in', async ({page}) => {
   await tapButton(page, 'Close');
 
   await updateDeviceSettings(page, {isAirplaneMode: true});
-  await page.getByRole('textbox', {name: 'E-mail'}).fill('maya@example.com');
+  await fillFields(page, {'E-mail': 'maya@example.com'});
   await tapButton(page, 'Send sign-in link');
   await captureScreen(page, 'accounts-sign-in-offline');
 });

@@ -3,7 +3,14 @@ import {getTimestampDaysAgo, uploadServiceVisit} from '../../dev/client/visits';
 import {createCatalog} from '../../dev/demo/fleet';
 import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {launchAppAs, scanBarcode, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
+import {
+  fillFields,
+  launchAppAs,
+  scanBarcode,
+  tapButton,
+  tapTab,
+  updateDeviceSettings,
+} from '../support/phone';
 import {completeVisit, countSlots, takePhoto} from '../support/stop';
 
 const LONG_NAME = 'International terminal arrivals hall, beside baggage claim 12';
@@ -81,7 +88,7 @@ test('machine detail states', async ({page, business}) => {
   response.resolve();
   await captureWithText(page, 'Couldn’t load this', 'machines-detail-failed');
   await tapButton(page, 'Back');
-  await page.getByRole('textbox', {name: 'Search by name or location'}).fill('Stadium');
+  await fillFields(page, {'Search by name or location': 'Stadium'});
   await captureWithText(page, 'No machines found', 'machines-no-matches');
 });
 

@@ -1,8 +1,8 @@
 import {createCatalog} from '../../dev/demo/fleet';
 import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
-import {chooseSpreadsheet, fillFields, openSetupTab} from '../support/setup';
+import {fillFields, launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
+import {chooseSpreadsheet, openSetupTab} from '../support/setup';
 
 const LONG_NAME = 'Artisan sparkling elderflower lemonade, limited edition 75 cl';
 

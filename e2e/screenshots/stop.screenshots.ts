@@ -4,7 +4,7 @@ import type {Account, Business} from '../../dev/client/Business';
 import {getTimestampDaysAgo, uploadServiceVisit} from '../../dev/client/visits';
 import {captureScreen, captureWithText} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
-import {launchAppAs, tapButton, updateDeviceSettings} from '../support/phone';
+import {fillFields, launchAppAs, tapButton, updateDeviceSettings} from '../support/phone';
 import {startRoute} from '../support/routes';
 import {countSlots, openMachine, skipStop} from '../support/stop';
 
@@ -83,11 +83,11 @@ test('the sheets of a stop', async ({page, business, driver}) => {
   await tapButton(page, 'Save removal');
 
   await tapButton(page, 'Add note');
-  await page.getByRole('textbox', {name: 'Note'}).fill('The coin return sticks.');
+  await fillFields(page, {Note: 'The coin return sticks.'});
   await captureScreen(page, 'stop-note');
   await tapButton(page, 'Done');
   await tapButton(page, 'Cash collected');
-  await page.getByRole('textbox', {name: 'Amount in USD'}).fill('123456789.50');
+  await fillFields(page, {'Amount in USD': '123456789.50'});
   await captureScreen(page, 'stop-cash');
   await tapButton(page, 'Save amount');
   await tapButton(page, 'Skip');

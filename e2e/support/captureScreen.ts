@@ -26,18 +26,22 @@ async function expectAccessible(page: Page, name: string): Promise<void> {
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }
 
-async function saveSideBySide(page: Page, name: string, pictures: Buffer[]): Promise<void> {
-  const sheet = await page.context().newPage();
-  const images = pictures.map(
-    picture => `<img src="data:image/png;base64,${picture.toString('base64')}">`,
+async function saveCombinedScreenshot(
+  page: Page,
+  name: string,
+  screenshots: Buffer[],
+): Promise<void> {
+  const combinedPage = await page.context().newPage();
+  const images = screenshots.map(
+    screenshot => `<img src="data:image/png;base64,${screenshot.toString('base64')}">`,
   );
-  await sheet.setContent(
+  await combinedPage.setContent(
     `<main style="display: inline-flex; align-items: start; gap: 12px; background: #94A3B8">${images.join('')}</main>`,
   );
-  await sheet
+  await combinedPage
     .getByRole('main')
     .screenshot({path: path.join(OUTPUT_DIRECTORY, 'screenshots', `${name}.png`)});
-  await sheet.close();
+  await combinedPage.close();
 }
 
 /**
@@ -45,17 +49,17 @@ async function saveSideBySide(page: Page, name: string, pictures: Buffer[]): Pro
  * fails the test on a serious accessibility finding.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  const pictures = [];
+  const screenshots = [];
   for (const {width, height, colorScheme} of VARIANTS) {
     await page.setViewportSize({width, height});
     await page.emulateMedia({colorScheme});
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    pictures.unshift(await page.screenshot());
+    screenshots.unshift(await page.screenshot());
     if (width === 390) {
       await expectAccessible(page, `${name} (${colorScheme})`);
     }
   }
-  await saveSideBySide(page, name, pictures);
+  await saveCombinedScreenshot(page, name, screenshots);
 }
 
 /** Captures the screen once it shows `text`. */

@@ -52,3 +52,10 @@ export async function tapTab(page: Page, name: string | RegExp): Promise<void> {
   // The tab bar comes last in the document, after a header's segment of the same name.
   await page.getByRole('tab', {name}).last().click();
 }
+
+/** Types each value into the text field whose label is its key. */
+export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(values)) {
+    await page.getByRole('textbox', {name, exact: true}).last().fill(value);
+  }
+}

@@ -3,14 +3,14 @@ import type {Page} from '@playwright/test';
 
 import {pollUntil} from '../../dev/client/pollUntil';
 import {listLinkTokens} from '../../dev/client/signIn';
-import {getServerUrls, launchApp, tapButton} from './phone';
+import {fillFields, getServerUrls, launchApp, tapButton} from './phone';
 
 /** Launches the app, asks for a link and returns the token of the mail that arrives. */
 export async function requestLinkOnScreen(page: Page, email: string): Promise<string> {
   const {inboxUrl} = getServerUrls();
   const previousCount = (await listLinkTokens(inboxUrl, email)).length;
   await launchApp(page);
-  await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
+  await fillFields(page, {'E-mail': email});
   await tapButton(page, 'Send sign-in link');
   return pollUntil(
     `a mail to ${email}`,
@@ -19,6 +19,6 @@ export async function requestLinkOnScreen(page: Page, email: string): Promise<st
 }
 
 export async function submitLinkCode(page: Page, code: string): Promise<void> {
-  await page.getByRole('textbox', {name: 'Code'}).fill(code);
+  await fillFields(page, {Code: code});
   await tapButton(page, 'Sign in');
 }

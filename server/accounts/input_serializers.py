@@ -7,7 +7,7 @@ from rest_framework import serializers
 from accounts.models import Role
 from accounts.serializers import NotifyPrefsSerializer
 from accounts.tokens import normalize_code
-from core.models import NAME_MAX_LENGTH
+from core.serializers import NameField, SearchField
 
 
 @cache
@@ -21,11 +21,6 @@ def validate_time_zone(name: str) -> None:
         raise serializers.ValidationError(
             "timeZone is not an IANA time zone name.", code="unknown_time_zone"
         )
-
-
-class NameField(serializers.CharField):
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=NAME_MAX_LENGTH, **kwargs)
 
 
 class CodeField(serializers.CharField):
@@ -95,6 +90,6 @@ class MemberInputSerializer(serializers.Serializer[None]):
 
 
 class MemberQuerySerializer(serializers.Serializer[None]):
-    search = NameField(required=False, allow_blank=True)
+    search = SearchField()
     active = serializers.BooleanField(required=False)
     exclude_self = serializers.BooleanField(default=False)

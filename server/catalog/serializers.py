@@ -6,8 +6,7 @@ from accounts.permissions import get_member
 from catalog.barcodes import BARCODE_MAX_LENGTH
 from catalog.models import MAX_CASE_SIZE, Product, Warehouse
 from core.client_ids import create_client_id_field
-from core.models import NAME_MAX_LENGTH
-from core.serializers import MoneyField
+from core.serializers import MoneyField, NameField, SearchField
 
 MAX_PRICES_PER_REQUEST = 1000
 
@@ -46,7 +45,7 @@ class WarehouseSummarySerializer(WarehouseSerializer):
 
 
 class CatalogQuerySerializer(serializers.Serializer[None]):
-    search = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, default="")
+    search = SearchField()
     archived = serializers.BooleanField(default=False)
 
 
@@ -57,7 +56,7 @@ class ProductQuerySerializer(CatalogQuerySerializer):
 
 
 class ProductUpdateSerializer(serializers.Serializer[None]):
-    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    name = NameField()
     barcode = serializers.CharField(
         max_length=BARCODE_MAX_LENGTH, allow_blank=True, allow_null=True, required=False
     )
@@ -77,7 +76,7 @@ class ProductInputSerializer(ProductUpdateSerializer):
 
 
 class WarehouseUpdateSerializer(serializers.Serializer[None]):
-    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    name = NameField()
     archived = serializers.BooleanField(required=False)
 
 

@@ -7,6 +7,18 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.request import Request
 
+from core.models import NAME_MAX_LENGTH
+
+
+class NameField(serializers.CharField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=NAME_MAX_LENGTH, **kwargs)
+
+
+class SearchField(NameField):
+    def __init__(self) -> None:
+        super().__init__(allow_blank=True, default="")
+
 
 def format_money(amount: Decimal) -> str:
     """Return amount with 2 decimals, or 3 when the third is not zero."""

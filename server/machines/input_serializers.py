@@ -6,15 +6,15 @@ from rest_framework import serializers
 
 from catalog.models import Warehouse
 from core.client_ids import create_client_id_field
-from core.models import NAME_MAX_LENGTH
 from core.scoping import ScopedRelatedField
+from core.serializers import SearchField
 from machines.models import MAX_CAPACITY, MAX_SLOT_COUNT, SLOT_CODE_MAX_LENGTH, Machine
 
 MIN_LEVEL_AT = datetime(2000, 1, 1, tzinfo=UTC)
 
 
 class MachineQuerySerializer(serializers.Serializer[None]):
-    search = serializers.CharField(required=False, allow_blank=True, max_length=NAME_MAX_LENGTH)
+    search = SearchField()
     archived = serializers.BooleanField(default=False)
     needs_service = serializers.BooleanField(required=False)
     route_id = serializers.UUIDField(required=False)

@@ -8,7 +8,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from core.client_ids import create_client_id_field
-from core.models import NAME_MAX_LENGTH
+from core.serializers import NameField, SearchField
 from routes.models import (
     MAX_KIT_LINE_QTY,
     MAX_KIT_LINES,
@@ -90,12 +90,12 @@ class RouteDetailSerializer(RouteSerializer):
 
 
 class RouteQuerySerializer(serializers.Serializer[None]):
-    search = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, default="")
+    search = SearchField()
     archived = serializers.BooleanField(default=False)
 
 
 class RouteUpdateSerializer(serializers.Serializer[None]):
-    name = serializers.CharField(max_length=NAME_MAX_LENGTH)
+    name = NameField()
     driver_uid = serializers.UUIDField(source="driver_id", allow_null=True, required=False)
     weekdays = serializers.ListField(
         child=serializers.IntegerField(min_value=min(WEEKDAYS), max_value=max(WEEKDAYS)),

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 
+import {NAME_MAX_LENGTH} from '../domain/limits';
 import {InputBox, type InputBoxProps} from './InputBox';
-
-const MAX_SEARCH_LENGTH = 120;
 
 export function SearchField({label, ...inputProps}: InputBoxProps & {label: string}): ReactElement {
   return (
@@ -14,7 +13,7 @@ export function SearchField({label, ...inputProps}: InputBoxProps & {label: stri
       autoCorrect={false}
       clearButtonMode="while-editing"
       enterKeyHint="search"
-      maxLength={MAX_SEARCH_LENGTH}
+      maxLength={NAME_MAX_LENGTH}
       {...inputProps}
     />
   );

@@ -3,7 +3,7 @@ import type {ComponentType, ReactNode, Ref} from 'react';
 
 export type Unsubscribe = () => void;
 
-export interface Clock {
+interface Clock {
   /** Milliseconds since the Unix epoch. */
   getTime(): number;
 }

@@ -7,7 +7,7 @@ export const MAX_KIT_LINE_QTY = 999_999;
 /** Spares cover the sale of this share of the stock in a slot that has no sales history. */
 const SPARE_RATIO = 0.5;
 
-export interface ProductDemand {
+interface ProductDemand {
   neededQty: number;
   spareQty: number;
 }

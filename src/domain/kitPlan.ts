@@ -10,14 +10,14 @@ export interface MachineWithStatus {
 /** The driver's choices in a draft kit, and the `stops` that follow from them. */
 export type KitContents = Pick<Kit, 'stops' | 'addedMachineIds' | 'excludedMachineIds' | 'lines'>;
 
-export const EMPTY_KIT_CONTENTS: KitContents = {
+const EMPTY_KIT_CONTENTS: KitContents = {
   stops: [],
   addedMachineIds: [],
   excludedMachineIds: [],
   lines: [],
 };
 
-export interface ListedMachine extends MachineWithStatus {
+interface ListedMachine extends MachineWithStatus {
   /** Counts from 1 among the selected machines. Null if the machine is deselected. */
   stopNumber: number | null;
 }

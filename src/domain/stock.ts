@@ -44,7 +44,7 @@ export function getStockState(level: number, capacity: number, thresholdPct: num
 }
 
 /** `daysSinceVisit` is null for a machine without a service visit. */
-export function getServiceReasons(
+function getServiceReasons(
   machine: Pick<Machine, 'archived' | 'serviceIntervalDays'>,
   slots: readonly SlotStatus[],
   daysSinceVisit: number | null,

@@ -4,7 +4,7 @@ import {isMemberReset} from '../features/session/sessionSlice';
 import type {ApiError} from '../services/apiError';
 import {isServerUnreachable} from './retryPolicy';
 
-export interface SyncStatusState {
+interface SyncStatusState {
   /** The device reports no connection, or the last pull did not reach the server. */
   isOffline: boolean;
   pullError: ApiError | null;

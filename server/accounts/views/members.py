@@ -78,7 +78,7 @@ class MemberViewSet(mixins.RetrieveModelMixin, ScopedViewSet[Member]):
             members = members.exclude(id=self.member.id)
         if "active" in query:
             members = members.filter(active=query["active"])
-        search_filter = build_search_filter(query.get("search", ""), "display_name", "user__email")
+        search_filter = build_search_filter(query["search"], "display_name", "user__email")
         page = self.paginate_queryset(members.filter(search_filter))
         return self.get_paginated_response(self.get_serializer(page, many=True).data)
 

@@ -1,15 +1,12 @@
 """Sends a proxy's and a load balancer's requests to uvicorn with production settings."""
 
-import socket
-import subprocess
-import sys
 from contextlib import closing
 from http.client import HTTPConnection
 
 import pytest
-from django.conf import settings
 
 from config.tests.production import PRODUCTION_ENVIRONMENT
+from core.tests.processes import start_web_process
 
 TIMEOUT_SECONDS = 120
 PROXY_HEADERS = {
@@ -26,25 +23,11 @@ def log_path(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def port(log_path):
-    with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("w") as log_file:
-        port = listener.getsockname()[1]
-        process = subprocess.Popen(
-            [
-                sys.executable,
-                "-m",
-                "uvicorn",
-                "config.asgi:application",
-                f"--fd={listener.fileno()}",
-            ],
-            cwd=settings.BASE_DIR,
-            env=PRODUCTION_ENVIRONMENT,
-            pass_fds=[listener.fileno()],
-            stdout=log_file,
-            stderr=log_file,
-        )
-    with process:
+    with (
+        log_path.open("w") as log_file,
+        start_web_process(env=PRODUCTION_ENVIRONMENT, stdout=log_file, stderr=log_file) as port,
+    ):
         yield port
-        process.kill()
 
 
 def get_response(port, path, headers, body=None):

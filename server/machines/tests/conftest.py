@@ -1,11 +1,6 @@
 import pytest
 
-from core.tests.factories import MachineFactory, ProductFactory, WarehouseFactory
-
-
-@pytest.fixture
-def product(organization):
-    return ProductFactory(organization=organization)
+from core.tests.factories import MachineFactory, WarehouseFactory
 
 
 @pytest.fixture

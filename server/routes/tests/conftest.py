@@ -2,7 +2,7 @@ import uuid
 
 import pytest
 
-from core.tests.factories import MachineFactory, ProductFactory, RouteFactory
+from core.tests.factories import MachineFactory, RouteFactory
 
 
 @pytest.fixture
@@ -15,11 +15,6 @@ def route(organization, driver, machines):
     return RouteFactory(
         organization=organization, name="Downtown", driver=driver, machines=machines
     )
-
-
-@pytest.fixture
-def product(organization):
-    return ProductFactory(organization=organization)
 
 
 @pytest.fixture

@@ -1,8 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
-from django.db import connection
 
+from core.tests.concurrency import run_concurrently
 from core.tests.factories import (
     MachineFactory,
     MemberFactory,
@@ -33,15 +33,13 @@ def test_repeated_upload_stores_one_kit(put_kit):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_uploads_store_one_kit(put_kit, driver):
-    def upload_kit(client):
-        try:
-            return put_kit("locked", ["pending"], client=client).status_code
-        finally:
-            connection.close()
+    uploads = [
+        partial(put_kit, "locked", ["pending"], client=create_client(driver.user)) for _ in range(4)
+    ]
 
-    clients = [create_client(driver.user) for _ in range(4)]
-    with ThreadPoolExecutor(len(clients)) as executor:
-        assert sorted(executor.map(upload_kit, clients)) == [200, 200, 200, 201]
+    responses = run_concurrently(*uploads)
+
+    assert sorted(response.status_code for response in responses) == [200, 200, 200, 201]
 
 
 def test_upload_replaces_a_draft(put_kit):

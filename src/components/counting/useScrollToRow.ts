@@ -32,7 +32,7 @@ export function useScrollToRow(rowKey: string | undefined): RowScroll {
     }
     rowRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const freeHeight = Math.max(viewportHeight - height, 0);
-      const heightAbove = Math.min(Math.max(freeHeight / 2, PREVIOUS_ROW_HEIGHT), freeHeight);
+      const heightAbove = clampNumber(freeHeight / 2, PREVIOUS_ROW_HEIGHT, freeHeight);
       const y = clampNumber(top - heightAbove, 0, contentHeight);
       scrollRef.current?.scrollTo({y, animated: !isMotionReduced});
     });

@@ -1,8 +1,8 @@
 import {render, screen} from '@testing-library/react-native';
 import {Provider as StoreProvider} from 'react-redux';
 
+import {pressButton, pressButtons} from '../../../dev/testing/actions';
 import {createTestPhone, type TestPhoneOptions} from '../../../dev/testing/createTestPhone';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import {DeviceContext} from '../../hooks/useDevice';
 import {PhotoGrid} from './PhotoGrid';
 
@@ -39,7 +39,7 @@ test('a failed download can be retried', async () => {
   await screen.findByRole('button', {name: 'Photo 1 didn’t load. Retry'});
   controls.updateSettings({isAirplaneMode: false});
 
-  await pressButtons('Photo 1 didn’t load. Retry');
+  await pressButton('Photo 1 didn’t load. Retry');
 
   expect(screen.getByRole('button', {name: 'Photo 1'})).toBeVisible();
 });

@@ -16,7 +16,7 @@ import {SearchField} from '../SearchField';
 import {Column, Row} from '../Stack';
 import {TextButton} from '../TextButton';
 
-export interface ListFilter {
+interface ListFilter {
   search: string;
   archived: boolean;
 }

@@ -11,14 +11,17 @@ import type {Permissions} from '../DeviceServices';
 
 const {ANDROID, IOS} = PERMISSIONS;
 
-async function requestAny(options: {ios: Permission[]; android: Permission[]}): Promise<boolean> {
+async function requestAnyPermission(options: {
+  ios: Permission[];
+  android: Permission[];
+}): Promise<boolean> {
   const statuses = await requestMultiple(Platform.OS === 'ios' ? options.ios : options.android);
   return Object.values(statuses).includes(RESULTS.GRANTED);
 }
 
 export function requestLocationPermission(): Promise<boolean> {
   // Android ignores a request for the precise location that omits the approximate one.
-  return requestAny({
+  return requestAnyPermission({
     ios: [IOS.LOCATION_WHEN_IN_USE],
     android: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
   });
@@ -30,6 +33,6 @@ export async function requestNotificationPermission(): Promise<boolean> {
 }
 
 export const permissions: Permissions = {
-  requestCamera: () => requestAny({ios: [IOS.CAMERA], android: [ANDROID.CAMERA]}),
+  requestCamera: () => requestAnyPermission({ios: [IOS.CAMERA], android: [ANDROID.CAMERA]}),
   openSystemSettings: () => Linking.openSettings(),
 };

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {sessionStarted} from '../session/sessionSlice';
 
-export interface SignInLinkState {
+interface SignInLinkState {
   /** The token of the link that is being opened. */
   pendingToken: string | null;
   /** The system reports the link that launched the app again whenever it is asked. */

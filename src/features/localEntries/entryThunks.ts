@@ -12,7 +12,7 @@ export function markDeleted(entries: Record<string, unknown>): Record<string, nu
 }
 
 /** Resolves to whether every change is on disk. A failure is shown and retried until it is. */
-export function writeStagedChanges(): AppThunk<Promise<boolean>> {
+function writeStagedChanges(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, {entryStorage, scheduler}) => {
     const isWritten = await entryStorage.writeStagedChanges().then(
       () => true,

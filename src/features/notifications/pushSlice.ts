@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export interface PushState {
+interface PushState {
   /** Undefined until the system has answered, and null if the permission is denied. */
   token?: string | null;
 }

@@ -1,13 +1,13 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
 
 import {TOKEN_KEY} from '../../../dev/standIns/storage';
+import {fillField, pressButton} from '../../../dev/testing/actions';
 import {LINK_TOKEN} from '../../../dev/testing/createFakeBackend';
 import type {TestPhone} from '../../../dev/testing/createTestPhone';
 import {createErrorResponse} from '../../../dev/testing/FakeBackend';
 import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import {signOut} from '../../features/session/sessionThunks';
 
 const LINK_URL = `fillrun://auth/open?token=${LINK_TOKEN}`;
@@ -17,14 +17,14 @@ function renderSignedOutApp(launchUrl: string | null = null) {
 }
 
 async function requestLink(email = 'diego@example.com') {
-  await fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  await pressButtons('Send sign-in link');
+  await fillField('E-mail', email);
+  await pressButton('Send sign-in link');
 }
 
 async function submitCode(code: string) {
   await requestLink();
-  await fireEvent.changeText(await screen.findByLabelText('Code'), code);
-  await pressButtons('Sign in');
+  await fillField('Code', code);
+  await pressButton('Sign in');
 }
 
 async function openLink({controls}: TestPhone) {
@@ -59,7 +59,7 @@ test('Send again mails the same address', async () => {
   const {backend} = await renderSignedOutApp();
   await requestLink(' diego@example.com ');
 
-  await pressButtons('Send again');
+  await pressButton('Send again');
 
   await screen.findByText(/We sent a new link/);
   expect(backend.getRequests('POST /auth/link')[1]?.body).toEqual({email: 'diego@example.com'});
@@ -75,10 +75,10 @@ test('the typed code signs in', async () => {
 
 test('a code can be typed without asking for another mail', async () => {
   await renderSignedOutApp();
-  await pressButtons('I have a sign-in code');
-  await fireEvent.changeText(await screen.findByLabelText('Code'), LINK_TOKEN);
+  await pressButton('I have a sign-in code');
+  await fillField('Code', LINK_TOKEN);
 
-  await pressButtons('Sign in');
+  await pressButton('Sign in');
 
   expect(await screen.findByRole('tab', {name: 'Today'})).toBeSelected();
 });
@@ -123,7 +123,7 @@ test('a link that was opened without a connection can be retried', async () => {
   await screen.findByText(/Can’t reach Fillrun/);
 
   await act(() => phone.controls.updateSettings({isAirplaneMode: false}));
-  await pressButtons('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', {name: 'Today'})).toBeSelected();
 });
@@ -141,7 +141,7 @@ test('switching accounts revokes the previous session', async () => {
   const phone = await renderApp();
   await openLink(phone);
 
-  await pressButtons('Switch account');
+  await pressButton('Switch account');
   await act(waitUntilIdle);
 
   expect(phone.disk.get(TOKEN_KEY)).toBe('session-token-1');
@@ -153,7 +153,7 @@ test('a deactivated member can leave the organization', async () => {
   phone.backend.setRoute('POST /auth/verify', () => createErrorResponse(403, 'member_deactivated'));
   await openLink(phone);
 
-  await pressButtons('Leave for good');
+  await pressButton('Leave for good');
   await act(waitUntilIdle);
 
   expect(phone.backend.getRequests('POST /auth/verify')[1]?.body).toEqual({

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton, pressControl} from '../../../dev/testing/actions';
 import type {TestPhone} from '../../../dev/testing/createTestPhone';
 import {createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildKit, buildMachine, buildSlot, buildSyncChanges} from '../../../dev/testing/records';
@@ -10,7 +10,7 @@ import {syncNow} from '../../sync/syncNow';
 
 async function openKit(fields?: Partial<SyncChanges>) {
   const phone = await renderToday(fields);
-  await pressControl('button', 'Build kit');
+  await pressButton('Build kit');
   await screen.findByRole('heading', {name: 'Kit'});
   return phone;
 }
@@ -47,9 +47,9 @@ test('ticks and quantities survive a change of stops', async () => {
   await fireEvent.changeText(getColaInput(), '20');
   await pressControl('checkbox', /Spring water/);
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
   await pressControl('checkbox', /Library lobby/);
-  await pressControl('button', 'Build kit');
+  await pressButton('Build kit');
 
   expect(getColaInput()).toHaveDisplayValue('13');
   expect(screen.getByRole('checkbox', {name: /Spring water/})).toBeChecked();
@@ -61,7 +61,7 @@ test('one tap adds spares for a slot without sales history', async () => {
   });
   expect(screen.getByText('No sales history yet')).toBeOnTheScreen();
 
-  await pressControl('button', 'Add 5 spares');
+  await pressButton('Add 5 spares');
 
   expect(getColaInput()).toHaveDisplayValue('5');
 });
@@ -69,7 +69,7 @@ test('one tap adds spares for a slot without sales history', async () => {
 test('Start route locks the kit and opens the first stop', async () => {
   const phone = await openKit();
 
-  await pressControl('button', 'Start route');
+  await pressButton('Start route');
 
   expect(await screen.findByText(/^Stop 1 of 2/)).toBeOnTheScreen();
   expect(await waitForLockedKit(phone)).toMatchObject({
@@ -85,8 +85,8 @@ test.each([
   const phone = await openKit();
   await pressControl('checkbox', /Cola/);
 
-  await pressControl('button', 'Start route');
-  await pressControl('button', answer);
+  await pressButton('Start route');
+  await pressButton(answer);
 
   expect(await waitForLockedKit(phone)).toMatchObject({lines: [{qty: 12}, {qty}]});
 });
@@ -94,7 +94,7 @@ test.each([
 test('a locked kit can be viewed but not edited', async () => {
   await renderToday({kits: [buildKit()]});
 
-  await pressControl('button', 'View kit');
+  await pressButton('View kit');
 
   expect(await screen.findByText('Loaded 10')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Units of Cola 330 ml')).toBeNull();

@@ -1,9 +1,10 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
+import {pressButton, pressButtons} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {buildMachine} from '../../../dev/testing/records';
-import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons, restartApp, waitForVisitUpload} from '../../../dev/testing/renderStop';
+import {renderApp, restartApp} from '../../../dev/testing/renderApp';
+import {waitForVisitUpload} from '../../../dev/testing/renderStop';
 import {buildCodedSlot} from '../../../dev/testing/visitDrafts';
 
 async function openLevelingSheet() {
@@ -47,7 +48,7 @@ test('asks before it discards counts', async () => {
 
 test('reopens after a kill', async () => {
   const phone = await openLevelingSheet();
-  await pressButtons('Count 3');
+  await pressButton('Count 3');
 
   await restartApp(phone);
 

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createErrorResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine, buildSlot, TEST_TIME} from '../../../dev/testing/records';
@@ -20,7 +20,7 @@ const machine = buildMachine({
 async function renderOfflineForDriver() {
   const phone = await renderMachines(createFakeBackend({machines: [machine]}));
   await act(() => phone.controls.updateSettings({isAirplaneMode: true}));
-  await pressControl('button', /Library lobby/);
+  await pressButton(/Library lobby/);
   return phone;
 }
 
@@ -72,7 +72,7 @@ test('a slot’s sheet names its planned swap', async () => {
   const slots = [buildSlot({plannedProductId: 'product-2'})];
   await renderMachineDetail(createFleetBackend(buildMachine({slots})));
 
-  await pressControl('button', /^A1.*swap planned$/);
+  await pressButton(/^A1.*swap planned$/);
 
   expect(screen.getByText('Swap to Lemonade at the next visit.')).toBeOnTheScreen();
 });
@@ -80,7 +80,7 @@ test('a slot’s sheet names its planned swap', async () => {
 test('"Visit now" opens the count pad', async () => {
   await renderMachineDetail();
 
-  await pressControl('button', 'Visit now');
+  await pressButton('Visit now');
 
   expect(await screen.findByRole('button', {name: 'Complete visit'})).toBeOnTheScreen();
 });

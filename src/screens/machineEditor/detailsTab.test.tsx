@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {fillField, pressButton, pressControl} from '../../../dev/testing/actions';
 import {createErrorResponse, createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine} from '../../../dev/testing/records';
 import {
@@ -36,17 +36,17 @@ test('saving closes the editor without a question', async () => {
 test('an edit sends only the changed fields', async () => {
   const phone = await renderMachineEditor();
 
-  await fireEvent.changeText(screen.getByLabelText('Access notes'), 'Ring twice ');
+  await fillField('Access notes', 'Ring twice ');
 
   expect(await saveMachine(phone)).toEqual({accessNotes: 'Ring twice'});
 });
 
 test('a blank name is shown at its field from the Slots tab too', async () => {
   await renderNewMachine();
-  await fireEvent.changeText(screen.getByLabelText('Name'), ' ');
+  await fillField('Name', ' ');
   await pressControl('tab', 'Slots');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('a refused warehouse is shown at its field from the Slots tab too', async (
   );
   await pressControl('tab', 'Slots');
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('This was archived meanwhile. Choose another.')).toBeOnTheScreen();
   expect(screen.getByRole('tab', {name: 'Details'})).toBeSelected();
@@ -68,7 +68,7 @@ test('saving offline says so and keeps the input', async () => {
   const {controls} = await renderNewMachine();
   await act(() => controls.updateSettings({isAirplaneMode: true}));
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/^Can’t reach Fillrun/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gym entrance');
@@ -78,9 +78,9 @@ test('saving again after a failure repeats the new machine’s id', async () => 
   const {backend} = await renderNewMachine();
   backend.setRoute('POST /machines', () => ({status: 504}));
 
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   await screen.findByRole('alert');
-  await pressControl('button', 'Save');
+  await pressButton('Save');
 
   const [firstId, secondId] = backend.getRequests('POST /machines').map(({body}) => body.id);
   expect(secondId).toBe(firstId);
@@ -89,7 +89,7 @@ test('saving again after a failure repeats the new machine’s id', async () => 
 test('leaving with unsaved input asks first', async () => {
   await renderNewMachine();
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ test('leaving an unchanged machine asks nothing', async () => {
   await renderMachineEditor();
   await pressControl('tab', 'Slots');
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByRole('heading', {name: 'Library lobby'})).toBeOnTheScreen();
 });
@@ -107,9 +107,9 @@ test('a warehouse that is created in the editor is selected', async () => {
   const phone = await renderNewMachine(createFleetBackend(buildMachine(), {warehouses: []}));
   phone.backend.setRoute('POST /warehouses', () => createJsonResponse({id: 'garage'}));
 
-  await pressControl('button', 'New warehouse');
+  await pressButton('New warehouse');
   await fireEvent.changeText(screen.getAllByLabelText('Name').at(-1)!, 'Garage');
-  await pressControl('button', 'Save warehouse');
+  await pressButton('Save warehouse');
 
   expect(await saveMachine(phone)).toMatchObject({warehouseId: 'garage'});
 });
@@ -117,7 +117,7 @@ test('a warehouse that is created in the editor is selected', async () => {
 test('"Use my position" sets the pin', async () => {
   const phone = await renderNewMachine();
 
-  await pressControl('button', 'Use my position');
+  await pressButton('Use my position');
 
   expect(await saveMachine(phone)).toMatchObject({lat: 40.7033, lng: -74.017});
 });
@@ -126,7 +126,7 @@ test('denied location access leaves the pin empty', async () => {
   const phone = await renderNewMachine();
   await act(() => phone.controls.updateSettings({isLocationDenied: true}));
 
-  await pressControl('button', 'Use my position');
+  await pressButton('Use my position');
 
   expect(await screen.findByText(/^Location access is off/)).toBeOnTheScreen();
   expect(await saveMachine(phone)).toMatchObject({lat: null, lng: null});
@@ -135,7 +135,7 @@ test('denied location access leaves the pin empty', async () => {
 test('removing the pin clears both coordinates', async () => {
   const phone = await renderMachineEditor(createFleetBackend(buildMachine({lat: 40, lng: -74})));
 
-  await pressControl('button', 'Remove pin');
+  await pressButton('Remove pin');
 
   expect(await saveMachine(phone)).toEqual({lat: null, lng: null});
 });
@@ -145,8 +145,8 @@ test('a duplicate has the interval and slots of its source, but not its location
     createFleetBackend(buildMachine({serviceIntervalDays: 3})),
   );
 
-  await pressControl('button', 'Duplicate');
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Gym entrance');
+  await pressButton('Duplicate');
+  await fillField('Name', 'Gym entrance');
 
   expect(await saveMachine(phone)).toMatchObject({
     locationText: '',

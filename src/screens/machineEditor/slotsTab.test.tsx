@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {fillField, pressButton, pressControl} from '../../../dev/testing/actions';
 import type {TestPhone} from '../../../dev/testing/createTestPhone';
 import {createErrorResponse, createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildProduct} from '../../../dev/testing/records';
@@ -14,9 +14,9 @@ import {
 async function renderNewGrid() {
   const phone = await renderNewMachine();
   await pressControl('tab', 'Slots');
-  await fireEvent.changeText(screen.getByLabelText('Rows'), '2');
-  await fireEvent.changeText(screen.getByLabelText('Columns'), '2');
-  await pressControl('button', 'Create 4 slots');
+  await fillField('Rows', '2');
+  await fillField('Columns', '2');
+  await pressButton('Create 4 slots');
   return phone;
 }
 
@@ -27,7 +27,7 @@ async function renderVisitedSlot() {
 }
 
 async function scanBarcode({controls}: TestPhone, barcode: string) {
-  await pressControl('button', 'Scan barcode');
+  await pressButton('Scan barcode');
   await screen.findByLabelText('Simulated barcode');
   await act(() => controls.barcodeScans.emit(barcode));
 }
@@ -35,7 +35,7 @@ async function scanBarcode({controls}: TestPhone, barcode: string) {
 test('the size of the first grid survives a change of tab', async () => {
   await renderNewMachine();
   await pressControl('tab', 'Slots');
-  await fireEvent.changeText(screen.getByLabelText('Rows'), '2');
+  await fillField('Rows', '2');
 
   await pressControl('tab', 'Details');
   await pressControl('tab', 'Slots');
@@ -46,7 +46,7 @@ test('the size of the first grid survives a change of tab', async () => {
 test('picking a product advances to the next slot', async () => {
   await renderNewGrid();
 
-  await pressControl('button', 'Lemonade');
+  await pressButton('Lemonade');
 
   expect(screen.getByRole('radio', {name: 'A1, Lemonade, holds 10'})).not.toBeChecked();
   expect(screen.getByRole('radio', {name: 'A2, no product, holds 10'})).toBeChecked();
@@ -55,10 +55,10 @@ test('picking a product advances to the next slot', async () => {
 test('a new slot is saved with its capacity, par and opening level', async () => {
   const phone = await renderNewGrid();
 
-  await fireEvent.changeText(screen.getByLabelText('Capacity'), '12');
-  await pressControl('button', 'Decrease Par');
-  await pressControl('button', 'Increase In it now');
-  await pressControl('button', 'Lemonade');
+  await fillField('Capacity', '12');
+  await pressButton('Decrease Par');
+  await pressButton('Increase In it now');
+  await pressButton('Lemonade');
 
   expect(await saveMachine(phone)).toHaveProperty('slots.0', {
     code: 'A1',
@@ -71,11 +71,11 @@ test('a new slot is saved with its capacity, par and opening level', async () =>
 
 test('applying a product to its row continues at the next row', async () => {
   await renderNewGrid();
-  await pressControl('button', 'Lemonade');
+  await pressButton('Lemonade');
   await pressControl('radio', /^A1/);
 
-  await pressControl('button', 'Apply to row');
-  await pressControl('button', /Product and numbers/);
+  await pressButton('Apply to row');
+  await pressButton(/Product and numbers/);
 
   expect(screen.getByRole('radio', {name: /^A2, Lemonade/})).toBeOnTheScreen();
   expect(screen.getByRole('radio', {name: /^B1, no product/})).toBeChecked();
@@ -92,10 +92,10 @@ test('an unknown barcode creates the slot’s product', async () => {
   phone.backend.setRoute('POST /products', () => createJsonResponse(buildProduct({id: 'mints'})));
   await scanBarcode(phone, '96385074');
 
-  await pressControl('button', 'Add product');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Mints');
-  await fireEvent.changeText(screen.getByLabelText(/^Price/), '1');
-  await pressControl('button', 'Save product');
+  await pressButton('Add product');
+  await fillField('Name', 'Mints');
+  await fillField(/^Price/, '1');
+  await pressButton('Save product');
 
   expect(await saveMachine(phone)).toHaveProperty('slots.0.productId', 'mints');
   expect(phone.backend.getRequests('POST /products')[0]?.body.barcode).toBe('96385074');
@@ -104,8 +104,8 @@ test('an unknown barcode creates the slot’s product', async () => {
 test('a search without a match names the new product', async () => {
   await renderNewGrid();
 
-  await fireEvent.changeText(screen.getByLabelText('Search products'), 'Mints');
-  await pressControl('button', 'New product');
+  await fillField('Search products', 'Mints');
+  await pressButton('New product');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mints');
 });
@@ -113,9 +113,9 @@ test('a search without a match names the new product', async () => {
 test('a code that differs only in case is refused at its field', async () => {
   await renderNewGrid();
 
-  await pressControl('button', 'Rename slot A1');
-  await fireEvent.changeText(screen.getByLabelText('Code'), 'b1');
-  await pressControl('button', 'Rename');
+  await pressButton('Rename slot A1');
+  await fillField('Code', 'b1');
+  await pressButton('Rename');
 
   expect(await screen.findByText('Another slot has this code.')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('a code that differs only in case is refused at its field', async () => {
 test('an added slot continues the selected slot’s row', async () => {
   const phone = await renderNewGrid();
 
-  await pressControl('button', 'Add slot');
+  await pressButton('Add slot');
   await fireEvent(screen.getByLabelText('Code'), 'submitEditing');
 
   expect(await saveMachine(phone)).toHaveProperty('slots.2.code', 'A3');
@@ -132,7 +132,7 @@ test('an added slot continues the selected slot’s row', async () => {
 test('changing a visited slot’s product announces a planned swap', async () => {
   const phone = await renderVisitedSlot();
 
-  await pressControl('button', 'Lemonade');
+  await pressButton('Lemonade');
 
   expect(screen.getByText('The driver swaps out Cola 330 ml at the next visit.')).toBeOnTheScreen();
   expect(await saveMachine(phone)).toEqual({
@@ -142,9 +142,9 @@ test('changing a visited slot’s product announces a planned swap', async () =>
 
 test('a swap that is cancelled before saving changes nothing', async () => {
   const phone = await renderVisitedSlot();
-  await pressControl('button', 'Lemonade');
+  await pressButton('Lemonade');
 
-  await pressControl('button', 'Cancel swap');
+  await pressButton('Cancel swap');
 
   expect(await saveMachine(phone)).toEqual({});
 });
@@ -152,25 +152,25 @@ test('a swap that is cancelled before saving changes nothing', async () => {
 test('a saved slot is removed after a confirmation', async () => {
   const phone = await renderVisitedSlot();
 
-  await pressControl('button', 'Remove slot A1');
-  await pressControl('button', 'Remove slot');
+  await pressButton('Remove slot A1');
+  await pressButton('Remove slot');
 
   expect(await saveMachine(phone)).toEqual({slots: []});
 });
 
 test('a saved slot that is removed and added again comes back with its product', async () => {
   await renderVisitedSlot();
-  await pressControl('button', 'Remove slot A1');
-  await pressControl('button', 'Remove slot');
+  await pressButton('Remove slot A1');
+  await pressButton('Remove slot');
 
-  await pressControl('button', 'Create 30 slots');
+  await pressButton('Create 30 slots');
 
   expect(screen.getByRole('radio', {name: /^A1, Cola 330 ml/})).toBeOnTheScreen();
 });
 
 test('a grid with other codes says that it renames the slots', async () => {
   await renderNewGrid();
-  await pressControl('button', '2 rows × 2');
+  await pressButton('2 rows × 2');
 
   await pressControl('radio', '101 …');
 
@@ -179,9 +179,9 @@ test('a grid with other codes says that it renames the slots', async () => {
 
 test('leaving with an edited slot asks first', async () => {
   await renderVisitedSlot();
-  await pressControl('button', 'Increase Capacity');
+  await pressButton('Increase Capacity');
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -195,7 +195,7 @@ describe('a slot that the server refuses', () => {
       createErrorResponse(400, 'does_not_exist', 'slots.3.productId'),
     );
     await pressControl('tab', 'Details');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     await screen.findByText(MESSAGE);
   }
 
@@ -208,7 +208,7 @@ describe('a slot that the server refuses', () => {
   test('loses its error once it is changed', async () => {
     await renderRefusedSlot();
 
-    await pressControl('button', 'Lemonade');
+    await pressButton('Lemonade');
 
     expect(screen.queryByText(MESSAGE)).not.toBeOnTheScreen();
   });
@@ -219,7 +219,7 @@ test('a copy that fails to load offers Retry', async () => {
   backend.setRoute('GET /machines/:id', () => ({status: 500}));
   await pressControl('tab', 'Slots');
 
-  await pressControl('button', 'Copy from a machine');
+  await pressButton('Copy from a machine');
   await pressControl('radio', /Library lobby/);
 
   expect(await screen.findByRole('button', {name: 'Retry'})).toBeOnTheScreen();

@@ -1,6 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {fillField, pressButton, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createJsonResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine, buildRoute, TEST_TIME} from '../../../dev/testing/records';
@@ -43,7 +43,7 @@ describe('for a driver', () => {
   test('search matches words of the name and the location', async () => {
     await renderOwnMachines();
 
-    await fireEvent.changeText(screen.getByLabelText('Search by name or location'), 'north GYM');
+    await fillField('Search by name or location', 'north GYM');
 
     expect(screen.getByText('Gym entrance')).toBeOnTheScreen();
     expect(screen.queryByText('Library lobby')).not.toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('for a manager', () => {
   test('the server applies the search', async () => {
     const getLastParams = await renderFleetWithoutMatches();
 
-    await fireEvent.changeText(screen.getByLabelText('Search by name or location'), 'pier ');
+    await fillField('Search by name or location', 'pier ');
 
     expect(await screen.findByText('No machines found')).toBeOnTheScreen();
     expect(getLastParams()).toEqual({page: 1, search: 'pier'});
@@ -106,7 +106,7 @@ describe('for a manager', () => {
     );
     await renderMachines(backend);
 
-    await pressControl('button', 'Add a machine');
+    await pressButton('Add a machine');
 
     expect(screen.getByRole('heading', {name: 'New machine'})).toBeOnTheScreen();
   });

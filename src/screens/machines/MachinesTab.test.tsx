@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton, pressControl} from '../../../dev/testing/actions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {createFleetBackend} from '../../../dev/testing/renderMachines';
 
@@ -8,10 +8,10 @@ test('a machine that is opened from Setup can be archived and the archiving undo
   const {backend} = await renderApp({backend: createFleetBackend()});
   await pressControl('tab', 'Setup');
   await fireEvent.press(screen.getAllByRole('tab', {name: 'Machines'})[0]!);
-  await pressControl('button', /Library lobby/);
+  await pressButton(/Library lobby/);
 
-  await pressControl('button', 'Archive machine');
-  await pressControl('button', 'Undo');
+  await pressButton('Archive machine');
+  await pressButton('Undo');
 
   await screen.findByText('Library lobby restored');
   expect(backend.getRequests('PATCH /machines/:id').map(({body}) => body)).toEqual([

@@ -1,14 +1,13 @@
 import {act, render, screen} from '@testing-library/react-native';
 
 import {TOKEN_KEY} from '../../../dev/standIns/storage';
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createTestPhone} from '../../../dev/testing/createTestPhone';
 import {createJsonResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
 import {buildMember, TEST_TIME} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import {buildVisit} from '../../../dev/testing/visitRecords';
 import {App} from '../../App';
 import type {Notification} from '../../services/generatedApi';
@@ -54,13 +53,13 @@ function createManagerBackend() {
 
 async function renderNotifications() {
   const phone = await renderApp({backend: createManagerBackend()});
-  await pressButtons('Notifications, 2 unread');
+  await pressButton('Notifications, 2 unread');
   await screen.findByText(SKIP.text);
   return phone;
 }
 
 async function showSkippedStops() {
-  await pressButtons('All types');
+  await pressButton('All types');
   await pressControl('radio', /Skipped stops.*1 unread/);
   await act(waitUntilIdle);
 }
@@ -74,7 +73,7 @@ test('notifications are grouped by the organization’s days', async () => {
 test('a completed visit shows its revenue and opens the visit', async () => {
   const {backend} = await renderNotifications();
 
-  await pressButtons(/Visit completed\. 7 filled\. \$10\.00 sold\./);
+  await pressButton(/Visit completed\. 7 filled\. \$10\.00 sold\./);
   await act(waitUntilIdle);
 
   expect(backend.getRequests('GET /visits/:id')).toMatchObject([{id: 'visit-2'}]);
@@ -87,7 +86,7 @@ test.each([
 ])('pressing %s marks %j', async (name, expected) => {
   const {backend} = await renderNotifications();
 
-  await pressButtons(name);
+  await pressButton(name);
   await act(waitUntilIdle);
 
   expect(backend.getRequests('PATCH /notifications').map(({body}) => body)).toEqual([expected]);
@@ -108,7 +107,7 @@ test('Mark all as read marks only the chosen type', async () => {
   const {backend} = await renderNotifications();
   await showSkippedStops();
 
-  await pressButtons('Mark all as read');
+  await pressButton('Mark all as read');
   await act(waitUntilIdle);
 
   expect(backend.getRequests('PATCH /notifications')[0]?.body).toEqual({

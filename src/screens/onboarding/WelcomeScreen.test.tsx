@@ -1,11 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {fillField, pressButton, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createErrorResponse, createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildMember, buildSyncChanges} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import type {Role} from '../../services/generatedApi';
 
 function renderNewUserApp() {
@@ -26,22 +25,22 @@ function renderNewUserApp() {
 }
 
 async function joinWithCode(code: string) {
-  await pressButtons(/Join with an invite code/);
-  await fireEvent.changeText(await screen.findByLabelText('Invite code'), code);
-  await fireEvent.changeText(screen.getByLabelText('Your name'), 'Diego');
-  await pressButtons('Join');
+  await pressButton(/Join with an invite code/);
+  await fillField('Invite code', code);
+  await fillField('Your name', 'Diego');
+  await pressButton('Join');
 }
 
 test('an organization is created with the phone’s time zone and the chosen currency', async () => {
   const {backend} = await renderNewUserApp();
-  await pressButtons(/Create an organization/);
-  await fireEvent.changeText(await screen.findByLabelText('Your name'), 'Maya');
-  await fireEvent.changeText(screen.getByLabelText('Organization name'), 'Harbor');
-  await pressButtons('Currency: US Dollar (USD)');
-  await fireEvent.changeText(screen.getByLabelText('Search by name or country'), 'portugal');
+  await pressButton(/Create an organization/);
+  await fillField('Your name', 'Maya');
+  await fillField('Organization name', 'Harbor');
+  await pressButton('Currency: US Dollar (USD)');
+  await fillField('Search by name or country', 'portugal');
   await pressControl('radio', /Euro/);
 
-  await pressButtons('Create organization');
+  await pressButton('Create organization');
 
   expect(await screen.findByRole('tab', {name: 'Sales'})).toBeSelected();
   expect(backend.getRequests('POST /orgs')[0]?.body).toEqual({

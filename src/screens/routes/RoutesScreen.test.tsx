@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {fillField, pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {
   createErrorResponse,
   createJsonResponse,
@@ -11,7 +11,6 @@ import {
 import {buildMachine, buildMember} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {createSalesBackend} from '../../../dev/testing/renderSales';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import {buildRouteDetail, buildRouteSummary} from '../../../dev/testing/routeRecords';
 import type {Machine, RouteDetail, RouteProgress, RouteSummary} from '../../services/generatedApi';
 import {createRange} from '../../utils/numbers';
@@ -47,7 +46,7 @@ async function openRoutes({
 async function openEditor(fields?: Partial<RouteDetail>) {
   const backend = await openRoutes({machines: [PIER_MACHINE]});
   backend.setRoute('GET /routes/:id', () => createJsonResponse(buildRouteDetail(fields)));
-  await pressControl('button', /Downtown/);
+  await pressButton(/Downtown/);
   await screen.findByLabelText('Name');
   return backend;
 }
@@ -57,7 +56,7 @@ function getBodies(backend: FakeBackend, pattern: RoutePattern = 'PATCH /routes/
 }
 
 async function saveRoute() {
-  await pressControl('button', 'Save');
+  await pressButton('Save');
   await screen.findByRole('heading', {name: 'Routes'});
 }
 
@@ -79,8 +78,8 @@ describe('the list', () => {
     const backend = await openRoutes({machines: [PIER_MACHINE]});
     await screen.findByText('1 machine is on no route.');
 
-    await pressControl('button', 'Review');
-    await pressControl('button', /Pier kiosk/);
+    await pressButton('Review');
+    await pressButton(/Pier kiosk/);
     await pressControl('radio', /Downtown/);
 
     await waitFor(() =>
@@ -94,13 +93,13 @@ describe('the list', () => {
 describe('a new route', () => {
   test('goes to the sole member, with the chosen days and machines', async () => {
     const backend = await openRoutes({routes: [], members: [MANAGER], machines: [PIER_MACHINE]});
-    await pressControl('button', 'Add first route');
+    await pressButton('Add first route');
 
-    await fireEvent.changeText(await screen.findByLabelText('Name'), ' Harbor ');
+    await fillField('Name', ' Harbor ');
     await pressControl('checkbox', 'Sunday');
-    await pressControl('button', 'Add machines');
+    await pressButton('Add machines');
     await pressControl('checkbox', /Pier kiosk/);
-    await pressControl('button', 'Add 1 machine');
+    await pressButton('Add 1 machine');
     await saveRoute();
 
     expect(getBodies(backend, 'POST /routes')).toEqual([
@@ -117,16 +116,16 @@ describe('a new route', () => {
   test('has no driver in an organization with several members', async () => {
     await openRoutes();
 
-    await pressControl('button', 'Add route');
+    await pressButton('Add route');
 
     expect(await screen.findByRole('button', {name: 'Driver: No driver'})).toBeOnTheScreen();
   });
 
   test('needs a name', async () => {
     await openRoutes();
-    await pressControl('button', 'Add route');
+    await pressButton('Add route');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Enter a name.');
   });
@@ -136,7 +135,7 @@ describe('the editor', () => {
   test('saves only the edited field', async () => {
     const backend = await openEditor();
 
-    await pressControl('button', 'Driver: Diego Alvarez');
+    await pressButton('Driver: Diego Alvarez');
     await pressControl('radio', /Priya Nair/);
     await saveRoute();
 
@@ -146,9 +145,9 @@ describe('the editor', () => {
   test('moves a stop without dragging', async () => {
     const backend = await openEditor();
 
-    await pressControl('button', /Clinic hall/);
-    await pressControl('button', 'Decrease Stop number');
-    await pressControl('button', 'Done');
+    await pressButton(/Clinic hall/);
+    await pressButton('Decrease Stop number');
+    await pressButton('Done');
     await saveRoute();
 
     expect(getBodies(backend)).toEqual([{machineIds: ['machine-1', 'machine-3', 'machine-2']}]);
@@ -160,7 +159,7 @@ describe('the editor', () => {
       buildMachine({id: `m${index}`, name: `Kiosk ${index + 1}`}),
     );
     backend.setRoute('GET /routes/:id', () => createJsonResponse(buildRouteDetail({machines})));
-    await pressControl('button', /Downtown/);
+    await pressButton(/Downtown/);
 
     await fireEvent.press(await screen.findByText('Show more (1 left)'));
 
@@ -170,8 +169,8 @@ describe('the editor', () => {
   test('removes a stop', async () => {
     const backend = await openEditor();
 
-    await pressControl('button', /Gym entrance/);
-    await pressControl('button', 'Remove from route');
+    await pressButton(/Gym entrance/);
+    await pressButton('Remove from route');
     await saveRoute();
 
     expect(getBodies(backend)).toEqual([{machineIds: ['machine-1', 'machine-3']}]);
@@ -182,9 +181,9 @@ describe('the editor', () => {
     backend.setRoute('PATCH /routes/:id', () =>
       createErrorResponse(400, 'does_not_exist', 'driverUid'),
     );
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Uptown');
+    await fillField('Name', 'Uptown');
 
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/no longer active/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Uptown');
@@ -194,7 +193,7 @@ describe('the editor', () => {
     await openEditor();
     await pressControl('checkbox', 'Sunday');
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -202,8 +201,8 @@ describe('the editor', () => {
   test('archives a route and restores it with Undo', async () => {
     const backend = await openEditor();
 
-    await pressControl('button', 'Archive route');
-    await pressControl('button', 'Undo');
+    await pressButton('Archive route');
+    await pressButton('Undo');
 
     await screen.findByText('Downtown restored');
     expect(getBodies(backend)).toEqual([{archived: true}, {archived: false}]);
@@ -213,7 +212,7 @@ describe('the editor', () => {
 describe('a route on the road', () => {
   test('is reassigned after a confirmation', async () => {
     const backend = await openEditor({isInProgress: true});
-    await pressButtons('Driver: Diego Alvarez');
+    await pressButton('Driver: Diego Alvarez');
     await pressControl('radio', /Priya Nair/);
 
     await pressButtons('Save', 'Reassign');
@@ -233,7 +232,7 @@ describe('a route on the road', () => {
 
   test('is renamed without a confirmation', async () => {
     const backend = await openEditor({isInProgress: true});
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Uptown');
+    await fillField('Name', 'Uptown');
 
     await saveRoute();
 

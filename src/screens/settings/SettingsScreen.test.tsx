@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import type {DeviceSettings} from '../../../dev/standIns/deviceControls';
-import {pressControl} from '../../../dev/testing/actions';
+import {fillField, pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import type {TestPhone} from '../../../dev/testing/createTestPhone';
 import {buildCompletedVisit} from '../../../dev/testing/entryRecords';
@@ -9,7 +9,6 @@ import {createErrorResponse, createJsonResponse} from '../../../dev/testing/Fake
 import {setAirplaneMode, waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
 import {buildMember, buildOrganization} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import {queueVisit} from '../../features/uploads/uploadThunks';
 import type {Role} from '../../services/generatedApi';
 import {pullChanges} from '../../sync/pullChanges';
@@ -59,8 +58,8 @@ test('a manager changes the restock threshold', async () => {
 
 test('a manager finds a time zone by city', async () => {
   await renderSettings('manager');
-  await pressButtons(/Time zone/);
-  await fireEvent.changeText(screen.getByLabelText('Search by city or country'), 'houston');
+  await pressButton(/Time zone/);
+  await fillField('Search by city or country', 'houston');
 
   await pressControl('radio', /Chicago/);
 
@@ -69,10 +68,10 @@ test('a manager finds a time zone by city', async () => {
 
 test('a member changes their name', async () => {
   await renderSettings('driver');
-  await pressButtons(/Diego Alvarez/);
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Diego Ruiz');
+  await pressButton(/Diego Alvarez/);
+  await fillField('Name', 'Diego Ruiz');
 
-  await pressButtons('Save');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', {name: /Diego Ruiz/})).toBeOnTheScreen();
 });
@@ -95,7 +94,7 @@ test.each([
 test('a denied notification permission leads to the system settings', async () => {
   const {controls} = await renderSettings('driver', {isNotificationDenied: true});
 
-  await pressButtons('Allow');
+  await pressButton('Allow');
 
   expect(controls.systemSettingsOpenCount).toBe(1);
 });
@@ -103,10 +102,10 @@ test('a denied notification permission leads to the system settings', async () =
 test('signing out warns about a waiting upload and keeps it', async () => {
   const phone = await renderSettings('driver');
   await addWaitingVisit(phone);
-  await pressButtons(/Sign out/);
+  await pressButton(/Sign out/);
   expect(screen.getByText(/1 upload is still waiting/)).toBeOnTheScreen();
 
-  await pressButtons('Sign out');
+  await pressButton('Sign out');
 
   await screen.findByLabelText('E-mail');
   expect(isVisitOnDisk(phone)).toBe(true);
@@ -117,7 +116,7 @@ test('account deletion uploads the queue first', async () => {
   await addWaitingVisit(phone);
   phone.backend.setRoute('PUT /visits/:id', ({id}) => createJsonResponse({id}));
 
-  await pressButtons(/Delete account/);
+  await pressButton(/Delete account/);
   await act(waitUntilIdle);
 
   expect(screen.getByText('Nothing waiting')).toBeOnTheScreen();
@@ -159,10 +158,10 @@ test('the last manager is told why the account cannot be deleted', async () => {
 
 test('deleting the organization leads to Welcome', async () => {
   const {backend} = await renderSettings('manager');
-  await pressButtons(/Delete organization/);
-  await fireEvent.changeText(screen.getByLabelText('Type its name to confirm'), 'Harbor Vending');
+  await pressButton(/Delete organization/);
+  await fillField('Type its name to confirm', 'Harbor Vending');
 
-  await pressButtons('Delete everything');
+  await pressButton('Delete everything');
 
   await screen.findByRole('heading', {name: 'Welcome'});
   expect(backend.getRequests('DELETE /orgs/current')[0]?.params).toEqual({name: 'Harbor Vending'});

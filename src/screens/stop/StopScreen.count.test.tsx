@@ -1,11 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {
-  buildStopData,
-  pressButtons,
-  renderStop,
-  waitForVisitUpload,
-} from '../../../dev/testing/renderStop';
+import {pressButton, pressButtons} from '../../../dev/testing/actions';
+import {buildStopData, renderStop, waitForVisitUpload} from '../../../dev/testing/renderStop';
 import {buildCodedSlot} from '../../../dev/testing/visitDrafts';
 import * as slotRemarks from '../../components/counting/slotRemarks';
 import {createRange} from '../../utils/numbers';
@@ -17,7 +13,7 @@ describe('the count pad', () => {
   test('a tap records the count, shows the fill, ticks and moves on', async () => {
     const {controls} = await renderStop(buildStopData([A1, A2]));
 
-    await pressButtons('Count 3');
+    await pressButton('Count 3');
 
     expect(screen.getByText('Expected 8 · add 7')).toBeVisible();
     expect(screen.getByRole('heading', {name: 'How many left in A2?'})).toBeVisible();
@@ -34,7 +30,7 @@ describe('the count pad', () => {
   test('keys above the slot’s capacity stay in place, disabled', async () => {
     await renderStop(buildStopData([A1, A2]));
 
-    await pressButtons('A2 count: blank');
+    await pressButton('A2 count: blank');
 
     expect(screen.getByRole('button', {name: 'Count 8'})).toBeEnabled();
     expect(screen.getByRole('button', {name: 'Count 9'})).toBeDisabled();
@@ -97,11 +93,11 @@ describe('a tap on the count pad of a 40-slot machine', () => {
 
   test('renders two slot rows', async () => {
     await renderStop(buildStopData(slots));
-    await pressButtons('Count 3');
+    await pressButton('Count 3');
     // Each render of a row calls this function once.
     const getSlotRemarks = jest.spyOn(slotRemarks, 'getSlotRemarks');
 
-    await pressButtons('Count 4');
+    await pressButton('Count 4');
 
     expect(getSlotRemarks.mock.calls.map(([{slot}]) => slot.code)).toEqual(['A2', 'A3']);
   });
@@ -110,7 +106,7 @@ describe('a tap on the count pad of a 40-slot machine', () => {
     const {device} = await renderStop(buildStopData(slots));
     const setMany = jest.spyOn(device.keyValueStorage, 'setMany');
 
-    await pressButtons('Count 3');
+    await pressButton('Count 3');
 
     expect(setMany.mock.calls.flatMap(([entries]) => Object.keys(entries))).toEqual([
       expect.stringContaining('drafts'),
@@ -128,7 +124,7 @@ describe('the fill keypad', () => {
   test('a level shows the units to add', async () => {
     await openFillPad();
 
-    await pressButtons('7');
+    await pressButton('7');
 
     expect(screen.getByRole('button', {name: 'Add: 3'})).toBeVisible();
   });
@@ -161,7 +157,7 @@ describe('the fill keypad', () => {
   test('the first digit of 10 is no error', async () => {
     await openFillPad();
 
-    await pressButtons('1');
+    await pressButton('1');
 
     expect(screen.getByRole('button', {name: 'Fill to: 1'})).toBeVisible();
     expect(screen.queryByRole('alert')).toBeNull();
@@ -182,9 +178,9 @@ describe('the fill keypad', () => {
   test('an uncounted slot is counted first', async () => {
     await renderStop(buildStopData([A1, A2]));
 
-    await pressButtons('A2 fill to: 8');
+    await pressButton('A2 fill to: 8');
     expect(screen.getByText('Count A2 first, then set its fill.')).toBeVisible();
-    await pressButtons('Count 2');
+    await pressButton('Count 2');
 
     expect(screen.getByRole('heading', {name: 'Fill A2'})).toBeVisible();
   });

@@ -1,14 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 import {millisecondsInDay} from 'date-fns/constants';
 
+import {pressButton, pressButtons} from '../../../dev/testing/actions';
 import {createErrorResponse} from '../../../dev/testing/FakeBackend';
-import {
-  buildStopData,
-  pressButtons,
-  renderStop,
-  restartApp,
-  waitForVisitUpload,
-} from '../../../dev/testing/renderStop';
+import {restartApp} from '../../../dev/testing/renderApp';
+import {buildStopData, renderStop, waitForVisitUpload} from '../../../dev/testing/renderStop';
 import {buildCodedSlot} from '../../../dev/testing/visitDrafts';
 import * as slotRemarks from '../../components/counting/slotRemarks';
 import type {SyncChanges} from '../../services/generatedApi';
@@ -21,7 +17,7 @@ const A2 = buildCodedSlot('A2');
 async function startCount() {
   const data = buildStopData([A1, A2]);
   const phone = await renderStop(data);
-  await pressButtons('Count 3');
+  await pressButton('Count 3');
 
   async function receiveChanges(changes: Partial<SyncChanges>) {
     Object.assign(data, changes, {cursor: 100});
@@ -41,10 +37,10 @@ test('after a kill, the app reopens at the next slot', async () => {
 
 test('a draft that the driver left waits at its stop after a restart', async () => {
   const {phone} = await startCount();
-  await pressButtons('Back');
+  await pressButton('Back');
 
   await restartApp(phone);
-  await pressButtons('Continue');
+  await pressButton('Continue');
 
   expect(screen.getByRole('button', {name: 'A1 count: 3'})).toBeVisible();
 });
@@ -75,7 +71,7 @@ describe('a draft from the day before', () => {
   test('is saved at its own time', async () => {
     const phone = await reopenNextDay();
 
-    await pressButtons('Save it and count again');
+    await pressButton('Save it and count again');
 
     expect((await waitForVisitUpload(phone)).body).toMatchObject({
       completedAt: expect.stringMatching(/^2027-01-11T14:41/),
@@ -89,7 +85,7 @@ describe('a draft from the day before', () => {
   ])('restarts as a blank count after "%s"', async (answer, expectedText) => {
     await reopenNextDay();
 
-    await pressButtons(answer);
+    await pressButton(answer);
 
     expect(await screen.findByRole('button', {name: 'A1 count: blank'})).toBeVisible();
     expect(screen.getAllByText(/^Expected/)[0]).toHaveTextContent(expectedText);
@@ -107,7 +103,7 @@ describe('a draft that crashes its screen', () => {
     });
     await restartApp(phone);
 
-    await pressButtons('Reopen Fillrun');
+    await pressButton('Reopen Fillrun');
 
     expect(await screen.findByRole('heading', {name: 'Today'})).toBeVisible();
   });

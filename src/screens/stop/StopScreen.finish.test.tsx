@@ -1,15 +1,11 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
+import {pressButton, pressButtons} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine, buildMember} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {
-  buildStopData,
-  pressButtons,
-  renderStop,
-  waitForVisitUpload,
-} from '../../../dev/testing/renderStop';
+import {buildStopData, renderStop, waitForVisitUpload} from '../../../dev/testing/renderStop';
 import {buildCodedSlot} from '../../../dev/testing/visitDrafts';
 
 const data = buildStopData([buildCodedSlot('A1'), buildCodedSlot('A2')], {
@@ -63,7 +59,7 @@ describe('Complete visit', () => {
   test('does not offer to count slots as empty that were left with stock', async () => {
     await renderStop(data);
 
-    await pressButtons('Complete visit');
+    await pressButton('Complete visit');
 
     expect(screen.queryByRole('button', {name: 'I filled them from empty'})).toBeNull();
   });
@@ -106,7 +102,7 @@ describe('Complete visit', () => {
     await pressButtons('Count 3', 'Count 4', 'Complete visit');
     expect(await screen.findByText(/^Couldn’t save on this phone/)).toBeVisible();
     await act(() => phone.controls.updateSettings({isStorageFull: false}));
-    await pressButtons('Complete visit');
+    await pressButton('Complete visit');
 
     expect((await waitForVisitUpload(phone)).body.lines).toMatchObject([
       {counted: 3},
@@ -127,9 +123,9 @@ describe('Skip', () => {
   test('sends the reason and leads to the next stop', async () => {
     const phone = await renderStop(data);
 
-    await pressButtons('Skip');
+    await pressButton('Skip');
     await userEvent.press(screen.getByRole('radio', {name: 'Site closed'}));
-    await pressButtons('Skip stop');
+    await pressButton('Skip stop');
 
     expect((await waitForVisitUpload(phone)).body).toMatchObject({
       kind: 'skipped',
@@ -180,7 +176,7 @@ describe('a manager at a machine that is on none of their routes', () => {
 
   test('sees the result of a visit that is still local', async () => {
     const {controls} = await openMachine();
-    await pressButtons('Visit now');
+    await pressButton('Visit now');
     await act(() => controls.updateSettings({isAirplaneMode: true}));
 
     await pressButtons('Count 3', 'Complete visit');

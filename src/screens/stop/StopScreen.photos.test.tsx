@@ -1,13 +1,9 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
+import {pressButtons} from '../../../dev/testing/actions';
 import {buildSlot} from '../../../dev/testing/records';
-import {
-  buildStopData,
-  pressButtons,
-  renderStop,
-  restartApp,
-  waitForVisitUpload,
-} from '../../../dev/testing/renderStop';
+import {restartApp} from '../../../dev/testing/renderApp';
+import {buildStopData, renderStop, waitForVisitUpload} from '../../../dev/testing/renderStop';
 
 const data = buildStopData([buildSlot()]);
 

@@ -1,11 +1,7 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 
-import {
-  buildStopData,
-  pressButtons,
-  renderStop,
-  waitForVisitUpload,
-} from '../../../dev/testing/renderStop';
+import {pressButton, pressButtons} from '../../../dev/testing/actions';
+import {buildStopData, renderStop, waitForVisitUpload} from '../../../dev/testing/renderStop';
 import {buildCodedSlot} from '../../../dev/testing/visitDrafts';
 
 const A1 = buildCodedSlot('A1');
@@ -18,7 +14,7 @@ describe('swap', () => {
 
     await pressButtons('Swap A1', 'Count 2', 'Scan barcode');
     await act(() => controls.barcodeScans.emit('0012345678905'));
-    await pressButtons('Save swap');
+    await pressButton('Save swap');
 
     expect(screen.getByText(/Lemonade$/)).toBeVisible();
     expect(screen.getByText('Replaces Cola 330 ml')).toBeVisible();
@@ -103,7 +99,7 @@ describe('running out', () => {
 
     await pressButtons('Count 3', 'Count 5', 'None left', 'Complete visit');
     await screen.findByRole('heading', {name: 'Gym entrance'});
-    await pressButtons('Count 4');
+    await pressButton('Count 4');
 
     expect(screen.getByRole('button', {name: 'A1 fill to: 4'})).toBeVisible();
   });
@@ -121,7 +117,7 @@ describe('running out', () => {
 
     await pressButtons('Count 6', 'Count 6', 'Complete visit');
     await screen.findByRole('heading', {name: 'Gym entrance'});
-    await pressButtons('Count 4');
+    await pressButton('Count 4');
 
     expect(screen.getByText('A1: kit has 1 of 6')).toBeVisible();
   });

@@ -6,7 +6,7 @@ import {countSlot} from '../../domain/visitDraftEdits';
 import type {DraftEditor} from '../../features/visits/useDraftEditor';
 import type {Slot} from '../../services/generatedApi';
 
-export interface SlotAction {
+interface SlotAction {
   type: 'fill' | 'swap' | 'remove';
   slot: Slot;
 }

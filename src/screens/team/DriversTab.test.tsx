@@ -1,11 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createJsonResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {buildMember} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import type {Invite, TeamMember} from '../../services/generatedApi';
 
 const DRIVER: TeamMember = {
@@ -39,7 +38,7 @@ async function renderDriversTab(members: TeamMember[], invites: Invite[] = []) {
 
 test('a new invite is shared with its role, code and expiry', async () => {
   const {controls} = await renderDriversTab([]);
-  await pressButtons('Add first driver');
+  await pressButton('Add first driver');
   await pressControl('radio', /Manager/);
 
   await pressButtons('Create invite', 'Share code');
@@ -58,10 +57,10 @@ test('an open invite can be revoked', async () => {
 
 test('a driver can be made a manager', async () => {
   const {backend} = await renderDriversTab([DRIVER]);
-  await pressButtons(/Diego Alvarez/);
+  await pressButton(/Diego Alvarez/);
   await pressControl('radio', /Manager/);
 
-  await pressButtons('Save');
+  await pressButton('Save');
 
   await screen.findByText('Diego Alvarez saved');
   expect(backend.getRequests('PATCH /members/:id')).toMatchObject([
@@ -83,7 +82,7 @@ test('deactivating warns of an unfinished route first', async () => {
   await pressButtons(/Diego Alvarez/, 'Deactivate driver');
   expect(screen.getByText(/in the middle of a route/)).toBeOnTheScreen();
 
-  await pressButtons('Deactivate');
+  await pressButton('Deactivate');
 
   await screen.findByText('Diego Alvarez deactivated');
   expect(backend.getRequests('PATCH /members/:id')).toMatchObject([{body: {active: false}}]);

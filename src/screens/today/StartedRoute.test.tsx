@@ -1,42 +1,41 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {millisecondsInDay} from 'date-fns/constants';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
 import {buildRoute} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import {renderToday} from '../../../dev/testing/renderToday';
 import {buildKitWithOutcomes} from '../../../dev/testing/routeRecords';
 
 const LOCKED_KIT = buildKitWithOutcomes(['pending', 'pending']);
 
 async function completeFirstStop() {
-  await pressControl('button', 'Continue');
-  await pressControl('button', 'Count 3');
-  await pressControl('button', 'Complete visit');
+  await pressButton('Continue');
+  await pressButton('Count 3');
+  await pressButton('Complete visit');
 }
 
 async function endRoute(reason: string) {
-  await pressControl('button', 'End route');
+  await pressButton('End route');
   await pressControl('radio', reason);
-  await pressControl('button', 'End route');
+  await pressButton('End route');
 }
 
 test('stops open in any order', async () => {
   await renderToday({kits: [LOCKED_KIT]});
 
-  await pressControl('button', /Gym entrance/);
+  await pressButton(/Gym entrance/);
 
   expect(await screen.findByText(/^Stop 2 of 2/)).toBeOnTheScreen();
 });
 
 test('Continue leads to the stop with an unfinished count', async () => {
   await renderToday({kits: [LOCKED_KIT]});
-  await pressControl('button', /Gym entrance/);
-  await pressControl('button', 'Count 5');
+  await pressButton(/Gym entrance/);
+  await pressButton('Count 5');
 
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Stop 2')).toBeOnTheScreen();
 });
@@ -46,7 +45,7 @@ test('a stop completed offline shows under Done as Local, then as Synced', async
   await act(() => controls.updateSettings({isAirplaneMode: true}));
   await completeFirstStop();
   await screen.findByText(/^Stop 2 of 2/);
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(screen.getByRole('button', {name: /Library lobby/})).toHaveTextContent(
     /9:41 AM · 7 filled.*Local/,
@@ -58,8 +57,8 @@ test('a stop completed offline shows under Done as Local, then as Synced', async
 test('a route started offline survives midnight and a restart', async () => {
   const {backend, controls, disk} = await renderToday({routes: [buildRoute({weekdays: [1]})]});
   await act(() => controls.updateSettings({isAirplaneMode: true}));
-  await pressControl('button', 'Build kit');
-  await pressControl('button', 'Start route');
+  await pressButton('Build kit');
+  await pressButton('Start route');
   await act(waitUntilIdle);
   await screen.unmount();
 
@@ -112,7 +111,7 @@ test('a route can finish after its last stop was taken off it', async () => {
     kits: [buildKitWithOutcomes(['completed', 'pending'])],
   });
 
-  await pressControl('button', 'Finish route');
+  await pressButton('Finish route');
 
   expect(await screen.findByLabelText('Serviced: 1')).toBeOnTheScreen();
 });
@@ -133,7 +132,7 @@ test('a stop that is reopened from the summary returns to the same summary', asy
   await pressButtons(/Library lobby/, 'Count 3', 'Complete visit');
   await screen.findByRole('heading', {name: 'Route summary'});
 
-  await pressButtons('Back');
+  await pressButton('Back');
 
   expect(screen.getByRole('heading', {name: 'Today'})).toBeOnTheScreen();
 });
@@ -150,8 +149,8 @@ test('the summary lists no stock of a product that the driver ran out of', async
 test('a stop added after a finished route starts a kit without the skipped stops', async () => {
   await renderToday({kits: [buildKitWithOutcomes(['skipped', 'skipped'], {status: 'done'})]});
 
-  await pressControl('button', 'Add a stop');
-  await pressControl('button', /Clinic hall/);
+  await pressButton('Add a stop');
+  await pressButton(/Clinic hall/);
 
   expect(screen.getByRole('checkbox', {checked: true})).toHaveTextContent(/Clinic hall/);
 });
@@ -165,7 +164,7 @@ test('a finished route lists a due machine that was not one of its stops', async
 test('a second run selects every machine that is still due', async () => {
   await renderToday({kits: [buildKitWithOutcomes(['skipped'], {status: 'done'})]});
 
-  await pressButtons('New run');
+  await pressButton('New run');
 
   expect(screen.getByText('2 stops · 2 products')).toBeOnTheScreen();
 });
@@ -187,8 +186,8 @@ test.each(['pending', 'skipped'] as const)('"Visit now" completes a %s stop', as
 test('a stop can be added on the road', async () => {
   await renderToday({kits: [LOCKED_KIT]});
 
-  await pressControl('button', 'Add a stop');
-  await pressControl('button', /Clinic hall/);
+  await pressButton('Add a stop');
+  await pressButton(/Clinic hall/);
 
   expect(screen.getByText('0 of 3 stops done · Downtown')).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {buildMachine, buildOrganization, buildRoute} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressButtons} from '../../../dev/testing/renderStop';
 import {renderToday} from '../../../dev/testing/renderToday';
 import {buildRouteData} from '../../../dev/testing/routeRecords';
 
@@ -44,7 +43,7 @@ test('a deselected stop stays listed and leaves the totals', async () => {
 test('a kit needs at least one stop', async () => {
   await renderToday();
 
-  await pressControl('button', 'Select none');
+  await pressButton('Select none');
 
   expect(screen.getByRole('button', {name: 'Build kit'})).toBeDisabled();
 });
@@ -52,8 +51,8 @@ test('a kit needs at least one stop', async () => {
 test('adds a machine that needs no service', async () => {
   await renderToday();
 
-  await pressControl('button', 'Add a stop');
-  await pressControl('button', /Clinic hall/);
+  await pressButton('Add a stop');
+  await pressButton(/Clinic hall/);
 
   expect(screen.getByRole('checkbox', {name: /Clinic hall/})).toBeChecked();
   expect(screen.getByText('23 units')).toBeOnTheScreen();
@@ -84,7 +83,7 @@ test('uses the weekday of the organization’s time zone', async () => {
 test('offers a route that is scheduled on another day', async () => {
   await renderToday({routes: [buildRoute({weekdays: [2, 4]})]});
 
-  await pressControl('button', /Tue, Thu/);
+  await pressButton(/Tue, Thu/);
 
   expect(screen.getByRole('checkbox', {name: /Library lobby/})).toBeChecked();
 });
@@ -94,7 +93,7 @@ test('switches between two routes of the same day', async () => {
     routes: [buildRoute(), buildRoute({id: 'route-2', name: 'Uptown', machineIds: ['machine-2']})],
   });
 
-  await pressControl('button', /Downtown/);
+  await pressButton(/Downtown/);
   await pressControl('radio', /Uptown/);
 
   expect(screen.getByRole('checkbox')).toHaveTextContent(/Gym entrance/);
@@ -103,9 +102,9 @@ test('switches between two routes of the same day', async () => {
 test('a machine can be added to today from its detail screen', async () => {
   await renderToday();
   await pressControl('tab', 'Machines');
-  await pressControl('button', /Clinic hall/);
+  await pressButton(/Clinic hall/);
 
-  await pressControl('button', 'Add to today');
+  await pressButton('Add to today');
 
   expect(screen.getByText('On today’s list for Downtown.')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {pressControl} from '../../../dev/testing/actions';
+import {pressButton} from '../../../dev/testing/actions';
 import {buildCompletedVisit} from '../../../dev/testing/entryRecords';
 import {createErrorResponse} from '../../../dev/testing/FakeBackend';
 import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
@@ -24,16 +24,16 @@ async function renderWithVisit(response, visitFields = {}) {
 
 async function openRefusedVisit(code, attr, visitFields) {
   const phone = await renderWithVisit(createErrorResponse(400, code, attr), visitFields);
-  await pressControl('button', /1 visit couldn’t be uploaded/);
+  await pressButton(/1 visit couldn’t be uploaded/);
   return phone;
 }
 
 test('the banner leads to the waiting visit, which uploads on request', async () => {
   await renderWithVisit({status: 502});
-  await pressControl('button', /1 visit is saved on this phone/);
+  await pressButton(/1 visit is saved on this phone/);
   expect(screen.getByText('7 filled · Jan 11, 9:41 AM')).toBeOnTheScreen();
 
-  await pressControl('button', 'Upload now');
+  await pressButton('Upload now');
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
@@ -76,7 +76,7 @@ test('a refused skip has nothing to fix and can be retried', async () => {
   await openRefusedVisit('unknown_machine', 'machineId', {kind: 'skipped', lines: []});
   expect(screen.queryByRole('button', {name: 'Fix and resend'})).not.toBeOnTheScreen();
 
-  await pressControl('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
@@ -87,8 +87,8 @@ test.each([
 ])('discarding asks first, and "%s" leaves %i visits', async (answer, expectedCount) => {
   const {store} = await openRefusedVisit('unknown_machine');
 
-  await pressControl('button', 'Discard');
-  await pressControl('button', answer);
+  await pressButton('Discard');
+  await pressButton(answer);
 
   expect(selectLocalVisits(store.getState())).toHaveLength(expectedCount);
 });
