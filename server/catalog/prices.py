@@ -42,7 +42,7 @@ def get_prices_at(
     ).distinct("product_id", "machine_id")
 
     prices: dict[UUID, UnitPrice] = {}
-    for record in records_in_force:
+    for record in records_in_force.values_list("id", "product_id", "price", "cost", named=True):
         # A product's own record, which holds the cost, sorts before the machine's.
         if record.price is not None:
             cost = prices.get(record.product_id, record).cost

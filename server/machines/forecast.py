@@ -56,13 +56,15 @@ def set_forecast(
     machine.service_due_on = min([machine.overdue_on, *filter(None, low_dates)])
 
 
-def refresh_forecast(*, machine: Machine, slots: Iterable[Slot]) -> None:
-    """Save the forecast of a locked machine. `slots` must include all of its active slots."""
+def refresh_forecast(
+    *, machine: Machine, slots: Iterable[Slot], changed_fields: Iterable[str] = ()
+) -> None:
+    """Save a locked machine's forecast and changed_fields. slots must include every active slot."""
     # Read under the machine's lock: the threshold or zone may have changed since authentication.
     organization = Organization.objects.get(id=machine.organization_id)
     active_slots = [slot for slot in slots if not slot.archived]
     set_forecast(machine=machine, slots=active_slots, organization=organization)
-    machine.save(update_fields=FORECAST_FIELDS)
+    machine.save(update_fields=[*FORECAST_FIELDS, *changed_fields])
 
 
 def refresh_forecasts(*, organization_id: UUID) -> None:

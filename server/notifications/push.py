@@ -29,27 +29,32 @@ class PushMessage:
     visit_id: UUID | None = None
 
 
-def get_pushable_notifications(member: Member) -> QuerySet[Notification]:
-    enabled_types = [
+def list_enabled_types(member: Member) -> list[str]:
+    return [
         notification_type
         for notification_type in NotificationType.values
         if member.notify_prefs.get(camel_to_underscore(notification_type), True)
     ]
-    return member.notifications.filter(read=False, type__in=enabled_types)
+
+
+def get_pushable_notifications(member: Member) -> QuerySet[Notification]:
+    return member.notifications.filter(read=False, type__in=list_enabled_types(member))
+
+
+def build_visit_message(notification: Notification) -> PushMessage:
+    is_completed = notification.type == NotificationType.VISIT_COMPLETED
+    return PushMessage(
+        id=str(notification.id),
+        title=notification.machine.name,
+        body=notification.text,
+        machine_id=notification.machine_id,
+        visit_id=notification.visit_id if is_completed else None,
+    )
 
 
 def build_visit_messages(notifications: QuerySet[Notification]) -> list[PushMessage]:
     latest = notifications.exclude(visit=None).select_related("machine").order_by("-created_at")
-    return [
-        PushMessage(
-            id=str(row.id),
-            title=row.machine.name,
-            body=row.text,
-            machine_id=row.machine_id,
-            visit_id=row.visit_id if row.type == NotificationType.VISIT_COMPLETED else None,
-        )
-        for row in latest[:MAX_VISIT_MESSAGES]
-    ]
+    return [build_visit_message(notification) for notification in latest[:MAX_VISIT_MESSAGES]]
 
 
 def build_morning_messages(notifications: QuerySet[Notification], today: date) -> list[PushMessage]:
@@ -75,9 +80,10 @@ def send_messages(member: Member, messages: list[PushMessage]) -> None:
 
 
 def push_visit_notifications(*, visit_id: UUID) -> None:
-    for member in Member.objects.filter(active=True, notifications__visit_id=visit_id):
-        notifications = get_pushable_notifications(member).filter(visit_id=visit_id)
-        send_messages(member, build_visit_messages(notifications))
+    unread = Notification.objects.filter(visit_id=visit_id, read=False, recipient__active=True)
+    for notification in unread.select_related("machine", "recipient"):
+        if notification.type in list_enabled_types(notification.recipient):
+            send_messages(notification.recipient, [build_visit_message(notification)])
 
 
 def push_morning_summaries(*, organization_id: UUID, today: date) -> None:

@@ -25,7 +25,7 @@ QUANTITY_FIELDS = ["counted", "filled", "removed"]
 
 
 def apply_visit(*, visit: Visit, lines: list[VisitLine]) -> list[DailyDelta]:
-    """Save the visit's new or changed lines, recalculate later lines and update the slots.
+    """Save the visit and its new or changed lines, recalculate later lines and update the slots.
 
     Each line's `slot` is updated in place. Pass the result to totals.update_daily_sales.
     """
@@ -45,6 +45,7 @@ def apply_visit(*, visit: Visit, lines: list[VisitLine]) -> list[DailyDelta]:
     for line in lines:
         clear_fulfilled_plan(line, line.slot)
 
+    _save_visits({visit, *(line.visit for line, _ in changes)})
     _save_lines([line for line, _ in changes])
     Slot.objects.bulk_create(
         slots.values(), update_conflicts=True, unique_fields=["id"], update_fields=SLOT_STATE_FIELDS
@@ -108,6 +109,14 @@ def _recalculate_line(line: VisitLine, slot: Slot, organization: Organization) -
     return delta
 
 
+def _save_visits(visits: set[Visit]) -> None:
+    for visit in visits:
+        if visit._state.adding:
+            visit.save(force_insert=True)
+        else:
+            visit.save(update_fields=FIGURE_FIELDS)
+
+
 def _save_lines(lines: list[VisitLine]) -> None:
     VisitLine.objects.bulk_create(
         lines,
@@ -115,5 +124,3 @@ def _save_lines(lines: list[VisitLine]) -> None:
         unique_fields=["id"],
         update_fields=[*QUANTITY_FIELDS, *FIGURE_FIELDS, "count_above_expected"],
     )
-    for visit in {line.visit for line in lines}:
-        visit.save(update_fields=FIGURE_FIELDS)

@@ -32,14 +32,17 @@ def record_visit(
     """Store the visit once per visit_id. Return it and whether this call created it."""
     if stored_visit := _find_stored_upload(member, visit_id, request_hash):
         return stored_visit, False
-    if not can_upload_for_machine(member=member, machine_id=fields["machine_id"]):
+    machine_id = fields["machine_id"]
+    driver_ids = get_machine_driver_ids(machine_id)
+    is_assigned = member.id in driver_ids
+    if not is_assigned and not can_upload_for_machine(member=member, machine_id=machine_id):
         raise ValidationError(
-            {"machine_id": f"Machine {fields['machine_id']} is not assigned to the member."},
+            {"machine_id": f"Machine {machine_id} is not assigned to the member."},
             code="unknown_machine",
         )
     visit = _build_visit(member, visit_id, fields, request_hash)
     try:
-        _create_visit(visit, fields["lines"])
+        _create_visit(visit, fields["lines"], driver_ids)
     except IntegrityError:
         # A concurrent request inserted visit_id after the first check.
         if stored_visit := _find_stored_upload(member, visit_id, request_hash):
@@ -78,9 +81,8 @@ def _build_visit(
 
 
 @transaction.atomic
-def _create_visit(visit: Visit, line_inputs: list[dict[str, Any]]) -> None:
+def _create_visit(visit: Visit, line_inputs: list[dict[str, Any]], driver_ids: set[UUID]) -> None:
     machine = visit.machine = lock_machine(visit.machine_id)
-    visit.save(force_insert=True)
     slots = list(machine.slots.order_by(*get_natural_order()))
     lines = build_lines(visit=visit, line_inputs=line_inputs, slots=slots)
     deltas = apply_visit(visit=visit, lines=lines)
@@ -90,10 +92,8 @@ def _create_visit(visit: Visit, line_inputs: list[dict[str, Any]]) -> None:
     is_latest = machine.last_visit_at is None or machine.last_visit_at < visit.completed_at
     if visit.kind == VisitKind.SERVICE and is_latest:
         machine.last_visit_at = visit.completed_at
-        machine.save(update_fields=["last_visit_at"])
-    refresh_forecast(machine=machine, slots=slots)
+    refresh_forecast(machine=machine, slots=slots, changed_fields=["last_visit_at"])
     notify_visit_recorded(visit=visit, filled_units=visit.units_filled)
-    driver_ids = get_machine_driver_ids(machine.id)
     update_daily_sales(organization_id=visit.organization_id, deltas=deltas)
     publish_changes(
         visit.organization_id, Machine.objects.filter(id=machine.id), driver_ids=driver_ids
