@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {getTimestampDaysAgo, uploadServiceVisit} from '../dev/client/visits';
 import {expect, test} from './support/fixtures';
-import {launchAppAs, tapButton} from './support/phone';
+import {fillFields, launchAppAs, tapButton} from './support/phone';
 import {expectFigure, openVisit} from './support/sales';
 
 async function expectCorrection(page: Page, description: string): Promise<void> {
@@ -32,7 +32,7 @@ test.beforeEach(async ({page, business, driver}) => {
 
 test('a corrected count keeps the fill-to level and changes Sales', async ({page}) => {
   await tapButton(page, /^A1 Cola/);
-  await page.getByRole('textbox', {name: 'Counted'}).fill('5');
+  await fillFields(page, {Counted: '5'});
   await tapButton(page, 'Save correction');
 
   await expectCorrection(page, 'Counted 3 → 5');
@@ -66,7 +66,7 @@ test('a voided visit stays readable and leaves Sales', async ({page}) => {
 test('a corrected price applies to every sale that had it', async ({page}) => {
   await tapButton(page, /^A1 Cola/);
   await tapButton(page, /^Correct the price/);
-  await page.getByRole('textbox', {name: 'Right price'}).fill('2,50');
+  await fillFields(page, {'Right price': '2,50'});
   await expect(page.getByText('$18.00 → $22.50')).toBeVisible();
   await tapButton(page, 'Correct price');
 
@@ -77,7 +77,7 @@ test('a corrected price applies to every sale that had it', async ({page}) => {
 
 test('cash that the driver did not enter can be added', async ({page}) => {
   await tapButton(page, 'Add cash collected');
-  await page.getByRole('textbox', {name: 'Amount in USD'}).fill('9,75');
+  await fillFields(page, {'Amount in USD': '9,75'});
   await tapButton(page, 'Save amount');
 
   await expectCorrection(page, 'Amount none → $9.75');

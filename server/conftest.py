@@ -1,4 +1,5 @@
 import socket
+from decimal import Decimal
 
 import pytest
 from django.core.cache import cache
@@ -57,3 +58,10 @@ def driver_client(driver):
 @pytest.fixture
 def product(organization):
     return ProductFactory(organization=organization)
+
+
+@pytest.fixture
+def cola(organization):
+    return ProductFactory(
+        organization=organization, name="Cola", price=Decimal("2.00"), cost=Decimal("0.80")
+    )

@@ -3,7 +3,7 @@ import {getTimestampDaysAgo, uploadServiceVisit} from '../../dev/client/visits';
 import type {Machine} from '../../src/services/generatedApi';
 import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
+import {fillFields, launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
 import {openVisit} from '../support/sales';
 import {completeVisit, countSlots, takePhoto} from '../support/stop';
 
@@ -57,13 +57,13 @@ test('a manager’s corrections', async ({page, business, driver}) => {
   await tapButton(page, 'Decrease Filled');
   await tapButton(page, 'Increase Counted');
   await tapButton(page, /^Correct the price/);
-  await page.getByRole('textbox', {name: 'Right price'}).fill('2.50');
+  await fillFields(page, {'Right price': '2.50'});
   await captureWithText(page, '$12.00 → $15.00', 'visit-correct-price');
   await tapButton(page, 'Correct price');
   await tapButton(page, 'Save correction');
   await captureWithText(page, 'Slot A2', 'visit-corrected');
   await tapButton(page, 'Correct the cash');
-  await page.getByRole('textbox', {name: 'Amount in USD'}).fill('18.25');
+  await fillFields(page, {'Amount in USD': '18.25'});
   await captureScreen(page, 'visit-correct-cash');
   await tapButton(page, 'Save amount');
   await page.getByText('$1,218.25 → $18.25').waitFor();

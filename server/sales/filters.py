@@ -45,12 +45,12 @@ class SalesFilter:
     def select_visits(self) -> QuerySet[Visit]:
         """Return the matching visits. Their figures cover every product."""
         visits = get_visible_rows(Visit, self.member)
-        return visits.filter(self._in_period, self._on_machines, is_voided=False)
+        return visits.filter(self._period_condition, self._machine_condition, is_voided=False)
 
     def select_product_days(self) -> QuerySet[DailyProductSales]:
         """Return the matching summary rows. Their figures cover every machine."""
         product_days = DailyProductSales.objects.filter(
-            self._in_period, organization_id=self.member.organization_id
+            self._period_condition, organization_id=self.member.organization_id
         )
         return product_days.filter(product=self.product) if self.product else product_days
 
@@ -59,15 +59,15 @@ class SalesFilter:
         if self.has_all_machines and self.product is None:
             # A line has no organization: the route, machine or product is what scopes it.
             raise ValueError("select_lines requires a route, a machine or a product")
-        lines = VisitLine.objects.filter(self._in_period, self._on_machines)
+        lines = VisitLine.objects.filter(self._period_condition, self._machine_condition)
         return lines.filter(sold_product=self.product) if self.product else lines
 
     @property
-    def _in_period(self) -> Q:
+    def _period_condition(self) -> Q:
         return Q(local_date__range=(self.start_date, self.end_date))
 
     @cached_property
-    def _on_machines(self) -> Q:
+    def _machine_condition(self) -> Q:
         condition = Q(machine=self.machine) if self.machine else Q()
         if self.route:
             # With a subquery in place of the list, PostgreSQL scans all lines instead of the index.

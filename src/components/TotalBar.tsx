@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {useBottomInset} from '../hooks/useBottomInset';
+import {useBottomPadding} from '../hooks/useBottomInset';
 import {shadows, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
@@ -16,9 +16,9 @@ interface TotalBarProps {
 
 /** A total and the main action, floating over a list that ends with a FloatingSpacer. */
 export function TotalBar({title, subtitle, action}: TotalBarProps): ReactElement {
-  const bottomInset = useBottomInset();
+  const bottom = useBottomPadding();
   return (
-    <Card style={[styles.bar, {bottom: Math.max(bottomInset, spacing.md)}]}>
+    <Card style={[styles.bar, {bottom}]}>
       <Column isFlexible>
         <AppText variant="figure" numberOfLines={1}>
           {title}

@@ -14,7 +14,6 @@ export const emailSchema = z
   .string()
   .trim()
   .pipe(z.email({pattern: /^[^\s@]+@[^\s@]+\.[^\s@]+$/, error: 'Enter your e-mail address.'}));
-export const nameSchema = z.string().trim().min(1, 'Enter a name.');
 export const linkCodeSchema = createCodeSchema(
   LINK_CODE_LENGTH,
   `The code in the e-mail has ${LINK_CODE_LENGTH} letters and digits. An invite code comes after signing in.`,

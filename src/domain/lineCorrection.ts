@@ -1,5 +1,5 @@
 import type {VisitKind} from '../services/generatedApi';
-import {getNewLevel, type LineQuantities} from './visitLines';
+import {getLevelBeforeFill, getNewLevel, type LineQuantities} from './visitLines';
 
 /**
  * Applies a manager's `edits` to a line. The quantities that were not edited follow, so that the
@@ -13,7 +13,7 @@ export function getCorrectedQuantities(
   const counted = edits.counted ?? line.counted;
   const wasEmptiedBySwap = line.isSwap && line.removed === line.counted;
   const removed = edits.removed ?? (wasEmptiedBySwap ? counted : line.removed);
-  const fillToSameLevel = Math.max(getNewLevel(line) - (counted - removed), 0);
+  const fillToSameLevel = Math.max(getNewLevel(line) - getLevelBeforeFill({counted, removed}), 0);
   const filled = edits.filled ?? (visitKind === 'service' ? fillToSameLevel : 0);
   return {counted, removed, filled};
 }

@@ -11,3 +11,8 @@ export function getInitials(displayName: string): string {
 export function describeRoleAndRoutes({role, routeCount}: TeamMember): string {
   return `${ROLE_LABELS[role]} · ${routeCount > 0 ? formatCount(routeCount, 'route') : 'No route'}`;
 }
+
+/** `displayName` is null for a deleted account. */
+export function formatMemberName(displayName: string | null): string {
+  return displayName ?? 'Former member';
+}

@@ -28,6 +28,10 @@ export function getRouteDay(route: Route, kits: readonly Kit[], today: LocalDate
   return {...day, phase: getPhase(day, today)};
 }
 
+export function isScheduledOn(route: Pick<Route, 'weekdays'>, date: LocalDate): boolean {
+  return route.weekdays.includes(getWeekday(date));
+}
+
 function getPhase(
   {route, openKit, finishedKits}: Omit<RouteDay, 'phase'>,
   today: LocalDate,
@@ -41,7 +45,7 @@ function getPhase(
   if (finishedKits.length > 0) {
     return 'finished';
   }
-  return route.weekdays.includes(getWeekday(today)) ? 'scheduled' : 'unscheduled';
+  return isScheduledOn(route, today) ? 'scheduled' : 'unscheduled';
 }
 
 export function sortByPrecedence(days: readonly RouteDay[]): RouteDay[] {

@@ -1,5 +1,6 @@
 /** The slots of the machine editor. Every list here is in natural order and has unique codes. */
 import type {MachineSlotInputRequest, Product, Slot} from '../services/generatedApi';
+import {getProductIdToLoad} from './kitLines';
 import {groupSlotsByRow} from './slotCodes';
 
 export const MAX_CAPACITY = 99;
@@ -41,7 +42,7 @@ export function createSlotDraft(code: string, capacity: number): SlotDraft {
 export function convertToSlotDraft(slot: Slot): SlotDraft {
   return {
     ...setQuantities(createSlotDraft(slot.code, slot.capacity), {par: slot.par}),
-    productId: slot.plannedProductId ?? slot.productId,
+    productId: getProductIdToLoad(slot),
     original: slot,
   };
 }

@@ -8,6 +8,7 @@ import {
   type StockLimits,
   type VisitDraft,
 } from './visitDraft';
+import {getLevelBeforeFill} from './visitLines';
 
 export type StockAnswer = 'noneLeft' | 'hasSpares';
 
@@ -39,7 +40,7 @@ export function getKitUnitsLeft(draft: VisitDraft, productId: string): number {
 
 /** Negative if the chosen level is below the units that stay in the slot. */
 export function getChosenUnits({counted, removed}: DraftLine, {figure, value}: FillChoice): number {
-  return figure === 'added' ? value : value - (counted - removed);
+  return figure === 'added' ? value : value - getLevelBeforeFill({counted, removed});
 }
 
 /** Stores `line` with its fill: the driver's choice, or else up to capacity while stock lasts. */

@@ -1,5 +1,7 @@
 /** These rules also run on the server, in machines/rules.py. rule-cases.json holds the two equal. */
 
+import {sumBy} from '../utils/numbers';
+
 const QUANTITY_FIELDS = ['counted', 'removed', 'filled'] as const;
 
 export type LineQuantities = Record<(typeof QUANTITY_FIELDS)[number], number>;
@@ -13,8 +15,16 @@ export interface VisitLineError {
     | 'capacity_exceeded';
 }
 
-export function getNewLevel({counted, removed, filled}: LineQuantities): number {
-  return counted - removed + filled;
+export function getLevelBeforeFill({counted, removed}: Omit<LineQuantities, 'filled'>): number {
+  return counted - removed;
+}
+
+export function getNewLevel(line: LineQuantities): number {
+  return getLevelBeforeFill(line) + line.filled;
+}
+
+export function countFilledUnits(visit: {lines: readonly LineQuantities[]}): number {
+  return sumBy(visit.lines, line => line.filled);
 }
 
 /** Returns the first rule that the quantities break, or null. */

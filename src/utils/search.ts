@@ -6,3 +6,10 @@ export function matchesSearch(text: string, searchText: string): boolean {
     .split(/\s+/)
     .every(word => lowerCaseText.includes(word));
 }
+
+export function matchesMachineSearch(
+  machine: {name: string; locationText: string},
+  searchText: string,
+): boolean {
+  return matchesSearch(`${machine.name} ${machine.locationText}`, searchText);
+}

@@ -3,14 +3,7 @@ from decimal import Decimal
 import pytest
 
 from core.tests.factories import MachineFactory, ProductFactory, RouteFactory
-from sales.tests.helpers import record_sale
-
-
-@pytest.fixture
-def cola(organization):
-    return ProductFactory(
-        organization=organization, name="Cola", price=Decimal("2.00"), cost=Decimal("0.80")
-    )
+from sales.tests.api import record_sale
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from asgiref.sync import async_to_sync
 
 from core.tests.factories import MachineFactory, MemberFactory, ProductFactory, create_client
 from sales import export
-from sales.tests.helpers import MIDWEEK, WEEK, create_full_slot, get_sales, record_sale
+from sales.tests.api import MIDWEEK, WEEK, create_full_slot, get_sales, record_sale
 from visits.tests.uploads import build_line, build_swap_line, upload_count, upload_visit
 
 # The export returns its connection to the pool, which a test's enclosing transaction would prevent.

@@ -8,7 +8,7 @@ from core.tests.factories import (
     create_client,
 )
 from core.tests.responses import get_errors
-from sales.tests.helpers import WEEK, get_sales, record_sale
+from sales.tests.api import WEEK, get_sales, record_sale
 
 PATHS = ["/sales", "/sales/products", "/sales/machines", "/sales/export"]
 FILTER_CASES = [

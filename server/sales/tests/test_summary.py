@@ -1,7 +1,7 @@
 from decimal import Decimal
 
 from core.tests.factories import ProductFactory
-from sales.tests.helpers import MIDWEEK, create_full_slot, get_sales, record_sale
+from sales.tests.api import MIDWEEK, create_full_slot, get_sales, record_sale
 from visits.tests.uploads import build_line, build_swap_line, upload_count, upload_visit
 
 

@@ -16,13 +16,6 @@ def machine(driver):
 
 
 @pytest.fixture
-def cola(organization):
-    return ProductFactory(
-        organization=organization, name="Cola", price=Decimal("2.00"), cost=Decimal("0.80")
-    )
-
-
-@pytest.fixture
 def water(organization):
     return ProductFactory(organization=organization, name="Water", price=Decimal("1.25"))
 

@@ -16,11 +16,11 @@ from visits.tests.uploads import (
 
 @pytest.fixture
 def correct_line(manager_client, slot):
-    def post(visit, **quantities):
+    def send_request(visit, **quantities):
         body = {"slotId": slot.id, **quantities}
         return manager_client.post(f"/visits/{visit['id']}/corrections", body)
 
-    return post
+    return send_request
 
 
 @pytest.fixture

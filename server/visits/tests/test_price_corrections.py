@@ -38,11 +38,11 @@ def other_slot(organization, cola):
 
 @pytest.fixture
 def correct_price(manager_client, slot):
-    def post(visit, price):
+    def send_request(visit, price):
         body = {"slotId": slot.id, "price": price}
         return manager_client.post(f"/visits/{visit['id']}/price-correction", body).json()
 
-    return post
+    return send_request
 
 
 def test_correction_reprices_the_sales_at_that_price_in_every_machine(

@@ -9,13 +9,13 @@ from visits.tests.uploads import build_line, build_visit, put_visit
 
 @pytest.fixture
 def get_refusal(driver_client, machine):
-    def upload(lines=(), **fields):
+    def send_request(lines=(), **fields):
         response = put_visit(driver_client, build_visit(machine, lines, **fields))
         assert response.status_code == 400
         assert not Visit.objects.exists()
         return get_errors(response)
 
-    return upload
+    return send_request
 
 
 @pytest.mark.parametrize(

@@ -6,11 +6,11 @@ from visits.tests.uploads import build_swap_line, upload_count, upload_visit
 
 @pytest.fixture
 def upload_swap(driver_client):
-    def upload(slot, product, counted, completed_at="2024-03-06T10:00Z", **fields):
+    def send_request(slot, product, counted, completed_at="2024-03-06T10:00Z", **fields):
         line = build_swap_line(slot, product, counted=counted, **fields)
         return upload_visit(driver_client, slot.machine, [line], completed_at=completed_at)
 
-    return upload
+    return send_request
 
 
 @pytest.fixture

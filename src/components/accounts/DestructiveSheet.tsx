@@ -3,7 +3,7 @@ import {type ReactElement, type ReactNode, useState} from 'react';
 import {ACCOUNT_ERROR_MESSAGES} from '../../features/accounts/accountErrors';
 import {getErrorMessage, type MessagesByCode} from '../../services/errorMessages';
 import {ConfirmSheet} from '../ConfirmSheet';
-import {Notice} from '../Notice';
+import {ErrorNotice} from '../ErrorNotice';
 
 interface DestructiveSheetProps {
   title: string;
@@ -47,7 +47,7 @@ export function DestructiveSheet({
       }}
       onCancel={onClose}>
       {children}
-      {request.errorMessage ? <Notice tone="danger" message={request.errorMessage} /> : null}
+      <ErrorNotice message={request.errorMessage} />
     </ConfirmSheet>
   );
 }

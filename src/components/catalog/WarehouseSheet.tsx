@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
 import {NAME_MAX_LENGTH} from '../../domain/limits';
+import {nameSchema} from '../../domain/nameSchema';
 import {useClientId} from '../../hooks/useClientId';
 import {setFormErrors} from '../../services/errorMessages';
 import {
@@ -15,7 +16,7 @@ import {FormSheet} from '../FormSheet';
 import {FormTextField} from '../FormTextField';
 import {ArchiveButton} from '../setup/ArchiveButton';
 
-const warehouseSchema = z.object({name: z.string().trim().min(1, 'Enter a name.')});
+const warehouseSchema = z.object({name: nameSchema});
 
 interface WarehouseSheetProps {
   /** The warehouse to edit. Without it, the sheet creates one. */

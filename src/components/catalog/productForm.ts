@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {formatMoneyInput} from '../../domain/money';
 import {createOptionalMoneySchema} from '../../domain/moneySchema';
+import {nameSchema} from '../../domain/nameSchema';
 import type {MessagesByCode} from '../../services/errorMessages';
 import type {Product, ProductInputRequest} from '../../services/generatedApi';
 
@@ -28,7 +29,7 @@ export function createProductSchema(
   currency: string,
 ): z.ZodType<ProductInputRequest, ProductFormValues> {
   return z.object({
-    name: z.string().trim().min(1, 'Enter a name.'),
+    name: nameSchema,
     price: createOptionalMoneySchema(currency).pipe(z.string('Enter a price.')),
     cost: createOptionalMoneySchema(currency),
     caseSize: z

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {validateVisitLine} from '../../domain/visitLines';
+import {getLevelBeforeFill, validateVisitLine} from '../../domain/visitLines';
 import {getProductName} from '../../features/visits/visitMessages';
 import {typography} from '../../theme/typography';
 import {AppText} from '../AppText';
@@ -18,7 +18,7 @@ function FillHint({kind, slot, line}: SlotState): ReactElement | null {
   if (kind !== 'service' || !line || validateVisitLine(line, slot.capacity)) {
     return null;
   }
-  const isFull = line.counted - line.removed === slot.capacity;
+  const isFull = getLevelBeforeFill(line) === slot.capacity;
   const isShort = line.shortage > 0 || (line.filled === 0 && !isFull);
   return (
     <>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
-import {countFilledUnits, type FinishedStop} from '../../features/kits/progressSelectors';
+import {countFilledUnits} from '../../domain/visitLines';
+import {type FinishedStop} from '../../features/kits/progressSelectors';
 import {useMembership} from '../../hooks/useMembership';
 import {useAppNavigation} from '../../navigation/rootStack';
 import {formatTimestamp} from '../../utils/formatDates';

@@ -5,7 +5,7 @@ import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {api, type RouteSummary} from '../../services/generatedApi';
 import {formatCount} from '../../utils/formatNumbers';
 import {EmptyState} from '../EmptyState';
-import {Notice} from '../Notice';
+import {ErrorNotice} from '../ErrorNotice';
 import {OptionRow} from '../OptionRow';
 import {PagedList} from '../PagedList';
 import {SearchField} from '../SearchField';
@@ -36,7 +36,7 @@ export function RoutePickerSheet({
   return (
     <Sheet isFullHeight {...sheetProps}>
       <SearchField label="Search routes" value={searchText} onChangeText={setSearchText} />
-      {error ? <Notice tone="danger" message={error} /> : null}
+      <ErrorNotice message={error} />
       {onClear && <OptionRow title="All routes" isSelected={!selectedId} onPress={onClear} />}
       <PagedList
         isFlush

@@ -1,5 +1,6 @@
-import {render, screen, userEvent} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {buildCompletedVisit} from '../../../dev/testing/entryRecords';
 import {launchOfflinePhone, launchPhone, waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
@@ -9,7 +10,7 @@ import {queueVisit} from '../../features/uploads/uploadThunks';
 import {createStore} from '../../store';
 
 async function expectRetryToOpenToday() {
-  await userEvent.press(screen.getByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
   expect(await screen.findByRole('tab', {name: 'Today'})).toBeSelected();
 }
 

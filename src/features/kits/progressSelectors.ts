@@ -3,6 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getRemainingKitStock} from '../../domain/kitStock';
 import {isPendingStop} from '../../domain/kitStops';
 import {inheritStockLimits} from '../../domain/visitDraftFills';
+import {countFilledUnits} from '../../domain/visitLines';
 import type {Kit, KitStop, Machine, Product} from '../../services/generatedApi';
 import type {RootState} from '../../store';
 import {sumBy} from '../../utils/numbers';
@@ -23,10 +24,6 @@ export interface KitProgress {
   filledUnitCount: number;
   /** What the kits still hold, by product name. */
   remainingStock: {product: Product; qty: number}[];
-}
-
-export function countFilledUnits(visit: LocalVisit): number {
-  return sumBy(visit.lines, line => line.filled);
 }
 
 function getFinishedStops(

@@ -1,5 +1,5 @@
 import {getCountableSlots, getDraftLines, type VisitDraft} from '../../domain/visitDraft';
-import {type LineQuantities, validateVisitLine} from '../../domain/visitLines';
+import {getLevelBeforeFill, type LineQuantities, validateVisitLine} from '../../domain/visitLines';
 import type {Product, Slot} from '../../services/generatedApi';
 import {formatCount} from '../../utils/formatNumbers';
 
@@ -27,7 +27,7 @@ export function getLineErrorMessage(slot: NamedSlot, line: LineQuantities): stri
     case 'counted_exceeds_capacity':
       return getCapacityMessage(slot);
     case 'invalid_quantity':
-      return `${slot.code} already has ${line.counted - line.removed}.`;
+      return `${slot.code} already has ${getLevelBeforeFill(line)}.`;
     case 'removed_exceeds_counted':
       return `${slot.code} has only ${line.counted} to remove.`;
     case undefined:

@@ -5,8 +5,8 @@ import {z} from 'zod';
 
 import {BrandScreen} from '../../components/accounts/BrandScreen';
 import {Button} from '../../components/Button';
+import {ErrorNotice} from '../../components/ErrorNotice';
 import {FormTextField} from '../../components/FormTextField';
-import {Notice} from '../../components/Notice';
 import {TextButton} from '../../components/TextButton';
 import {linkCodeSchema} from '../../domain/accountSchemas';
 import {getVerifyErrorMessages} from '../../features/accounts/accountErrors';
@@ -63,7 +63,7 @@ export function CheckMailScreen({navigation, route}: ScreenProps<'CheckMail'>): 
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      <ErrorNotice message={errors.root?.message} />
       <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
       {deactivatedToken !== null && (
         <DeactivatedSheet token={deactivatedToken} onClose={() => setDeactivatedToken(null)} />

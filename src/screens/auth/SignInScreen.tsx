@@ -6,6 +6,7 @@ import {z} from 'zod';
 import {BrandScreen} from '../../components/accounts/BrandScreen';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {ErrorNotice} from '../../components/ErrorNotice';
 import {FormTextField} from '../../components/FormTextField';
 import {Notice} from '../../components/Notice';
 import {TextButton} from '../../components/TextButton';
@@ -54,7 +55,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-      {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+      <ErrorNotice message={errors.root?.message} />
       <Button
         label={errors.root ? 'Try again' : 'Send sign-in link'}
         isLoading={isSubmitting}

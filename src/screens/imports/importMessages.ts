@@ -1,3 +1,4 @@
+import {MAX_CAPACITY, MAX_SLOT_COUNT} from '../../domain/slotDrafts';
 import type {
   ImportChange,
   ImportErrorCode,
@@ -20,7 +21,7 @@ const RANGE_BY_FIELD: Partial<Record<ImportField, string>> = {
   latitude: 'from -90 to 90',
   longitude: 'from -180 to 180',
   coordinates: 'a latitude and a longitude',
-  capacity: 'a whole number from 1 to 99',
+  capacity: `a whole number from 1 to ${MAX_CAPACITY}`,
 };
 
 export function describeJobError(code: ImportErrorCode, rowNumber: number | null): string {
@@ -62,7 +63,7 @@ export function describeRefusal({code, field, value}: RefusalCause): string {
     archived_record: `That ${field} is archived. Restore it in Setup first.`,
     unknown_product: `You have no product “${value}”. Add it first, or give it a name and a price.`,
     duplicate_slot: `An earlier row already has slot ${value} of this machine.`,
-    too_many_slots: 'A machine can have at most 200 slots.',
+    too_many_slots: `A machine can have at most ${MAX_SLOT_COUNT} slots.`,
   };
   return messages[code];
 }

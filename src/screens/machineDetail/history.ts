@@ -1,7 +1,7 @@
 import type {PhotoSource} from '../../components/photos/usePhotoUri';
+import {countFilledUnits} from '../../domain/visitLines';
 import type {LocalPhoto, LocalVisit, SyncState} from '../../features/localEntries/entryTypes';
 import type {VisitPhoto, VisitSummary} from '../../services/generatedApi';
-import {sumBy} from '../../utils/numbers';
 
 export interface HistoryVisit extends Pick<
   VisitSummary,
@@ -27,7 +27,7 @@ export function mergeVisits(
 ): HistoryVisit[] {
   const visitsById = new Map<string, HistoryVisit>();
   for (const visit of localVisits) {
-    const unitsFilled = sumBy(visit.lines, line => line.filled);
+    const unitsFilled = countFilledUnits(visit);
     visitsById.set(visit.id, {...visit, driverName, unitsFilled, isVoided: false});
   }
   for (const visit of serverVisits) {

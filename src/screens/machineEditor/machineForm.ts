@@ -3,6 +3,7 @@ import {z} from 'zod';
 
 import {getMachinePin} from '../../components/machines/PinView';
 import type {Coordinates} from '../../device/DeviceServices';
+import {nameSchema} from '../../domain/nameSchema';
 import {convertToSlotDraft, convertToSlotInput, type SlotDraft} from '../../domain/slotDrafts';
 import type {MessagesByCode} from '../../services/errorMessages';
 import type {
@@ -26,7 +27,7 @@ export const MACHINE_ERROR_MESSAGES: MessagesByCode = {
 
 // The controls of the pin, the interval and the slots cannot produce an invalid value.
 export const machineSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.'),
+  name: nameSchema,
   locationText: z.string().trim(),
   accessNotes: z.string().trim(),
   warehouseId: z.string().min(1, 'Choose the warehouse that supplies this machine.'),

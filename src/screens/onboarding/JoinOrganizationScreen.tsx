@@ -4,8 +4,9 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
 import {FormTextField} from '../../components/FormTextField';
-import {inviteCodeSchema, nameSchema} from '../../domain/accountSchemas';
+import {inviteCodeSchema} from '../../domain/accountSchemas';
 import {NAME_MAX_LENGTH} from '../../domain/limits';
+import {nameSchema} from '../../domain/nameSchema';
 import {useRedeemInviteMutation} from '../../services/generatedApi';
 import {OnboardingForm} from './components/OnboardingForm';
 

@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {configureReanimatedLogger, ReanimatedLogLevel} from 'react-native-reanimated';
 
 import {fillField, pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {
@@ -14,6 +15,10 @@ import {createSalesBackend} from '../../../dev/testing/renderSales';
 import {buildRouteDetail, buildRouteSummary} from '../../../dev/testing/routeRecords';
 import type {Machine, RouteDetail, RouteProgress, RouteSummary} from '../../services/generatedApi';
 import {createRange} from '../../utils/numbers';
+
+// react-native-sortables causes two warnings on each mount: it passes dependency arrays that only
+// the web needs, and it observes a scroll view that has no native tag in Jest.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 const MANAGER = buildMember({role: 'manager'});
 const OTHER_DRIVER = buildMember({uid: 'member-2', displayName: 'Priya Nair'});

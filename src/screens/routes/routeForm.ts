@@ -1,6 +1,7 @@
 import {shallowEqual} from 'react-redux';
 import {z} from 'zod';
 
+import {nameSchema} from '../../domain/nameSchema';
 import type {
   PatchedRouteUpdateRequest,
   RouteDetail,
@@ -10,7 +11,7 @@ import type {
 const MAX_ROUTE_MACHINES = 500;
 
 export const routeSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.'),
+  name: nameSchema,
   driver: z.object({uid: z.string(), displayName: z.string()}).nullable(),
   weekdays: z.array(z.number()),
   machines: z

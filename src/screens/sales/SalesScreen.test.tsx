@@ -1,5 +1,6 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
+import {pressButton} from '../../../dev/testing/actions';
 import {createJsonResponse, createPageResponse} from '../../../dev/testing/FakeBackend';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {
@@ -67,7 +68,7 @@ test('a period without sales still shows its waste', async () => {
 test('a week without sales offers 30 days', async () => {
   const phone = await renderSales(NO_SALES);
 
-  await userEvent.press(screen.getByRole('button', {name: 'Show 30 days'}));
+  await pressButton('Show 30 days');
 
   expect(getLastSalesParams(phone)).toEqual({from: '2026-12-13', to: '2027-01-11'});
 });
@@ -105,7 +106,7 @@ test('a product opens its own sales for the same period', async () => {
   const phone = await renderSales();
   await userEvent.press(screen.getByRole('tab', {name: '30 days'}));
 
-  await userEvent.press(await screen.findByRole('button', {name: /Salted chips/}));
+  await pressButton(/Salted chips/);
 
   expect(await screen.findByRole('heading', {name: 'Salted chips'})).toBeOnTheScreen();
   expect(getLastSalesParams(phone)).toEqual({
@@ -120,7 +121,7 @@ test.each(['products', 'machines'] as const)('"See all" lists all %s', async sub
   const sixthRow = {...buildSalesSummary()[subject][0], name: 'Sixth best'};
   backend.setRoute(`GET /sales/${subject}`, () => createPageResponse([sixthRow]));
 
-  await userEvent.press(screen.getByRole('button', {name: `See all ${subject}`}));
+  await pressButton(`See all ${subject}`);
 
   expect(await screen.findByText('Sixth best')).toBeOnTheScreen();
 });

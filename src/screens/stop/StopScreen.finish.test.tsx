@@ -1,6 +1,6 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 
-import {pressButton, pressButtons} from '../../../dev/testing/actions';
+import {pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {createFakeBackend} from '../../../dev/testing/createFakeBackend';
 import {createJsonResponse} from '../../../dev/testing/FakeBackend';
 import {buildMachine, buildMember} from '../../../dev/testing/records';
@@ -124,7 +124,7 @@ describe('Skip', () => {
     const phone = await renderStop(data);
 
     await pressButton('Skip');
-    await userEvent.press(screen.getByRole('radio', {name: 'Site closed'}));
+    await pressControl('radio', 'Site closed');
     await pressButton('Skip stop');
 
     expect((await waitForVisitUpload(phone)).body).toMatchObject({

@@ -1,6 +1,6 @@
-import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {pressButton, pressButtons} from '../../../dev/testing/actions';
+import {pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {buildStopData, renderStop, waitForVisitUpload} from '../../../dev/testing/renderStop';
 import {buildCodedSlot} from '../../../dev/testing/visitDrafts';
 
@@ -67,7 +67,7 @@ test('damaged units are removed with their reason and replaced', async () => {
   const phone = await renderStop(buildStopData([A1]));
 
   await pressButtons('Remove', 'Count 5', 'Increase Units removed');
-  await userEvent.press(screen.getByRole('radio', {name: 'Damaged'}));
+  await pressControl('radio', 'Damaged');
   await pressButtons('Save removal', 'Complete visit');
 
   expect((await waitForVisitUpload(phone)).body.lines).toMatchObject([

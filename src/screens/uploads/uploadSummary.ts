@@ -1,4 +1,4 @@
-import {countFilledUnits} from '../../features/kits/progressSelectors';
+import {countFilledUnits} from '../../domain/visitLines';
 import type {LocalVisit} from '../../features/localEntries/entryTypes';
 import {selectLocalVisit, type Upload} from '../../features/uploads/uploadSelectors';
 import type {RootState} from '../../store';

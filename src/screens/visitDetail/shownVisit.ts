@@ -1,7 +1,7 @@
+import {countFilledUnits} from '../../domain/visitLines';
 import type {LocalVisit} from '../../features/localEntries/entryTypes';
 import {getProductName} from '../../features/visits/visitMessages';
 import type {Product, Visit, VisitLine} from '../../services/generatedApi';
-import {sumBy} from '../../utils/numbers';
 import {indexById} from '../../utils/records';
 
 /** The server calculates the optional fields, so a visit on this phone does not have them. */
@@ -34,7 +34,7 @@ export function convertLocalVisit(
     ...visit,
     machineName: visit.machine.name,
     driverName,
-    unitsFilled: sumBy(visit.lines, line => line.filled),
+    unitsFilled: countFilledUnits(visit),
     lines: visit.lines.map(line => ({
       ...line,
       slotCode: slotsById[line.slotId]?.code ?? '',

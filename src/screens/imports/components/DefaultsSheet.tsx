@@ -11,6 +11,7 @@ import {Row} from '../../../components/Stack';
 import {NAME_MAX_LENGTH} from '../../../domain/limits';
 import {formatMoneyInput} from '../../../domain/money';
 import {createOptionalMoneySchema} from '../../../domain/moneySchema';
+import {nameSchema} from '../../../domain/nameSchema';
 import {useMembership} from '../../../hooks/useMembership';
 import {setFormErrors} from '../../../services/errorMessages';
 import {type ImportJob, usePreviewImportMutation} from '../../../services/generatedApi';
@@ -26,7 +27,7 @@ const baseSchema = z.object({
     .trim()
     .regex(/^([1-9]\d?)?$/, 'Enter a whole number from 1 to 99.')
     .transform(text => (text ? Number(text) : null)),
-  defaultWarehouseName: z.string().trim().min(1, 'Enter a name.'),
+  defaultWarehouseName: nameSchema,
   decimalSeparator: z.enum(['.', ',']).nullable(),
 });
 

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 
 import {Button} from '../../../components/Button';
+import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Footer} from '../../../components/Footer';
 import type {IconName} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {ListGroup} from '../../../components/ListGroup';
 import {ListRow} from '../../../components/ListRow';
-import {Notice} from '../../../components/Notice';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Section} from '../../../components/Section';
 import {TextButton} from '../../../components/TextButton';
@@ -89,7 +89,7 @@ export function ImportIntroduction({
   return (
     <>
       <ScrollBody>
-        {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
         <Section
           title="For example"
           action={

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {EmptyState} from '../../../components/EmptyState';
-import {Notice} from '../../../components/Notice';
+import {ErrorNotice} from '../../../components/ErrorNotice';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {Row} from '../../../components/Stack';
 import type {ImportJob} from '../../../services/generatedApi';
@@ -42,7 +42,7 @@ export function ImportReview({
               <Chip label="Defaults" onPress={() => setOpenSheet('defaults')} />
               <Chip label="Other file" onPress={onChooseFile} />
             </Row>
-            {errorMessage !== undefined && <Notice tone="danger" message={errorMessage} />}
+            <ErrorNotice message={errorMessage} />
             <PreviewNotices report={report} onOpenDefaults={() => setOpenSheet('defaults')} />
           </PreviewList>
           <ApplyBar report={report} isPending={isApplyPending} onApply={onApply} />

@@ -6,6 +6,7 @@ import {ListRow} from '../../../components/ListRow';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
 import {VisitKindTile} from '../../../components/visits/VisitKindTile';
 import {getDaysSince, getLocalDate} from '../../../domain/dates';
+import {formatMemberName} from '../../../domain/members';
 import {useMembership} from '../../../hooks/useMembership';
 import {useToday} from '../../../hooks/useToday';
 import {useAppNavigation} from '../../../navigation/rootStack';
@@ -33,7 +34,7 @@ export function VisitRow({visit}: {visit: HistoryVisit}): ReactElement {
   const ageInDays = getDaysSince(getLocalDate(visit.completedAt, timeZone), useToday());
   const dateStyle = ageInDays > MAX_RECENT_DAYS ? 'dayWithYear' : 'dayWithWeekday';
   const time = formatTimestamp(visit.completedAt, 'time', timeZone);
-  const summary = `${time} · ${describeOutcome(visit)}\n${visit.driverName ?? 'Former member'}`;
+  const summary = `${time} · ${describeOutcome(visit)}\n${formatMemberName(visit.driverName)}`;
   return (
     <ListGroup>
       <ListRow

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 
+import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Notice} from '../../../components/Notice';
 import {
   assignProduct,
@@ -9,7 +10,7 @@ import {
   type SlotDraft,
 } from '../../../domain/slotDrafts';
 import {selectProductsById} from '../../../features/snapshot/snapshotSelectors';
-import {useBottomInset} from '../../../hooks/useBottomInset';
+import {useBottomPadding} from '../../../hooks/useBottomInset';
 import {useDevice} from '../../../hooks/useDevice';
 import {useAppSelector} from '../../../hooks/useStore';
 import {radius, shadows, spacing} from '../../../theme/metrics';
@@ -22,7 +23,7 @@ import {SlotActions} from './SlotActions';
 /** The controls of the selected slot, below the grid and above the keyboard. */
 export function SlotPanel({editor, slot}: {editor: SlotEditor; slot: SlotDraft}): ReactElement {
   const styles = useStyles();
-  const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  const paddingBottom = useBottomPadding();
   const {haptics} = useDevice();
   const productsById = useAppSelector(selectProductsById);
   const {slots} = editor;
@@ -41,7 +42,7 @@ export function SlotPanel({editor, slot}: {editor: SlotEditor; slot: SlotDraft})
       offset={{opened: paddingBottom - spacing.md}}
       style={[styles.panel, {paddingBottom}]}>
       <SlotActions editor={editor} slot={slot} />
-      {error ? <Notice tone="danger" message={error} /> : null}
+      <ErrorNotice message={error} />
       {!error && isSwapPlanned(slot) && stockedProduct && (
         <Notice
           tone="accent"

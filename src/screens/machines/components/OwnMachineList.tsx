@@ -12,7 +12,7 @@ import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {useToday} from '../../../hooks/useToday';
 import {useAppNavigation} from '../../../navigation/rootStack';
 import {syncNow} from '../../../sync/syncNow';
-import {matchesSearch} from '../../../utils/search';
+import {matchesMachineSearch} from '../../../utils/search';
 import {MachineToolbar} from './MachineToolbar';
 import {NoMatches} from './NoMatches';
 
@@ -41,7 +41,7 @@ export function OwnMachineList(): ReactElement {
   );
   const dueRows = rows.filter(({status}) => status.reasons.length > 0);
   const visibleRows = (needsService ? dueRows : rows).filter(({machine}) =>
-    matchesSearch(`${machine.name} ${machine.locationText}`, searchText),
+    matchesMachineSearch(machine, searchText),
   );
   const refreshMachines = (): Promise<unknown> => dispatch(syncNow());
 

@@ -3,7 +3,7 @@ import type {FieldValues, UseFormReturn} from 'react-hook-form';
 
 import {Button} from '../../../components/Button';
 import {DiscardGuard} from '../../../components/DiscardGuard';
-import {Notice} from '../../../components/Notice';
+import {ErrorNotice} from '../../../components/ErrorNotice';
 import {Screen} from '../../../components/Screen';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {ACCOUNT_ERROR_MESSAGES} from '../../../features/accounts/accountErrors';
@@ -43,7 +43,7 @@ export function OnboardingForm<Values extends FieldValues, Input>({
   return (
     <Screen {...headerProps}>
       <ScrollBody>
-        {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+        <ErrorNotice message={errors.root?.message} />
         {children}
         <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
       </ScrollBody>

@@ -7,7 +7,8 @@ import {Icon} from '../../../components/Icon';
 import {IconTile} from '../../../components/IconTile';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {Column, Row} from '../../../components/Stack';
-import {getWeekday, type LocalDate} from '../../../domain/dates';
+import {type LocalDate} from '../../../domain/dates';
+import {isScheduledOn} from '../../../domain/routeDays';
 import type {RouteProgress, RouteSummary} from '../../../services/generatedApi';
 import {formatLocalDate} from '../../../utils/formatDates';
 import {formatCount} from '../../../utils/formatNumbers';
@@ -31,7 +32,7 @@ function getStatusBadge(route: RouteSummary, today: LocalDate): BadgeProps {
   if (progress) {
     return {label: 'On the road', tone: 'accent', icon: 'navigate'};
   }
-  return route.weekdays.includes(getWeekday(today))
+  return isScheduledOn(route, today)
     ? {label: 'Not started', tone: 'neutral', icon: 'time'}
     : {label: 'Not today', tone: 'neutral', icon: 'calendar'};
 }

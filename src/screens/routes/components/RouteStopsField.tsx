@@ -8,8 +8,8 @@ import Sortable, {
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
+import {ErrorNotice} from '../../../components/ErrorNotice';
 import {MachineMultiPickerSheet} from '../../../components/machines/MachineMultiPickerSheet';
-import {Notice} from '../../../components/Notice';
 import {Section} from '../../../components/Section';
 import {TextButton} from '../../../components/TextButton';
 import {useDevice} from '../../../hooks/useDevice';
@@ -48,9 +48,7 @@ export function RouteStopsField({control, scrollRef}: RouteStopsFieldProps): Rea
     <Section
       title="Stops, in order"
       action={<TextButton label="Add machines" icon="add" onPress={() => setIsPickerOpen(true)} />}>
-      {fieldState.error?.message ? (
-        <Notice tone="danger" message={fieldState.error.message} />
-      ) : null}
+      <ErrorNotice message={fieldState.error?.message} />
       <Sortable.Grid
         data={shownMachines}
         renderItem={renderRow}

@@ -1,5 +1,6 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
+import {pressButton} from '../../../../dev/testing/actions';
 import {getLastSalesParams, renderSales} from '../../../../dev/testing/renderSales';
 import {buildDailySales} from '../../../../dev/testing/salesRecords';
 
@@ -38,7 +39,7 @@ test('a year is drawn by month, and a month opens by day', async () => {
   const phone = await renderSales({dailyTotals: buildDailySales('2026-01-11', Array(366).fill(1))});
   expect(screen.getByRole('heading', {name: 'Monthly revenue'})).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Show this month by day'}));
+  await pressButton('Show this month by day');
 
   expect(getLastSalesParams(phone)).toEqual({from: '2026-12-01', to: '2026-12-31'});
 });

@@ -1,5 +1,6 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
+import {pressButton, pressControl} from '../../../../dev/testing/actions';
 import {createPageResponse} from '../../../../dev/testing/FakeBackend';
 import {buildMachine, buildRoute} from '../../../../dev/testing/records';
 import {getLastSalesParams, renderSales} from '../../../../dev/testing/renderSales';
@@ -15,8 +16,8 @@ async function renderFilters() {
 }
 
 async function selectFilter(chipName: string, optionName: RegExp) {
-  await userEvent.press(screen.getByRole('button', {name: chipName}));
-  await userEvent.press(await screen.findByRole('radio', {name: optionName}));
+  await pressButton(chipName);
+  await pressControl('radio', optionName);
 }
 
 test('the machine filter offers the chosen route’s machines', async () => {
@@ -51,7 +52,7 @@ test('the export has the period and filters of the screen', async () => {
   const {controls} = await renderFilters();
   await selectFilter('All routes', /Downtown/);
 
-  await userEvent.press(screen.getByRole('button', {name: 'Export as CSV'}));
+  await pressButton('Export as CSV');
 
   expect(controls.sharedItems).toEqual([
     {
@@ -65,7 +66,7 @@ test('a failed export is reported', async () => {
   const {controls} = await renderFilters();
   await act(() => controls.updateSettings({isAirplaneMode: true}));
 
-  await userEvent.press(screen.getByRole('button', {name: 'Export as CSV'}));
+  await pressButton('Export as CSV');
 
   expect(await screen.findByText(/Couldn’t export/)).toBeOnTheScreen();
 });

@@ -7,8 +7,7 @@ import {Column, Row} from '../../../components/Stack';
 import {getMonthToDate} from '../../../domain/periods';
 import {useToday} from '../../../hooks/useToday';
 import {formatLocalDate} from '../../../utils/formatDates';
-
-const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+import {abbreviateWeekday, WEEKDAY_NAMES} from '../../../utils/formatWeekdays';
 
 type CalendarHeaderProps = Required<Pick<CalendarProps, 'month' | 'addMonth'>>;
 
@@ -41,7 +40,7 @@ export function CalendarHeader({month, addMonth}: CalendarHeaderProps): ReactEle
         {WEEKDAY_NAMES.map(name => (
           <Column key={name} isFlexible>
             <AppText variant="caption" color="textMuted" align="center">
-              {name}
+              {abbreviateWeekday(name)}
             </AppText>
           </Column>
         ))}

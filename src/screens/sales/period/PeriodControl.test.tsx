@@ -1,6 +1,7 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 
+import {pressButton} from '../../../../dev/testing/actions';
 import {getLastSalesParams, renderSales} from '../../../../dev/testing/renderSales';
 
 async function openCalendar() {
@@ -43,7 +44,7 @@ test.each([
 ])('"%s" shows %s to %s with one tap', async (name, from, to) => {
   const phone = await openCalendar();
 
-  await userEvent.press(screen.getByRole('button', {name}));
+  await pressButton(name);
 
   expect(getLastSalesParams(phone)).toEqual({from, to});
   expect(screen.getByRole('tab', {name: 'Custom'})).toBeSelected();
@@ -54,7 +55,7 @@ test('the two days of a period can be tapped in either order', async () => {
 
   await pressDay('Jan 8, 2027');
   await pressDay('Jan 2, 2027');
-  await userEvent.press(screen.getByRole('button', {name: 'Show sales'}));
+  await pressButton('Show sales');
 
   expect(getLastSalesParams(phone)).toEqual({from: '2027-01-02', to: '2027-01-08'});
 });

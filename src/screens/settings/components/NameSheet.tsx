@@ -6,8 +6,8 @@ import {z} from 'zod';
 import type {ButtonProps} from '../../../components/Button';
 import {FormSheet} from '../../../components/FormSheet';
 import {FormTextField} from '../../../components/FormTextField';
-import {nameSchema} from '../../../domain/accountSchemas';
 import {NAME_MAX_LENGTH} from '../../../domain/limits';
+import {nameSchema} from '../../../domain/nameSchema';
 import {ACCOUNT_ERROR_MESSAGES} from '../../../features/accounts/accountErrors';
 import {setFormErrors} from '../../../services/errorMessages';
 

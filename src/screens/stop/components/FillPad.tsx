@@ -7,7 +7,7 @@ import {PadHeader} from '../../../components/counting/PadHeader';
 import type {DraftLine, FillChoice} from '../../../domain/visitDraft';
 import {chooseFill} from '../../../domain/visitDraftEdits';
 import {getChosenUnits} from '../../../domain/visitDraftFills';
-import {getNewLevel, validateVisitLine} from '../../../domain/visitLines';
+import {getLevelBeforeFill, getNewLevel, validateVisitLine} from '../../../domain/visitLines';
 import type {DraftEditor} from '../../../features/visits/useDraftEditor';
 import {useDevice} from '../../../hooks/useDevice';
 import type {Slot} from '../../../services/generatedApi';
@@ -58,7 +58,7 @@ export function FillPad({editor, slot, line, onDone}: FillPadProps): ReactElemen
     <>
       <PadHeader
         title={`Fill ${slot.code}`}
-        subtitle={`Has ${line.counted - line.removed} · holds ${slot.capacity}`}>
+        subtitle={`Has ${getLevelBeforeFill(line)} · holds ${slot.capacity}`}>
         {FIGURES.map(({figure, label, getValue}) => {
           const isActive = figure === activeFigure;
           const typedValue = isActive ? Number(digits) : undefined;

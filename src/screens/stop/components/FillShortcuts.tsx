@@ -5,6 +5,7 @@ import {Row} from '../../../components/Stack';
 import type {DraftLine, VisitDraft} from '../../../domain/visitDraft';
 import {chooseFill, markNoneLeft} from '../../../domain/visitDraftEdits';
 import {isOutOfStock, setStockAnswer} from '../../../domain/visitDraftFills';
+import {getLevelBeforeFill} from '../../../domain/visitLines';
 import type {DraftEditor} from '../../../features/visits/useDraftEditor';
 import {useDevice} from '../../../hooks/useDevice';
 import type {Slot} from '../../../services/generatedApi';
@@ -36,7 +37,7 @@ export function FillShortcuts({editor, slot, line, onDone}: FillShortcutsProps):
       {slot.par < slot.capacity && (
         <Chip
           label={`Par ${slot.par}`}
-          isDisabled={slot.par < line.counted - line.removed}
+          isDisabled={slot.par < getLevelBeforeFill(line)}
           onPress={() => fillToLevel(slot.par)}
         />
       )}

@@ -6,7 +6,7 @@ import {useIsCompact} from '../../../components/counting/useIsCompact';
 import {Column, Row} from '../../../components/Stack';
 import {findSlot} from '../../../domain/visitDraft';
 import type {DraftEditor} from '../../../features/visits/useDraftEditor';
-import {useBottomInset} from '../../../hooks/useBottomInset';
+import {useBottomPadding} from '../../../hooks/useBottomInset';
 import {CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, shadows, spacing} from '../../../theme/metrics';
 import {createStylesHook} from '../../../theme/useTheme';
 import type {SlotActions} from '../useSlotActions';
@@ -54,7 +54,7 @@ function ActivePad({editor, actions}: StopPanelProps): ReactElement {
 export function StopPanel({editor, actions}: StopPanelProps): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  const paddingBottom = useBottomPadding();
   const buttonSize = isCompact ? MIN_TOUCH_SIZE : CONTROL_HEIGHT;
   return (
     <Column style={[styles.panel, isCompact && styles.compactPanel, {paddingBottom}]}>

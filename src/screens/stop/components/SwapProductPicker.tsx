@@ -2,9 +2,9 @@ import {type ReactElement, useState} from 'react';
 
 import {AppText} from '../../../components/AppText';
 import {ScanButton} from '../../../components/catalog/ScanButton';
+import {ErrorNotice} from '../../../components/ErrorNotice';
 import {List} from '../../../components/List';
 import {ListRow} from '../../../components/ListRow';
-import {Notice} from '../../../components/Notice';
 import {SearchField} from '../../../components/SearchField';
 import {Column} from '../../../components/Stack';
 import {findProductByBarcode} from '../../../domain/barcodes';
@@ -64,7 +64,7 @@ export function SwapProductPicker({draft, slot, onSelect}: SwapProductPickerProp
         onChangeText={changeSearch}
         accessory={<ScanButton onScan={handleScan} />}
       />
-      {scanError && <Notice tone="danger" message={scanError} />}
+      <ErrorNotice message={scanError} />
       <Column isFlexible>
         <List
           isFlush

@@ -15,7 +15,7 @@ import {addStop} from '../../../features/kits/kitThunks';
 import {useAppDispatch, useAppSelector} from '../../../hooks/useStore';
 import {useToast} from '../../../hooks/useToast';
 import type {Machine} from '../../../services/generatedApi';
-import {matchesSearch} from '../../../utils/search';
+import {matchesMachineSearch} from '../../../utils/search';
 
 interface AddStopSheetProps {
   day: RouteDay;
@@ -61,9 +61,7 @@ export function AddStopSheet({day, today, onClose}: AddStopSheetProps): ReactEle
       <SearchField label="Search machines" value={searchText} onChangeText={setSearchText} />
       <List
         isFlush
-        items={otherMachines.filter(({machine}) =>
-          matchesSearch(`${machine.name} ${machine.locationText}`, searchText),
-        )}
+        items={otherMachines.filter(({machine}) => matchesMachineSearch(machine, searchText))}
         getKey={({machine}) => machine.id}
         renderItem={({machine, status}) => (
           <ListRow

@@ -7,6 +7,7 @@ import {Divider} from '../../../components/Divider';
 import {Column, Row} from '../../../components/Stack';
 import {SyncBadge} from '../../../components/sync/SyncBadge';
 import {VisitKindTile} from '../../../components/visits/VisitKindTile';
+import {formatMemberName} from '../../../domain/members';
 import type {SyncState} from '../../../features/localEntries/entryTypes';
 import type {VisitKind} from '../../../services/generatedApi';
 import type {ShownVisit} from '../shownVisit';
@@ -49,7 +50,7 @@ export function VisitCard({visit, syncState}: VisitCardProps): ReactElement {
         <Column isFlexible>
           <AppText variant="bodyStrong">{TITLE_BY_KIND[visit.kind]}</AppText>
           <AppText variant="secondary" color="textMuted">
-            {visit.driverName ?? 'Former member'}
+            {formatMemberName(visit.driverName)}
           </AppText>
         </Column>
         {visit.isVoided ? (

@@ -7,6 +7,7 @@ import {IconTile} from '../../../components/IconTile';
 import {ListGroup} from '../../../components/ListGroup';
 import {Section} from '../../../components/Section';
 import {Column, Row} from '../../../components/Stack';
+import {formatMemberName} from '../../../domain/members';
 import {useMembership} from '../../../hooks/useMembership';
 import type {Correction, CorrectionKind} from '../../../services/generatedApi';
 import {spacing} from '../../../theme/metrics';
@@ -69,7 +70,7 @@ export function CorrectionHistory({
                 <AppText key={change}>{change}</AppText>
               ))}
               <AppText variant="secondary" color="textMuted">
-                {correction.correctedByName ?? 'Former member'} ·{' '}
+                {formatMemberName(correction.correctedByName)} ·{' '}
                 {formatTimestamp(correction.createdAt, 'dayWithYearAndTime', timeZone)}
               </AppText>
             </Column>

@@ -1,5 +1,6 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
+import {fillField, pressButton} from '../../../../dev/testing/actions';
 import {createErrorResponse, createJsonResponse} from '../../../../dev/testing/FakeBackend';
 import {renderVisitDetail} from '../../../../dev/testing/renderVisitDetail';
 import {buildVisit, buildVisitLine} from '../../../../dev/testing/visitRecords';
@@ -19,10 +20,6 @@ const PREVIEW: PriceCorrectionPreview = {
   originalRevenue: '40.00',
   correctedRevenue: '40.00',
 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(screen.getByRole('button', {name}));
-}
 
 async function openLineSheet() {
   const phone = await renderVisitDetail('manager');
@@ -91,7 +88,7 @@ test('a price correction shows what it would change', async () => {
   );
   await pressButton(/Correct the price/);
 
-  await fireEvent.changeText(screen.getByLabelText('Right price'), '1,5');
+  await fillField('Right price', '1,5');
 
   expect(await screen.findByText('$40.00 → $30.00')).toBeOnTheScreen();
   expect(screen.getByText(/^20 units in 3 visits to 2 machines, Jan 4 – Jan 11/)).toBeOnTheScreen();
@@ -105,7 +102,7 @@ test.each([
   await openLineSheet();
   await pressButton(/Correct the price/);
 
-  await fireEvent.changeText(screen.getByLabelText('Right price'), text);
+  await fillField('Right price', text);
   await pressButton('Correct price');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -118,7 +115,7 @@ test('a refused cash correction says why and keeps the input', async () => {
   );
   await pressButton('Add cash collected');
 
-  await fireEvent.changeText(screen.getByLabelText('Amount in USD'), '12.45');
+  await fillField('Amount in USD', '12.45');
   await pressButton('Save amount');
 
   expect(await screen.findByText(/has been voided/)).toBeOnTheScreen();

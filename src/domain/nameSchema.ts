@@ -1,0 +1,3 @@
+import {z} from 'zod';
+
+export const nameSchema = z.string().trim().min(1, 'Enter a name.');
