@@ -1,7 +1,10 @@
+import gc
 import os
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
 
@@ -16,3 +19,9 @@ socket_routes = [path("live", LiveConsumer.as_asgi()), re_path("", WebsocketDeni
 application = ProtocolTypeRouter(
     {"http": BodySizeLimitMiddleware(http_application), "websocket": URLRouter(socket_routes)}
 )
+
+# Each full garbage collection would otherwise scan every imported module, which stops all requests
+# for about 40 ms. The URL patterns are loaded first, because they import most of the modules.
+import_module(settings.ROOT_URLCONF)
+gc.collect()
+gc.freeze()

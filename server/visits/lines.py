@@ -5,7 +5,6 @@ from uuid import UUID
 
 from rest_framework.exceptions import ValidationError
 
-from catalog.models import Product
 from catalog.prices import UnitPrice, get_prices_at
 from machines.models import CapacityChange, Slot
 from machines.rules import validate_visit_line
@@ -19,9 +18,9 @@ def build_lines(
 ) -> list[VisitLine]:
     """Return unsaved lines in the order of slots. A ValidationError names each refused index."""
     slots_by_id = {slot.id: slot for slot in slots}
-    product_names = _get_product_names(visit, line_inputs)
+    product_ids = {fields[name] for fields in line_inputs for name in PRODUCT_FIELDS}
     prices = get_prices_at(
-        machine_id=visit.machine_id, product_ids=product_names, timestamp=visit.completed_at
+        machine=visit.machine, product_ids=product_ids, timestamp=visit.completed_at
     )
     previous_capacities = _get_previous_capacities(visit)
     lines_by_slot_id = {}
@@ -31,7 +30,7 @@ def build_lines(
             _validate_ids(fields, slots_by_id, prices)
             line = _build_line(visit, fields, prices)
             line.slot = slots_by_id[line.slot_id]
-            _set_labels(line, product_names)
+            _set_labels(line, prices)
             line.capacity = previous_capacities.get(line.slot_id, line.slot.capacity)
             validate_quantities(line)
             lines_by_slot_id[line.slot_id] = line
@@ -85,20 +84,11 @@ def _build_line(visit: Visit, fields: dict[str, Any], prices: dict[UUID, UnitPri
     )
 
 
-def _set_labels(line: VisitLine, product_names: dict[UUID, str]) -> None:
+def _set_labels(line: VisitLine, prices: dict[UUID, UnitPrice]) -> None:
     old_product_id = line.swapped_from_product_id
     line.slot_code = line.slot.code
-    line.product_name = product_names[line.product_id]
-    line.swapped_from_product_name = product_names[old_product_id] if old_product_id else None
-
-
-def _get_product_names(visit: Visit, line_inputs: list[dict[str, Any]]) -> dict[UUID, str]:
-    """Return the name of each product in line_inputs that belongs to the visit's organization."""
-    products = Product.objects.filter(
-        organization_id=visit.organization_id,
-        id__in={fields[name] for fields in line_inputs for name in PRODUCT_FIELDS},
-    )
-    return dict(products.values_list("id", "name"))
+    line.product_name = prices[line.product_id].product_name
+    line.swapped_from_product_name = prices[old_product_id].product_name if old_product_id else None
 
 
 def _get_previous_capacities(visit: Visit) -> dict[UUID, int]:

@@ -1,9 +1,11 @@
 """Response bodies. They hold no cost, because drivers read them too."""
 
+from typing import Any
+
 from rest_framework import serializers
 from rest_framework.reverse import reverse
 
-from core.serializers import MoneyField
+from core.serializers import MoneyField, format_money
 from visits.models import Correction, Visit, VisitLine, VisitPhoto
 from visits.price_corrections import PriceCorrectionPreview
 
@@ -42,6 +44,11 @@ class VisitLineSerializer(serializers.ModelSerializer[VisitLine]):
             "revenue",
         ]
         read_only_fields = fields
+
+    def to_representation(self, instance: VisitLine) -> dict[str, Any]:
+        """Read the attributes directly, because DRF's dispatch per field is slow on long visits."""
+        values = {name: getattr(instance, name) for name in self.Meta.fields}
+        return values | {name: format_money(values[name]) for name in ["unit_price", "revenue"]}
 
 
 class VisitPhotoSerializer(serializers.ModelSerializer[VisitPhoto]):

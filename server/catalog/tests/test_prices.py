@@ -13,7 +13,7 @@ def get_timestamp(day):
 
 def get_unit_price(machine, product, day):
     timestamp = get_timestamp(day)
-    prices = get_prices_at(machine_id=machine.id, product_ids=[product.id], timestamp=timestamp)
+    prices = get_prices_at(machine=machine, product_ids=[product.id], timestamp=timestamp)
     return prices[product.id]
 
 
@@ -94,7 +94,7 @@ def test_prices_of_many_products_take_one_query(machine, django_assert_num_queri
     product_ids = [slot.product_id for slot in SlotFactory.create_batch(5, machine=machine)]
 
     with django_assert_num_queries(1):
-        get_prices_at(machine_id=machine.id, product_ids=product_ids, timestamp=get_timestamp(1))
+        get_prices_at(machine=machine, product_ids=product_ids, timestamp=get_timestamp(1))
 
 
 def test_machine_lists_its_held_and_priced_products(manager_client, machine, set_machine_price):
