@@ -21,14 +21,14 @@ def notify_visit_recorded(*, visit: Visit, filled_units: int) -> None:
     notifications = Notification.objects.bulk_create(
         Notification(
             organization_id=visit.organization_id,
-            recipient=manager,
+            recipient_id=manager_id,
             type=NotificationType.ROUTE_SKIPPED if is_skipped else NotificationType.VISIT_COMPLETED,
             machine_id=visit.machine_id,
             visit=visit,
             text=describe_visit(visit, filled_units),
         )
-        for manager in managers
-        if manager.id != visit.driver_id
+        for manager_id in managers.values_list("id", flat=True)
+        if manager_id != visit.driver_id
     )
     if notifications:
         transaction.on_commit(partial(queue_visit_push, visit.id))

@@ -31,7 +31,7 @@ def apply_visit(*, visit: Visit, lines: list[VisitLine]) -> list[DailyDelta]:
     """
     organization = visit.organization
     slots = {line.slot_id: line.slot for line in lines}
-    later_lines = _load_lines(_get_later_visits(visit), slots, VisitLine.objects.all())
+    later_lines = _load_later_lines(visit, slots)
     is_append = not later_lines and all(line.pk is None for line in lines)
     if not is_append:
         _rewind_slots(slots, visit)
@@ -51,6 +51,13 @@ def apply_visit(*, visit: Visit, lines: list[VisitLine]) -> list[DailyDelta]:
         slots.values(), update_conflicts=True, unique_fields=["id"], update_fields=SLOT_STATE_FIELDS
     )
     return [(line.local_date, line.sold_product_id, delta) for line, delta in changes]
+
+
+def _load_later_lines(visit: Visit, slots: dict[UUID, Slot]) -> list[VisitLine]:
+    # No line of a slot is later than its level_at, so an upload in time order needs no query.
+    if all(slot.level_at < visit.completed_at for slot in slots.values()):
+        return []
+    return _load_lines(_get_later_visits(visit), slots, VisitLine.objects.all())
 
 
 def _get_later_visits(visit: Visit) -> QuerySet[Visit]:
