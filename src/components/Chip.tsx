@@ -57,7 +57,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },

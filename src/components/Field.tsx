@@ -46,7 +46,7 @@ export const useFieldBoxStyles = createStylesHook(colors => ({
     minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 14,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     borderRadius: radius.field,
     backgroundColor: colors.field,
   },
