@@ -15,8 +15,10 @@ const SOCKET_RESET_MESSAGE = /ws proxy (socket )?error.*\b(ECONNRESET|EPIPE)\b/s
 
 function createWorkletsPlugin(): ReturnType<typeof babel> {
   return babel({
-    include:
+    include: [
+      /^(?!.*node_modules).*\.tsx?$/,
       /node_modules\/react-native-(gesture-handler|keyboard-controller|reanimated|sortables|worklets)\/.*\.[jt]sx?$/,
+    ],
     exclude: [],
     parserOpts: {plugins: ['jsx']},
     presets: [
