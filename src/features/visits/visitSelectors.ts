@@ -6,6 +6,7 @@ import {inheritStockLimits} from '../../domain/visitDraftFills';
 import type {Kit, Machine} from '../../services/generatedApi';
 import type {RootState} from '../../store';
 import {selectVisitDrafts} from '../drafts/draftSelectors';
+import {selectRoute} from '../kits/kitSelectors';
 import {selectKit, selectKits, selectMembership} from '../snapshot/snapshotSelectors';
 import {selectLocalVisits} from '../uploads/uploadSelectors';
 
@@ -27,12 +28,18 @@ export function selectOpenDraft(state: RootState): VisitDraft | undefined {
     .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))[0];
 }
 
-/** The started kit whose stop at the machine is pending or was skipped. */
-export function selectKitAwaitingMachine(state: RootState, machineId: string): Kit | undefined {
-  return selectKits(state).find(
-    kit =>
-      kit.status === 'locked' &&
-      kit.stops.some(stop => stop.machineId === machineId && stop.outcome !== 'completed'),
+/** Whether the kit's stop at the machine is pending or was skipped. */
+function isAwaitingMachine(kit: Kit, machineId: string): boolean {
+  return kit.stops.some(stop => stop.machineId === machineId && stop.outcome !== 'completed');
+}
+
+/** The started kit that supplies a visit to the machine. A kit that awaits the machine comes first. */
+export function selectSupplyingKit(state: RootState, machineId: string): Kit | undefined {
+  const startedKits = selectKits(state).filter(kit => kit.status === 'locked');
+  return (
+    startedKits.find(kit => isAwaitingMachine(kit, machineId)) ??
+    // The kit of a reassigned route stays locked, but is no longer in use.
+    startedKits.find(kit => selectRoute(state, kit.routeId) !== undefined)
   );
 }
 

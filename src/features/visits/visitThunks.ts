@@ -15,7 +15,7 @@ import {discardVisitDraft, saveVisitDraft} from '../drafts/draftThunks';
 import {selectMachine} from '../snapshot/snapshotSelectors';
 import {selectLocalVisit} from '../uploads/uploadSelectors';
 import {queueVisit} from '../uploads/uploadThunks';
-import {selectDraftContext, selectKitAwaitingMachine, selectMachineDraft} from './visitSelectors';
+import {selectDraftContext, selectMachineDraft, selectSupplyingKit} from './visitSelectors';
 
 interface DraftRequest {
   machine: Machine;
@@ -28,9 +28,9 @@ export function openVisitDraft({machine, kind, kitId}: DraftRequest): AppThunk<V
   return (_dispatch, getState, {device}) => {
     const state = getState();
     const nowMs = device.clock.getTime();
-    // "Visit now" on a machine that a started route still awaits completes that stop.
-    const awaitingKit = kind === 'service' ? selectKitAwaitingMachine(state, machine.id) : null;
-    const context = selectDraftContext(state, machine, kitId ?? awaitingKit?.id ?? null, nowMs);
+    // "Visit now" during a started route fills from its kit, and completes a stop at the machine.
+    const startedKit = kind === 'service' ? selectSupplyingKit(state, machine.id) : null;
+    const context = selectDraftContext(state, machine, kitId ?? startedKit?.id ?? null, nowMs);
     const storedDraft = selectMachineDraft(state, machine.id, kind);
     return storedDraft
       ? resumeDraft(storedDraft, context)

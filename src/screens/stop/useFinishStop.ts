@@ -22,7 +22,8 @@ export function useFinishStop({draft, submitVisit}: DraftEditor): FinishStop {
     const kit =
       draft.kitId && !isResend(draft) ? selectKit(store.getState(), draft.kitId) : undefined;
     const nextStop = kit && getNextStop(kit, draft.machine.id);
-    if (!kit) {
+    // An unplanned visit fills from the kit without being one of its stops.
+    if (!kit?.stops.some(stop => stop.machineId === draft.machine.id)) {
       showToast({message});
       navigation.goBack();
     } else if (nextStop) {

@@ -3,7 +3,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 
 import {pressButton, pressButtons, pressControl} from '../../../dev/testing/actions';
 import {waitUntilIdle} from '../../../dev/testing/phoneLifecycle';
-import {buildRoute} from '../../../dev/testing/records';
+import {buildKitLine, buildRoute} from '../../../dev/testing/records';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {renderToday} from '../../../dev/testing/renderToday';
 import {buildKitWithOutcomes} from '../../../dev/testing/routeRecords';
@@ -181,6 +181,19 @@ test.each(['pending', 'skipped'] as const)('"Visit now" completes a %s stop', as
       {outcome: 'pending'},
     ]),
   );
+});
+
+test('"Visit now" on a machine that is not a stop deducts its fills from the kit', async () => {
+  await renderToday({kits: [{...LOCKED_KIT, lines: [buildKitLine({qty: 12})]}]});
+  await pressControl('tab', 'Machines');
+
+  await pressButtons(/Clinic hall/, 'Visit now', 'Count 1', 'Complete visit');
+
+  expect(await screen.findByRole('button', {name: 'Visit now'})).toBeVisible();
+  await pressButton('Back');
+  await pressControl('tab', 'Today');
+  await completeFirstStop();
+  expect(await screen.findByText('Cola 330 ml: 4 short')).toBeOnTheScreen();
 });
 
 test('a stop can be added on the road', async () => {
