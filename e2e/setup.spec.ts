@@ -1,6 +1,7 @@
 import {pollUntil} from '../dev/client/pollUntil';
 import {listLinkTokens} from '../dev/client/signIn';
 import {uploadServiceVisit} from '../dev/client/visits';
+import {createRange} from '../src/utils/numbers';
 import {expect, test} from './support/fixtures';
 import {
   fillFields,
@@ -12,7 +13,7 @@ import {
 } from './support/phone';
 import {startRoute} from './support/routes';
 import {expectFigure} from './support/sales';
-import {openSetupTab} from './support/setup';
+import {openSetupTab, swipeRowOpen} from './support/setup';
 import {completeVisit, countSlots} from './support/stop';
 
 test('acceptance 1: a new manager sees the empty state and adds the first product', async ({
@@ -36,16 +37,29 @@ test('Undo brings back a product that a swipe archived', async ({page, business}
   await openSetupTab(page, 'Products');
   const row = page.getByRole('button', {name: 'Cola 330 ml $2.00'});
 
-  await row.dragTo(row, {
-    sourcePosition: {x: 300, y: 30},
-    targetPosition: {x: 100, y: 30},
-    steps: 10,
-  });
+  await swipeRowOpen(row);
   await tapButton(page, 'Archive');
   await expect(page.getByRole('heading', {name: 'No products yet'})).toBeVisible();
   await tapButton(page, 'Undo');
 
   await expect(row).toBeVisible();
+});
+
+test('a swiped row closes when the list recycles it', async ({page, business}) => {
+  await Promise.all(
+    createRange(40).map(index => business.addProduct({name: `Snack ${index + 10}`})),
+  );
+  await launchAppAs(page, business.manager);
+  await openSetupTab(page, 'Products');
+  const firstRow = page.getByRole('button', {name: 'Snack 10 $2.00'});
+  const archiveButton = page.getByRole('button', {name: 'Archive', exact: true});
+  await swipeRowOpen(firstRow);
+  await expect(archiveButton).toBeVisible();
+
+  await page.mouse.wheel(0, 1200);
+
+  await expect(firstRow).toBeHidden();
+  await expect(archiveButton).toBeHidden();
 });
 
 test('a machine’s own price applies to its later sales only', async ({page, business}) => {

@@ -5,6 +5,7 @@ import {ListRow, type ListRowProps} from '../ListRow';
 import {SwipeRow} from '../SwipeRow';
 
 interface ArchivableRowProps extends ListRowProps {
+  itemId: string;
   isArchived: boolean;
   onPress: () => void;
   onToggleArchived: () => void;
@@ -12,6 +13,7 @@ interface ArchivableRowProps extends ListRowProps {
 
 /** A card of a SetupList that reveals Archive or Restore when swiped. */
 export function ArchivableRow({
+  itemId,
   isArchived,
   onPress,
   onToggleArchived,
@@ -19,6 +21,7 @@ export function ArchivableRow({
 }: ArchivableRowProps): ReactElement {
   return (
     <SwipeRow
+      itemId={itemId}
       action={{
         label: isArchived ? 'Restore' : 'Archive',
         variant: isArchived ? 'secondary' : 'danger',

@@ -23,6 +23,7 @@ export function MachinesTab(): ReactElement {
       getKey={machine => machine.id}
       renderItem={machine => (
         <ArchivableRow
+          itemId={machine.id}
           title={machine.name}
           subtitle={[
             machine.slotCount > 0 ? formatCount(machine.slotCount, 'slot') : 'No slots yet',

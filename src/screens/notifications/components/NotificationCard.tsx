@@ -33,6 +33,7 @@ export function NotificationCard({
 
   return (
     <SwipeRow
+      itemId={id}
       action={{label: read ? 'Unread' : 'Read', variant: 'secondary', onPress: onToggleRead}}>
       {isRevealed => (
         <>

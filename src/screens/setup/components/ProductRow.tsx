@@ -30,6 +30,7 @@ export function ProductRow({product, ...handlers}: ProductRowProps): ReactElemen
   const {width, fontScale} = useWindowDimensions();
   return (
     <ArchivableRow
+      itemId={product.id}
       title={product.name}
       subtitle={describeProduct(product, currency)}
       leading={

@@ -27,6 +27,7 @@ export function WarehousesTab(): ReactElement {
         getKey={warehouse => warehouse.id}
         renderItem={warehouse => (
           <ArchivableRow
+            itemId={warehouse.id}
             title={warehouse.name}
             subtitle={
               warehouse.machineCount > 0
