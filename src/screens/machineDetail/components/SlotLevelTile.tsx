@@ -53,7 +53,9 @@ export function SlotLevelTile({status, onPress}: SlotLevelTileProps): ReactEleme
         </AppText>
         {slot.plannedProductId !== null && <Icon name="swap-horizontal" size={14} />}
       </View>
-      <SlotProductName name={productName} color="textMuted" />
+      <View style={styles.productName}>
+        <SlotProductName name={productName} color="textMuted" />
+      </View>
     </Touchable>
   );
 }
@@ -80,4 +82,6 @@ const useStyles = createStylesHook(colors => ({
     borderRightWidth: 7,
     borderColor: colors.text,
   },
+  // The name also uses the gap between tiles.
+  productName: {marginHorizontal: -spacing.xxs},
 }));
