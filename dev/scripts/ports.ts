@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
-import {type AddressInfo, createServer} from 'node:net';
+import {createServer} from 'node:net';
 
 import {pollUntil} from '../client/pollUntil';
 import {PrerequisiteError} from './environment';
@@ -8,9 +8,8 @@ import {PrerequisiteError} from './environment';
 async function probePort(port: number): Promise<number> {
   const server = createServer().listen(port, '127.0.0.1');
   await once(server, 'listening');
-  const address = server.address() as AddressInfo;
   await once(server.close(), 'close');
-  return address.port;
+  return port;
 }
 
 /** Stays below the ephemeral range, where an outgoing connection could take the port meanwhile. */

@@ -14,8 +14,6 @@ import {runManageCommand} from './python';
 export interface ScratchServer {
   apiUrl: string;
   inboxUrl: string;
-  /** The variables that point `manage.py` at this server's database. */
-  environment: NodeJS.ProcessEnv;
   /** Kills the web process with SIGKILL and starts another on the same port. */
   restartProcess(): Promise<void>;
   /** Stops every process and removes the database and the stored photos. */
@@ -61,7 +59,6 @@ export async function startScratchServer(name: string): Promise<ScratchServer> {
   return {
     apiUrl,
     inboxUrl: inbox.url,
-    environment,
     async restartProcess() {
       await killProcess(webProcess);
       webProcess = await startWebProcess(port, environment);
