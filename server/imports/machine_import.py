@@ -1,7 +1,6 @@
 import sys
 from collections import defaultdict
 from decimal import Decimal
-from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -10,6 +9,7 @@ from django.db import connection
 from catalog.models import PriceRecord, Product, Warehouse
 from catalog.prices import filter_current_overrides
 from catalog.services import build_price_record
+from core.bulk import insert_rows, update_rows
 from imports.errors import JobError, JobErrorCode, RowError, RowErrorCode
 from imports.fields import Field
 from imports.header import NumberedRow
@@ -35,17 +35,6 @@ MACHINES_PER_BATCH = 50
 class MachineRows(NamedTuple):
     name: str
     rows: list[NumberedRow]
-
-
-def _insert_slots(slots: list[Slot]) -> None:
-    """Use COPY, because bulk_create spends a third of a large import on building its SQL."""
-    fields = Slot._meta.concrete_fields
-    columns = ", ".join(f'"{field.column}"' for field in fields)
-    get_values = attrgetter(*[field.attname for field in fields])
-    statement = f"COPY {Slot._meta.db_table} ({columns}) FROM STDIN"
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for slot in slots:
-            copy.write_row(get_values(slot))
 
 
 class MachineImport:
@@ -155,13 +144,9 @@ class MachineImport:
             unique_fields=["id"],
             update_fields=[*MACHINE_ATTRIBUTES.values(), *FORECAST_FIELDS],
         )
-        _insert_slots([slot for draft in drafts for slot in draft.slots.added_slots])
-        Slot.objects.bulk_create(
-            [slot for draft in drafts for slot in draft.slots.edited_slots],
-            update_conflicts=True,
-            unique_fields=["id"],
-            update_fields=EDITABLE_SLOT_FIELDS,
-        )
+        insert_rows(Slot, [slot for draft in drafts for slot in draft.slots.added_slots])
+        edited_slots = [slot for draft in drafts for slot in draft.slots.edited_slots]
+        update_rows(Slot, edited_slots, EDITABLE_SLOT_FIELDS)
         CapacityChange.objects.bulk_create(
             change for draft in drafts for change in draft.slots.capacity_changes
         )

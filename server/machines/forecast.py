@@ -11,6 +11,7 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.models import Organization
+from core.bulk import update_rows
 from machines.models import Machine, Slot
 from machines.queries import load_slot_stock, lock_machines
 from machines.rules import SALES_ROUNDING_SCALE, SlotStock, estimate_level, get_min_stocked_level
@@ -84,7 +85,4 @@ def _refresh_batch(organization_id: UUID, machine_ids: list[UUID]) -> None:
     for machine in machines:
         slots = slots_by_machine_id[machine.id]
         set_forecast(machine=machine, slots=slots, organization=organization)
-    # An upsert, because bulk_update builds a CASE branch for each row and field.
-    Machine.objects.bulk_create(
-        machines, update_conflicts=True, unique_fields=["id"], update_fields=FORECAST_FIELDS
-    )
+    update_rows(Machine, machines, FORECAST_FIELDS)

@@ -1,7 +1,6 @@
 """Applies a visit at its position in a machine's history, ordered by (completed_at, id).
 
 Uploads, late uploads, corrections and voids all use apply_visit. The caller locks the machine.
-Rows are updated through bulk_create's upsert, which is many times faster than bulk_update.
 """
 
 from collections.abc import Iterable
@@ -10,6 +9,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 
 from accounts.models import Organization
+from core.bulk import insert_rows, update_rows
 from machines.models import Slot
 from visits.models import FIGURE_FIELDS, Visit, VisitLine
 from visits.rules import (
@@ -45,11 +45,8 @@ def apply_visit(*, visit: Visit, lines: list[VisitLine]) -> list[DailyDelta]:
     for line in lines:
         clear_fulfilled_plan(line, line.slot)
 
-    _save_visits({visit, *(line.visit for line, _ in changes)})
-    _save_lines([line for line, _ in changes])
-    Slot.objects.bulk_create(
-        slots.values(), update_conflicts=True, unique_fields=["id"], update_fields=SLOT_STATE_FIELDS
-    )
+    _save_changes(visit, [line for line, _ in changes])
+    update_rows(Slot, slots.values(), SLOT_STATE_FIELDS)
     return [(line.local_date, line.sold_product_id, delta) for line, delta in changes]
 
 
@@ -116,18 +113,10 @@ def _recalculate_line(line: VisitLine, slot: Slot, organization: Organization) -
     return delta
 
 
-def _save_visits(visits: set[Visit]) -> None:
-    for visit in visits:
-        if visit._state.adding:
-            visit.save(force_insert=True)
-        else:
-            visit.save(update_fields=FIGURE_FIELDS)
-
-
-def _save_lines(lines: list[VisitLine]) -> None:
-    VisitLine.objects.bulk_create(
-        lines,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=[*QUANTITY_FIELDS, *FIGURE_FIELDS, "count_above_expected"],
-    )
+def _save_changes(visit: Visit, lines: list[VisitLine]) -> None:
+    if visit._state.adding:
+        visit.save(force_insert=True)
+    insert_rows(VisitLine, [line for line in lines if line.pk is None])
+    stored_lines = [line for line in lines if line.pk is not None]
+    update_rows(VisitLine, stored_lines, [*QUANTITY_FIELDS, *FIGURE_FIELDS, "count_above_expected"])
+    update_rows(Visit, {line.visit for line in stored_lines}, FIGURE_FIELDS)
