@@ -122,8 +122,13 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     # Seconds that a request waits for a connection. The app gives up on a request after 20.
     "timeout": 15,
 }
-# PostgreSQL's JIT compiler takes up to 600 ms on queries that run in a few without it.
-DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
+POSTGRESQL_OPTIONS = [
+    # The JIT compiler takes up to 600 ms on queries that run in a few without it.
+    "-c jit=off",
+    # The planner sizes a route's index scan by one machine's lines, and would run it on one core.
+    "-c min_parallel_index_scan_size=0",
+]
+DATABASES["default"]["OPTIONS"].setdefault("options", " ".join(POSTGRESQL_OPTIONS))
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"]["TEST"] = {"CHARSET": "UTF8", "TEMPLATE": "template0"}
 

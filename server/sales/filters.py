@@ -13,7 +13,7 @@ from core.scoping import get_visible_rows
 from machines.models import Machine
 from routes.models import Route
 from sales.models import DailyProductSales
-from visits.models import Visit, VisitLine
+from visits.models import LATEST_VISIT_DATES, Visit, VisitLine
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -46,6 +46,17 @@ class SalesFilter:
         """Return the matching visits. Their figures cover every product."""
         visits = get_visible_rows(Visit, self.member)
         return visits.filter(self._period_condition, self._machine_condition, is_voided=False)
+
+    def select_boundary_visits(self) -> QuerySet[Visit]:
+        """Return each visited machine's last visit in the period, and its last one before it."""
+        previous_date = self.start_date - timedelta(days=1)
+        visits = get_visible_rows(Visit, self.member).alias(latest_dates=LATEST_VISIT_DATES)
+        return visits.filter(
+            Q(latest_dates__contains=previous_date) | Q(latest_dates__contains=self.end_date),
+            # Omits the machines that have no visit in the period.
+            Q(local_date__gte=self.start_date) | Q(next_visit_date__lte=self.end_date),
+            self._machine_condition,
+        )
 
     def select_product_days(self) -> QuerySet[DailyProductSales]:
         """Return the matching summary rows. Their figures cover every machine."""

@@ -4,13 +4,14 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import Expression, F, Q, QuerySet, Sum, Value
+from django.db.models import F, Q, QuerySet, Sum, Value
 
 from catalog.models import Product
 from core.models import create_money_field
 from core.scoping import get_visible_rows
 from machines.models import Machine
 from sales.filters import SalesFilter
+from sales.machine_totals import select_machine_totals, sum_cash
 from visits.models import FIGURE_FIELDS, Visit, VisitKind
 
 TOP_ROW_COUNT = 5
@@ -54,7 +55,8 @@ def get_sales_summary(sales_filter: SalesFilter) -> SalesSummary:
     visits = get_visible_rows(Visit, sales_filter.member)
     return SalesSummary(
         **totals,
-        cash_collected=_sum_cash(sales_filter),
+        # No cash belongs to a product.
+        cash_collected=None if sales_filter.product else sum_cash(sales_filter),
         previous_period=previous_rows.aggregate(**_build_sums(MAIN_FIGURE_FIELDS)),
         has_visits=visits.exclude(kind=VisitKind.SKIPPED).exists(),
         daily_totals=daily_totals,
@@ -70,14 +72,19 @@ def rank_products(sales_filter: SalesFilter) -> QuerySet[Any, Row]:
         if sales_filter.has_all_machines
         else sales_filter.select_lines().values(record_id=F("sold_product_id"))
     )
-    return _rank_groups(groups, "waste_units", Sum("waste_units"))
+    rows = groups.annotate(**_build_sums([*MAIN_FIGURE_FIELDS, "waste_units"]))
+    return _rank_rows(rows, "waste_units")
 
 
 def rank_machines(sales_filter: SalesFilter) -> QuerySet[Any, Row]:
     """Return a row for each machine with sales or cash, highest revenue first."""
-    source = sales_filter.select_lines() if sales_filter.product else sales_filter.select_visits()
-    cash = Value(None, create_money_field()) if sales_filter.product else Sum("cash_collected")
-    return _rank_groups(source.values(record_id=F("machine_id")), "cash_collected", cash)
+    if sales_filter.product is None:
+        return _rank_rows(select_machine_totals(sales_filter), "cash_collected")
+    groups = sales_filter.select_lines().values(record_id=F("machine_id"))
+    rows = groups.annotate(
+        **_build_sums(MAIN_FIGURE_FIELDS), cash_collected=Value(None, create_money_field())
+    )
+    return _rank_rows(rows, "cash_collected")
 
 
 def add_names(rows: list[Row], model: type[Product | Machine]) -> list[Row]:
@@ -87,13 +94,8 @@ def add_names(rows: list[Row], model: type[Product | Machine]) -> list[Row]:
     return [{**row, "name": name_by_id[row["record_id"]]} for row in rows]
 
 
-def _rank_groups(
-    groups: QuerySet[Any, Any], extra_field: str, extra_value: Expression
-) -> QuerySet[Any, Row]:
-    """Sum each group, and keep those that have sales or a positive extra_value."""
-    rows: QuerySet[Any, Row] = groups.annotate(
-        **_build_sums(MAIN_FIGURE_FIELDS), **{extra_field: extra_value}
-    )
+def _rank_rows(rows: QuerySet[Any, Any], extra_field: str) -> QuerySet[Any, Row]:
+    """Sort the rows that have sales or a positive extra_field, and omit the others."""
     is_listed = Q(units_sold__gt=0) | Q(**{f"{extra_field}__gt": 0})
     return rows.filter(is_listed).order_by("-revenue", "-units_sold", "record_id")
 
@@ -112,16 +114,6 @@ def _select_total_rows(sales_filter: SalesFilter) -> QuerySet[Any]:
     if sales_filter.has_all_machines:
         return sales_filter.select_product_days()
     return sales_filter.select_lines() if sales_filter.product else sales_filter.select_visits()
-
-
-def _sum_cash(sales_filter: SalesFilter) -> Decimal | None:
-    """Return None if no visit recorded cash, or for a product, to which no cash belongs."""
-    if sales_filter.product:
-        return None
-    totals: dict[str, Decimal | None] = sales_filter.select_visits().aggregate(
-        cash=Sum("cash_collected")
-    )
-    return totals["cash"]
 
 
 def _build_sums(figures: list[str]) -> dict[str, Sum]:

@@ -15,6 +15,7 @@ from visits.history import apply_visit
 from visits.lines import validate_quantities
 from visits.models import Correction, CorrectionKind, Visit, VisitKind, VisitLine
 from visits.queries import check_not_voided, get_correctable_line
+from visits.running_totals import update_running_totals
 from visits.totals import update_daily_sales
 
 
@@ -68,6 +69,7 @@ def correct_cash(*, member: Member, visit: Visit, cash_collected: Decimal | None
     )
     visit.cash_collected = cash_collected
     visit.save(update_fields=["cash_collected"])
+    update_running_totals(machine_ids=[visit.machine_id], since=visit.local_date)
     publish_changes(visit.organization_id)
 
 

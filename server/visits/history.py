@@ -19,6 +19,7 @@ from visits.rules import (
     clear_fulfilled_plan,
     reset_slot,
 )
+from visits.running_totals import update_running_totals
 from visits.totals import DailyDelta, Figures, add_figures
 
 QUANTITY_FIELDS = ["counted", "filled", "removed"]
@@ -120,3 +121,6 @@ def _save_changes(visit: Visit, lines: list[VisitLine]) -> None:
     stored_lines = [line for line in lines if line.pk is not None]
     update_rows(VisitLine, stored_lines, [*QUANTITY_FIELDS, *FIGURE_FIELDS, "count_above_expected"])
     update_rows(Visit, {line.visit for line in stored_lines}, FIGURE_FIELDS)
+    # After a change of time zone, a later line can have an earlier local date.
+    first_date = min([visit.local_date, *(line.local_date for line in lines)])
+    update_running_totals(machine_ids=[visit.machine_id], since=first_date)

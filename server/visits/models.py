@@ -1,3 +1,5 @@
+from django.contrib.postgres.fields import DateRangeField
+from django.contrib.postgres.indexes import GistIndex
 from django.db import models
 from django.utils.functional import cached_property
 
@@ -39,6 +41,10 @@ class SalesFigures(models.Model):
 
 
 FIGURE_FIELDS = [field.name for field in SalesFigures._meta.fields]
+# The dates at whose end a visit is its machine's latest. Empty if another follows on the same date.
+LATEST_VISIT_DATES = models.Func(
+    "local_date", "next_visit_date", function="daterange", output_field=DateRangeField()
+)
 
 
 class Visit(OrganizationModel, SalesFigures):
@@ -60,11 +66,28 @@ class Visit(OrganizationModel, SalesFigures):
     is_voided = models.BooleanField(default=False)
     cash_collected = create_money_field(null=True)
 
+    # visits.running_totals writes these.
+    running_units_sold = models.BigIntegerField(default=0)
+    running_revenue = create_money_field(max_digits=TOTAL_MAX_DIGITS, default=0)
+    running_cash_collected = create_money_field(max_digits=TOTAL_MAX_DIGITS, default=0)
+    # Counts the visits that recorded cash, which tells an amount of zero from no amount.
+    running_cash_count = models.IntegerField(default=0)
+    next_visit_date = models.DateField(null=True)
+
     class Meta:
         indexes = [
             models.Index(fields=["machine", "completed_at", "id"]),
             models.Index(fields=["organization", "completed_at"]),
-            models.Index(fields=["organization", "local_date"]),
+            models.Index(
+                name="visit_date_order", fields=["organization", "local_date", "completed_at", "id"]
+            ),
+            GistIndex(LATEST_VISIT_DATES, name="visit_latest_dates"),
+            models.Index(
+                name="visit_machine_sales",
+                fields=["machine", "local_date"],
+                include=["organization", *FIGURE_FIELDS],
+                condition=models.Q(is_voided=False),
+            ),
         ]
 
     @cached_property

@@ -17,6 +17,7 @@ from machines.models import Machine
 from sync.versioning import publish_changes
 from visits.models import Correction, CorrectionKind, Visit, VisitLine
 from visits.queries import get_correctable_line
+from visits.running_totals import update_running_totals
 from visits.totals import DailyDelta, update_daily_sales
 
 
@@ -153,4 +154,7 @@ def _reprice_lines(lines: QuerySet[VisitLine], price: Decimal) -> list[DailyDelt
             for name in figures
         }
     )
+    if deltas:
+        first_date = min(local_date for local_date, _, _ in deltas)
+        update_running_totals(machine_ids=lines.values_list("machine", flat=True), since=first_date)
     return deltas

@@ -65,10 +65,13 @@ def generate_visit(generator, slots, products):
     counted_slots = generator.sample(slots, generator.randint(1, len(slots)))
     lines = [generate_line(generator, kind, slot, products) for slot in counted_slots]
     completed_at = START_TIME + timedelta(days=generator.randrange(8), hours=generator.randrange(2))
+    cash = generator.choice([None, "0.00", "12.45"])
     return PlannedVisit(
         id=uuid.UUID(int=generator.getrandbits(128)),
         completed_at=completed_at,
-        body=build_visit(slots[0].machine, lines, kind=kind, completed_at=completed_at),
+        body=build_visit(
+            slots[0].machine, lines, kind=kind, completed_at=completed_at, cashCollected=cash
+        ),
         corrections=[
             {"slotId": line["slotId"], **generate_quantities(generator, kind)}
             for line in lines

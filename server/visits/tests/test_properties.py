@@ -3,15 +3,20 @@
 import random
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from decimal import Decimal
+from itertools import combinations_with_replacement
 
 import pytest
 from django.db import connection
-from django.db.models import F, Sum
+from django.db.models import F, Q, Sum
 
 from core.tests.factories import MachineFactory, SlotFactory, create_client
 from machines.models import Slot
+from sales.filters import SalesFilter
+from sales.machine_totals import sum_cash
 from sales.models import DailyProductSales
+from sales.reports import rank_machines
 from visits.models import FIGURE_FIELDS, Visit, VisitLine
 from visits.tests.scenarios import (
     CAPACITY,
@@ -83,9 +88,25 @@ def assert_totals_equal_lines():
     )
 
 
+def assert_machine_sales_equal_visit_sums(manager):
+    """Compare every period within the scenario's dates and one day on each side."""
+    dates = [START_TIME.date() + timedelta(days=offset) for offset in range(-1, 9)]
+    for start_date, end_date in combinations_with_replacement(dates, 2):
+        sales_filter = SalesFilter(member=manager, start_date=start_date, end_date=end_date)
+        visits = Visit.objects.filter(local_date__range=(start_date, end_date), is_voided=False)
+        expected_rows = (
+            visits.values(record_id=F("machine"))
+            .annotate(**{name: Sum(name) for name in ["revenue", "units_sold", "cash_collected"]})
+            .filter(Q(units_sold__gt=0) | Q(cash_collected__gt=0))
+            .order_by("-revenue", "-units_sold", "record_id")
+        )
+        assert list(rank_machines(sales_filter)) == list(expected_rows)
+        assert sum_cash(sales_filter) == visits.aggregate(cash=Sum("cash_collected"))["cash"]
+
+
 @pytest.mark.parametrize("seed", range(10))
 def test_any_order_and_duplication_gives_the_numbers_of_time_order(
-    create_scenario, manager_client, seed
+    create_scenario, manager, manager_client, seed
 ):
     generator = random.Random(seed)
     visits, slots = create_scenario(generator, machine_count=1, visit_count=8)
@@ -96,6 +117,7 @@ def test_any_order_and_duplication_gives_the_numbers_of_time_order(
     assert statuses == {200, 201}
     assert load_stored_results() == simulate_in_time_order(visits, slots)
     assert_totals_equal_lines()
+    assert_machine_sales_equal_visit_sums(manager)
 
 
 @pytest.mark.django_db(transaction=True)
@@ -114,6 +136,7 @@ def test_concurrent_requests_give_the_numbers_of_time_order(
     assert (statuses.keys(), statuses[201]) == ({200, 201}, 16)
     assert load_stored_results() == simulate_in_time_order(visits, slots)
     assert_totals_equal_lines()
+    assert_machine_sales_equal_visit_sums(manager)
 
 
 @pytest.mark.django_db(transaction=True)
@@ -131,6 +154,7 @@ def test_price_correction_reaches_concurrent_uploads(
     water_lines = VisitLine.objects.filter(sold_product=water)
     assert {line.unit_price for line in water_lines} == {Decimal("1.75")}
     assert_totals_equal_lines()
+    assert_machine_sales_equal_visit_sums(manager)
 
 
 @pytest.mark.django_db(transaction=True)
