@@ -50,14 +50,14 @@ class MachineImport:
             lock_machines(job.report["edited_machine_ids"])
             # Forecasts need the threshold and the time zone as they are under the locks.
             job.organization.refresh_from_db()
-        machines = job.organization.machine_set.select_related("warehouse")
-        self.machines = NameIndex(machines, Field.MACHINE)
+        self.groups_by_name = self._group_rows()
+        self.machines = NameIndex(self._load_named_machines(), Field.MACHINE)
         self.products = ProductIndex(job.organization.product_set.all())
         self.warehouses = NameIndex(job.organization.warehouse_set.all(), Field.WAREHOUSE)
         self.changed_machine_ids: list[UUID] = []
 
     def process_rows(self) -> Report:
-        groups = self._group_rows()
+        groups = list(self.groups_by_name.values())
         for start in range(0, len(groups), MACHINES_PER_BATCH):
             drafts = self._merge_batch(groups[start : start + MACHINES_PER_BATCH])
             if self.should_save:
@@ -69,7 +69,7 @@ class MachineImport:
             self._publish_records()
         return self.report
 
-    def _group_rows(self) -> list[MachineRows]:
+    def _group_rows(self) -> dict[str, MachineRows]:
         """Group by machine name. A slot's row without one continues the machine above it."""
         groups: dict[str, MachineRows] = {}
         name = ""
@@ -81,7 +81,13 @@ class MachineImport:
             group.rows.append(NumberedRow(row.number, list(map(sys.intern, row.cells))))
             if len(groups) > MAX_RECORD_COUNT:
                 raise JobError(JobErrorCode.TOO_MANY_RECORDS)
-        return list(groups.values())
+        return groups
+
+    def _load_named_machines(self) -> list[Machine]:
+        machines = self.job.organization.machine_set
+        stored_names = machines.values_list("name", flat=True)
+        names = [name for name in stored_names if normalize_name(name) in self.groups_by_name]
+        return list(machines.filter(name__in=names).select_related("warehouse"))
 
     def _resolve_machine(self, name: str) -> Machine:
         if not name:
