@@ -2221,6 +2221,9 @@ components:
           format: decimal
           pattern: ^-?\d+(\.\d{1,3})?$
           nullable: true
+        isPending:
+          type: boolean
+          description: Sales at the original price are still being repriced
       required:
       - cashCollected
       - correctedByName
@@ -2228,6 +2231,7 @@ components:
       - createdAt
       - filled
       - id
+      - isPending
       - kind
       - originalCashCollected
       - originalCounted

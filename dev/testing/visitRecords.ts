@@ -71,6 +71,7 @@ export function buildCorrection(fields: Partial<Correction> = {}): Correction {
     price: null,
     originalCashCollected: null,
     cashCollected: null,
+    isPending: false,
     ...fields,
   };
 }

@@ -1,6 +1,7 @@
 import type {Account, Business} from '../../dev/client/Business';
 import {getTimestampDaysAgo, uploadServiceVisit} from '../../dev/client/visits';
-import type {Machine} from '../../src/services/generatedApi';
+import {buildCorrection} from '../../dev/testing/visitRecords';
+import type {Machine, Visit} from '../../src/services/generatedApi';
 import {captureScreen, captureWithText} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {fillFields, launchAppAs, tapButton, tapTab, updateDeviceSettings} from '../support/phone';
@@ -74,6 +75,25 @@ test('a manager’s corrections', async ({page, business, driver}) => {
   await tapButton(page, 'Void visit');
   await page.getByText('no longer counts').scrollIntoViewIfNeeded();
   await captureScreen(page, 'visit-voided');
+});
+
+test('a price correction that is still being applied', async ({page, business, driver}) => {
+  await uploadServiceVisit(driver, await createMachine(business, driver), {counts: [3]});
+  const correction = buildCorrection({
+    kind: 'price',
+    productName: 'Cola 330 ml',
+    originalPrice: '20.00',
+    price: '2.00',
+    isPending: true,
+  });
+  await page.route(/\/visits\//, async route => {
+    const visit: Visit = await (await route.fetch()).json();
+    await route.fulfill({json: {...visit, corrections: [correction]}});
+  });
+  await launchAppAs(page, business.manager);
+  await openVisit(page, /Library lobby/, /7 filled/);
+  await page.getByText('still being updated').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'visit-price-pending');
 });
 
 test('a driver’s visits without signal', async ({page, business, driver}) => {

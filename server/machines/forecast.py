@@ -13,7 +13,7 @@ from django.db import transaction
 from accounts.models import Organization
 from core.bulk import update_rows
 from machines.models import Machine, Slot
-from machines.queries import load_slot_stock, lock_machines
+from machines.queries import list_machine_id_batches, load_slot_stock, lock_machines
 from machines.rules import SALES_ROUNDING_SCALE, SlotStock, estimate_level, get_min_stocked_level
 
 FORECAST_FIELDS = ["overdue_on", "empty_on", "service_due_on"]
@@ -70,10 +70,8 @@ def refresh_forecast(
 
 def refresh_forecasts(*, organization_id: UUID) -> None:
     """Save every machine's forecast, one transaction a batch, so that an upload waits for one."""
-    machines = Machine.objects.filter(organization_id=organization_id)
-    machine_ids = list(machines.values_list("id", flat=True))
-    for start in range(0, len(machine_ids), BATCH_SIZE):
-        _refresh_batch(organization_id, machine_ids[start : start + BATCH_SIZE])
+    for machine_ids in list_machine_id_batches(organization_id, BATCH_SIZE):
+        _refresh_batch(organization_id, machine_ids)
 
 
 @transaction.atomic(savepoint=False)

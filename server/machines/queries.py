@@ -31,6 +31,13 @@ def lock_machines(machine_ids: Iterable[UUID]) -> list[Machine]:
     return list(machines.select_for_update(no_key=True))
 
 
+def list_machine_id_batches(organization_id: UUID, batch_size: int) -> list[list[UUID]]:
+    machines = Machine.objects.filter(organization_id=organization_id)
+    machine_ids = list(machines.values_list("id", flat=True))
+    starts = range(0, len(machine_ids), batch_size)
+    return [machine_ids[start : start + batch_size] for start in starts]
+
+
 def prefetch_active_slots(machines: QuerySet[Machine]) -> QuerySet[Machine]:
     active_slots = Slot.objects.filter(archived=False).order_by(*get_natural_order())
     return machines.prefetch_related(Prefetch("slots", active_slots, to_attr="active_slots"))

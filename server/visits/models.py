@@ -223,9 +223,15 @@ class Correction(OrganizationModel):
     )
     original_price = create_money_field(null=True)
     price = create_money_field(null=True)
+    # While lines remain to be repriced, the time of the last progress. Null afterwards.
+    heartbeat_at = models.DateTimeField(null=True, db_index=True)
 
     original_cash_collected = create_money_field(null=True)
     cash_collected = create_money_field(null=True)
 
     class Meta:
         ordering = ["created_at"]
+
+    @property
+    def is_pending(self) -> bool:
+        return self.heartbeat_at is not None

@@ -1,15 +1,17 @@
 """Corrects a mistyped price in the price history and on every line that was priced from it."""
 
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from functools import partial
 from itertools import pairwise
-from typing import Any
+from typing import cast
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Case, Count, F, Max, Min, OuterRef, QuerySet, Subquery, Sum, When
+from django.db.models import Count, Max, Min, Sum
+from django.utils import timezone
 
 from accounts.models import Member
 from catalog.models import PriceRecord, Product
@@ -17,8 +19,11 @@ from machines.models import Machine
 from sync.versioning import publish_changes
 from visits.models import Correction, CorrectionKind, Visit, VisitLine
 from visits.queries import get_correctable_line
-from visits.running_totals import update_running_totals
-from visits.totals import DailyDelta, update_daily_sales
+from visits.repricing import reprice_lines
+from visits.tasks import queue_price_correction
+
+# A request reprices this many lines in about a second, while the organization's uploads wait.
+MAX_LINES_IN_REQUEST = 2000
 
 
 @dataclass(frozen=True)
@@ -41,6 +46,8 @@ class PricePeriod:
     """Consecutive records entered with one price. An edit of the cost alone repeats it."""
 
     records: list[PriceRecord]
+    # A line's unit_price differs from this while a correction is pending.
+    price: Decimal
     is_current: bool
 
 
@@ -59,48 +66,63 @@ def preview_price_correction(
     )
     return PriceCorrectionPreview(
         product_name=line.sold_product.name,
-        original_price=line.unit_price,
+        original_price=period.price,
         is_machine_price=line.price_record.machine_id is not None,
         is_current_price=period.is_current,
-        original_revenue=totals["units_sold"] * line.unit_price,
-        corrected_revenue=totals["units_sold"] * (line.unit_price if price is None else price),
+        original_revenue=totals["units_sold"] * period.price,
+        corrected_revenue=totals["units_sold"] * (period.price if price is None else price),
         **totals,
     )
 
 
 @transaction.atomic
 def correct_price(*, member: Member, visit: Visit, slot_id: UUID, price: Decimal) -> None:
-    """Replace the price of the visit's line for slot_id, wherever that price was applied."""
+    """Replace the price of the visit's line for slot_id, wherever that price was applied.
+
+    Beyond MAX_LINES_IN_REQUEST, a worker reprices the lines of machines other than the visit's.
+    """
     # An upload holds its machine's lock from reading a price until it commits the line.
     machines = Machine.objects.filter(organization_id=member.organization_id).order_by("id")
     list(machines.select_for_update(no_key=True).values_list("id"))
     line = get_correctable_line(visit, slot_id)
-    if price == line.unit_price:
-        return
     product = Product.objects.filter(id=line.sold_product_id)
     product.select_for_update(no_key=True).get()
-
     period = _get_price_period(line.price_record)
-    Correction.objects.bulk_create(
-        Correction(
-            organization_id=member.organization_id,
-            kind=CorrectionKind.PRICE,
-            corrected_by=member,
-            price_record=record,
-            original_price=record.price,
-            price=price,
-        )
-        for record in period.records
-    )
-    PriceRecord.objects.filter(id__in=[record.id for record in period.records]).update(price=price)
+    if price == period.price:
+        return
+
+    lines = VisitLine.objects.filter(price_record__in=period.records)
+    is_pending = lines.count() > MAX_LINES_IN_REQUEST
+    for record in period.records:
+        _replace_record_price(member=member, record=record, price=price, is_pending=is_pending)
     if period.is_current and line.price_record.machine_id is None:
         product.update(price=price)
-    deltas = _reprice_lines(VisitLine.objects.filter(price_record__in=period.records), price)
-    update_daily_sales(organization_id=member.organization_id, deltas=deltas)
+    if is_pending:
+        lines = lines.filter(machine=visit.machine_id)
+    reprice_lines(organization_id=member.organization_id, lines=lines, price=price)
     publish_changes(member.organization_id, product)
 
 
+def _replace_record_price(
+    *, member: Member, record: PriceRecord, price: Decimal, is_pending: bool
+) -> None:
+    correction = Correction.objects.create(
+        organization_id=member.organization_id,
+        kind=CorrectionKind.PRICE,
+        corrected_by=member,
+        price_record=record,
+        original_price=record.price,
+        price=price,
+        heartbeat_at=timezone.now() if is_pending else None,
+    )
+    record.price = price
+    record.save(update_fields=["price"])
+    if is_pending:
+        transaction.on_commit(partial(queue_price_correction, correction.id))
+
+
 def _get_price_period(record: PriceRecord) -> PricePeriod:
+    """Return the period of a line's price record, which always has a price."""
     history = PriceRecord.objects.filter(product_id=record.product_id, machine=record.machine)
     entries = list(history.order_by("effective_at", "id"))
     corrections = list(Correction.objects.filter(price_record__in=history))
@@ -113,7 +135,9 @@ def _get_price_period(record: PriceRecord) -> PricePeriod:
             groups.append([])
         groups[-1].append(entry)
     records = next(group for group in groups if record in group)
-    return PricePeriod(records=records, is_current=records is groups[-1])
+    return PricePeriod(
+        records=records, price=cast(Decimal, record.price), is_current=records is groups[-1]
+    )
 
 
 def _get_price_as_of(
@@ -126,35 +150,3 @@ def _get_price_as_of(
         if correction.price_record_id == record.id and correction.created_at > timestamp
     )
     return next(replaced_prices, record.price)
-
-
-def _reprice_lines(lines: QuerySet[VisitLine], price: Decimal) -> list[DailyDelta]:
-    """Update lines and their visits in SQL, since a price can apply to a whole fleet's year."""
-    revenue = F("units_sold") * price
-    figures = {
-        "revenue": revenue,
-        "uncosted_revenue": Case(When(unit_cost=None, then=revenue), default=Decimal(0)),
-    }
-    daily_rows: Iterable[Mapping[str, Any]] = lines.values(
-        "local_date", "sold_product_id"
-    ).annotate(**{f"{name}_delta": Sum(value - F(name)) for name, value in figures.items()})
-    deltas: list[DailyDelta] = [
-        (
-            row["local_date"],
-            row["sold_product_id"],
-            {name: row[f"{name}_delta"] for name in figures},
-        )
-        for row in daily_rows
-    ]
-    lines.update(unit_price=price, **figures)
-    visit_lines = VisitLine.objects.filter(visit=OuterRef("id")).values("visit")
-    Visit.objects.filter(id__in=lines.values("visit")).update(
-        **{
-            name: Subquery(visit_lines.annotate(total=Sum(name)).values("total"))
-            for name in figures
-        }
-    )
-    if deltas:
-        first_date = min(local_date for local_date, _, _ in deltas)
-        update_running_totals(machine_ids=lines.values_list("machine", flat=True), since=first_date)
-    return deltas

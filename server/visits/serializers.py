@@ -73,6 +73,9 @@ class CorrectionSerializer(serializers.ModelSerializer[Correction]):
     price = MoneyField(allow_null=True)
     original_cash_collected = MoneyField(allow_null=True)
     cash_collected = MoneyField(allow_null=True)
+    is_pending = serializers.BooleanField(
+        help_text="Sales at the original price are still being repriced"
+    )
 
     class Meta:
         model = Correction
@@ -94,6 +97,7 @@ class CorrectionSerializer(serializers.ModelSerializer[Correction]):
             "price",
             "original_cash_collected",
             "cash_collected",
+            "is_pending",
         ]
         read_only_fields = fields
 

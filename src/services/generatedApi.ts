@@ -1721,6 +1721,8 @@ export type Correction = {
   price: string | null;
   originalCashCollected: string | null;
   cashCollected: string | null;
+  /** Sales at the original price are still being repriced */
+  isPending: boolean;
 };
 export type Visit = {
   id: string;

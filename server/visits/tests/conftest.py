@@ -30,3 +30,9 @@ def slot(machine, cola):
 @pytest.fixture
 def unused_slot(machine):
     return SlotFactory(machine=machine, code="B1", product=None, level=0, level_at=OPENED_AT)
+
+
+@pytest.fixture
+def small_repricing_batches(monkeypatch):
+    monkeypatch.setattr("visits.price_corrections.MAX_LINES_IN_REQUEST", 0)
+    monkeypatch.setattr("visits.repricing.MACHINES_PER_BATCH", 2)

@@ -140,9 +140,12 @@ def test_concurrent_requests_give_the_numbers_of_time_order(
 
 
 @pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize("is_batched", [False, True])
 def test_price_correction_reaches_concurrent_uploads(
-    create_scenario, manager, manager_client, water
+    request, create_scenario, manager, manager_client, water, is_batched
 ):
+    if is_batched:
+        request.getfixturevalue("small_repricing_batches")
     visits, slots = create_scenario(random.Random(0), machine_count=4, visit_count=16)
     visit = upload_count(manager_client, slots[0], 3, START_TIME, productId=water.id)
     body = {"slotId": slots[0].id, "price": "1.75"}

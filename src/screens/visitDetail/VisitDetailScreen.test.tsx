@@ -75,6 +75,15 @@ test('a correction shows the original value, who changed it and when', async () 
   expect(screen.getByText('Corrected')).toBeOnTheScreen();
 });
 
+test.each([
+  [true, 1],
+  [false, 0],
+])('a correction with isPending = %s has %i progress notes', async (isPending, expectedCount) => {
+  await renderVisitDetail('driver', {corrections: [buildCorrection({kind: 'price', isPending})]});
+
+  expect(screen.queryAllByText(/Sales are still being updated/)).toHaveLength(expectedCount);
+});
+
 test('a visit that is only on this phone is shown with its photos', async () => {
   await renderOfflineVisit(['photo-1']);
 

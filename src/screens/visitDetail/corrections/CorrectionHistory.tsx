@@ -69,6 +69,11 @@ export function CorrectionHistory({
               {listChanges(correction, currency).map(change => (
                 <AppText key={change}>{change}</AppText>
               ))}
+              {correction.isPending && (
+                <AppText variant="secondary" color="warning">
+                  Sales are still being updated. This can take a few minutes.
+                </AppText>
+              )}
               <AppText variant="secondary" color="textMuted">
                 {formatMemberName(correction.correctedByName)} ·{' '}
                 {formatTimestamp(correction.createdAt, 'dayWithYearAndTime', timeZone)}
