@@ -5,7 +5,9 @@ from datetime import date, timedelta
 from functools import cached_property
 from typing import Self
 
-from django.db.models import Q, QuerySet
+from django.contrib.postgres.fields import DateRangeField
+from django.db.backends.postgresql.psycopg_any import DateRange
+from django.db.models import Func, Q, QuerySet, Value
 
 from accounts.models import Member
 from catalog.models import Product
@@ -14,6 +16,11 @@ from machines.models import Machine
 from routes.models import Route
 from sales.models import DailyProductSales
 from visits.models import LATEST_VISIT_DATES, Visit, VisitLine
+
+
+def _build_multirange(dates: list[date]) -> Func:
+    ranges = [Value(DateRange(day, day, "[]"), DateRangeField()) for day in dates]
+    return Func(*ranges, function="datemultirange")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -49,10 +56,11 @@ class SalesFilter:
 
     def select_boundary_visits(self) -> QuerySet[Visit]:
         """Return each visited machine's last visit in the period, and its last one before it."""
-        previous_date = self.start_date - timedelta(days=1)
+        boundary_dates = [self.start_date - timedelta(days=1), self.end_date]
         visits = get_visible_rows(Visit, self.member).alias(latest_dates=LATEST_VISIT_DATES)
         return visits.filter(
-            Q(latest_dates__contains=previous_date) | Q(latest_dates__contains=self.end_date),
+            # Two conditions joined by OR would prevent an index-only scan.
+            Q(latest_dates__overlap=_build_multirange(boundary_dates)),
             # Omits the machines that have no visit in the period.
             Q(local_date__gte=self.start_date) | Q(next_visit_date__lte=self.end_date),
             self._machine_condition,

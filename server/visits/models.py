@@ -41,6 +41,13 @@ class SalesFigures(models.Model):
 
 
 FIGURE_FIELDS = [field.name for field in SalesFigures._meta.fields]
+RUNNING_FIELDS = [
+    "running_units_sold",
+    "running_revenue",
+    "running_cash_collected",
+    "running_cash_count",
+    "next_visit_date",
+]
 # The dates at whose end a visit is its machine's latest. Empty if another follows on the same date.
 LATEST_VISIT_DATES = models.Func(
     "local_date", "next_visit_date", function="daterange", output_field=DateRangeField()
@@ -81,7 +88,11 @@ class Visit(OrganizationModel, SalesFigures):
             models.Index(
                 name="visit_date_order", fields=["organization", "local_date", "completed_at", "id"]
             ),
-            GistIndex(LATEST_VISIT_DATES, name="visit_latest_dates"),
+            GistIndex(
+                LATEST_VISIT_DATES,
+                name="visit_latest_dates",
+                include=["organization", "machine", "local_date", *RUNNING_FIELDS],
+            ),
             models.Index(
                 name="visit_machine_sales",
                 fields=["machine", "local_date"],

@@ -14,16 +14,9 @@ from uuid import UUID
 from django.db.models import Q
 
 from core.bulk import update_rows
-from visits.models import Visit
+from visits.models import RUNNING_FIELDS, Visit
 
 SOURCE_FIELDS = ["machine", "local_date", "is_voided", "units_sold", "revenue", "cash_collected"]
-RUNNING_FIELDS = [
-    "running_units_sold",
-    "running_revenue",
-    "running_cash_collected",
-    "running_cash_count",
-    "next_visit_date",
-]
 
 
 def update_running_totals(*, machine_ids: Iterable[UUID], since: date) -> None:

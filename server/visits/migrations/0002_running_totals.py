@@ -80,8 +80,6 @@ class Migration(migrations.Migration):
                 fields=["organization", "local_date", "completed_at", "id"], name="visit_date_order"
             ),
         ),
-        # The update doubled the table's size and scattered its rows, which were in date order.
-        migrations.RunSQL("CLUSTER visits_visit USING visit_date_order", migrations.RunSQL.noop),
         migrations.AddIndex(
             model_name="visit",
             index=django.contrib.postgres.indexes.GistIndex(
@@ -90,6 +88,16 @@ class Migration(migrations.Migration):
                     "next_visit_date",
                     function="daterange",
                     output_field=django.contrib.postgres.fields.ranges.DateRangeField(),
+                ),
+                include=(
+                    "organization",
+                    "machine",
+                    "local_date",
+                    "running_units_sold",
+                    "running_revenue",
+                    "running_cash_collected",
+                    "running_cash_count",
+                    "next_visit_date",
                 ),
                 name="visit_latest_dates",
             ),
