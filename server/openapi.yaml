@@ -4118,6 +4118,10 @@ components:
           type: boolean
           description: Whether the organization has completed a visit, regardless
             of the filters
+        isRepricing:
+          type: boolean
+          description: A price correction has not reached all sales yet, regardless
+            of the filters
         grossProfit:
           type: string
           format: decimal
@@ -4163,6 +4167,7 @@ components:
       - grossMarginPct
       - grossProfit
       - hasVisits
+      - isRepricing
       - machines
       - previousPeriod
       - products

@@ -17,6 +17,7 @@ export function buildSalesSummary(fields: Partial<SalesSummary> = {}): SalesSumm
     unitsSold: 50,
     previousPeriod: {revenue: '80.00', unitsSold: 100},
     hasVisits: true,
+    isRepricing: false,
     grossProfit: null,
     grossMarginPct: null,
     uncostedRevenue: '100.00',

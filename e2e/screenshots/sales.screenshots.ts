@@ -129,6 +129,13 @@ test('one machine by week, then without signal', async ({page, business}) => {
   await captureWithText(page, 'No connection', 'sales-all-products-offline');
 });
 
+test('while a price correction is applied', async ({page, business}) => {
+  const summary = buildSalesSummary({isRepricing: true});
+  await page.route(/\/sales\?/, route => route.fulfill({json: summary}));
+  await launchAppAs(page, business.manager);
+  await captureWithText(page, 'still being applied', 'sales-repricing');
+});
+
 for (const currency of ['USD', 'JPY']) {
   test(`a year of large amounts in ${currency}`, async ({page}) => {
     const business = await Business.create(getServerUrls(), {currency});

@@ -178,7 +178,7 @@ CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": schedule}
     for task, schedule in [
         ("notifications.tasks.send_morning_alerts", crontab(minute="*/5")),
-        ("visits.tasks.resume_price_corrections", crontab(minute="*/5")),
+        ("visits.tasks.resume_repricing", crontab(minute="*/5")),
         ("notifications.tasks.delete_old_notifications", crontab(minute="17", hour="3")),
         ("accounts.tasks.delete_expired_codes", crontab(minute="7")),
         ("routes.tasks.delete_expired_assignments", crontab(minute="47", hour="3")),

@@ -17,7 +17,7 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 
 def insert_rows(model: type[ModelT], rows: Iterable[ModelT]) -> None:
-    """Insert rows in their order. An id that the database generates is not set on the instance."""
+    """Insert rows in their order. The instances stay unsaved objects, without a generated id."""
     fields = [field for field in model._meta.concrete_fields if field is not model._meta.auto_field]
     columns = ", ".join(f'"{field.column}"' for field in fields)
     records = list(map(attrgetter(*[field.attname for field in fields]), rows))
@@ -35,12 +35,15 @@ def insert_rows(model: type[ModelT], rows: Iterable[ModelT]) -> None:
 def update_rows(model: type[ModelT], rows: Iterable[ModelT], field_names: list[str]) -> None:
     """Save the named fields of stored rows."""
     table = model._meta.db_table
-    column_by_name = {field.name: field.attname for field in model._meta.concrete_fields}
-    columns = [column_by_name[name] for name in field_names]
-    records = [{column: getattr(row, column) for column in ["id", *columns]} for row in rows]
+    field_by_name = {field.name: field for field in model._meta.concrete_fields}
+    fields = [field_by_name[name] for name in field_names]
+    records = [
+        {"id": row.pk} | {field.column: getattr(row, field.attname) for field in fields}
+        for row in rows
+    ]
     if not records:
         return
-    assignments = ", ".join(f'"{column}" = source."{column}"' for column in columns)
+    assignments = ", ".join(f'"{field.column}" = source."{field.column}"' for field in fields)
     with connection.cursor() as cursor:
         cursor.execute(
             f"UPDATE {table} AS target SET {assignments}"

@@ -31,6 +31,11 @@ def lock_machines(machine_ids: Iterable[UUID]) -> list[Machine]:
     return list(machines.select_for_update(no_key=True))
 
 
+def lock_organization_machines(organization_id: UUID) -> None:
+    machines = Machine.objects.filter(organization_id=organization_id).order_by("id")
+    list(machines.select_for_update(no_key=True).values_list("id"))
+
+
 def list_machine_id_batches(organization_id: UUID, batch_size: int) -> list[list[UUID]]:
     machines = Machine.objects.filter(organization_id=organization_id)
     machine_ids = list(machines.values_list("id", flat=True))

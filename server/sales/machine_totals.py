@@ -17,19 +17,19 @@ def select_machine_totals(sales_filter: SalesFilter) -> QuerySet[Any, Any]:
     rows: QuerySet[Any, Any] = groups.annotate(
         revenue=_build_difference(Max, "running_revenue", start_date),
         units_sold=_build_difference(Max, "running_units_sold", start_date),
-        cash_collected=_build_cash(Max, start_date),
+        cash_collected=_build_cash_difference(Max, start_date),
     )
     return rows
 
 
 def sum_cash(sales_filter: SalesFilter) -> Decimal | None:
     totals: dict[str, Decimal | None] = sales_filter.select_boundary_visits().aggregate(
-        cash=_build_cash(Sum, sales_filter.start_date)
+        cash=_build_cash_difference(Sum, sales_filter.start_date)
     )
     return totals["cash"]
 
 
-def _build_cash(aggregate: type[Max | Sum], start_date: date) -> Expression:
+def _build_cash_difference(aggregate: type[Max | Sum], start_date: date) -> Expression:
     """Return the cash collected, which is null if no visit of the period recorded an amount."""
     cash_count = _build_difference(aggregate, "running_cash_count", start_date)
     cash = _build_difference(aggregate, "running_cash_collected", start_date)
@@ -37,6 +37,7 @@ def _build_cash(aggregate: type[Max | Sum], start_date: date) -> Expression:
 
 
 def _build_difference(aggregate: type[Max | Sum], field: str, start_date: date) -> Expression:
+    # Every selected machine has a visit in the period, but may have none before it.
     end_total = aggregate(field, filter=Q(local_date__gte=start_date))
     start_total = aggregate(field, filter=Q(local_date__lt=start_date), default=0)
     return end_total - start_total

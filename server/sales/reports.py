@@ -4,15 +4,16 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import F, Q, QuerySet, Sum, Value
+from django.db.models import Exists, F, Q, QuerySet, Sum, Value
 
+from accounts.models import Member, Organization
 from catalog.models import Product
 from core.models import create_money_field
 from core.scoping import get_visible_rows
 from machines.models import Machine
 from sales.filters import SalesFilter
 from sales.machine_totals import select_machine_totals, sum_cash
-from visits.models import FIGURE_FIELDS, Visit, VisitKind
+from visits.models import FIGURE_FIELDS, Correction, Visit, VisitKind
 
 TOP_ROW_COUNT = 5
 MAIN_FIGURE_FIELDS = ["revenue", "units_sold"]
@@ -32,6 +33,7 @@ class SalesSummary:
     cash_collected: Decimal | None
     previous_period: Row
     has_visits: bool
+    is_repricing: bool
     daily_totals: list[Row]
     products: list[Row]
     machines: list[Row]
@@ -52,13 +54,12 @@ def get_sales_summary(sales_filter: SalesFilter) -> SalesSummary:
     daily_totals = _list_daily_totals(sales_filter)
     totals: Row = {figure: sum(day[figure] for day in daily_totals) for figure in FIGURE_FIELDS}
     previous_rows = _select_total_rows(sales_filter.shift_to_previous_period())
-    visits = get_visible_rows(Visit, sales_filter.member)
     return SalesSummary(
         **totals,
+        **_load_organization_flags(sales_filter.member),
         # No cash belongs to a product.
         cash_collected=None if sales_filter.product else sum_cash(sales_filter),
         previous_period=previous_rows.aggregate(**_build_sums(MAIN_FIGURE_FIELDS)),
-        has_visits=visits.exclude(kind=VisitKind.SKIPPED).exists(),
         daily_totals=daily_totals,
         products=add_names(list(rank_products(sales_filter)[:TOP_ROW_COUNT]), Product),
         machines=add_names(list(rank_machines(sales_filter)[:TOP_ROW_COUNT]), Machine),
@@ -98,6 +99,15 @@ def _rank_rows(rows: QuerySet[Any, Any], extra_field: str) -> QuerySet[Any, Row]
     """Sort the rows that have sales or a positive extra_field, and omit the others."""
     is_listed = Q(units_sold__gt=0) | Q(**{f"{extra_field}__gt": 0})
     return rows.filter(is_listed).order_by("-revenue", "-units_sold", "record_id")
+
+
+def _load_organization_flags(member: Member) -> Row:
+    visits = get_visible_rows(Visit, member).exclude(kind=VisitKind.SKIPPED)
+    corrections = get_visible_rows(Correction, member).filter(heartbeat_at__isnull=False)
+    organization = Organization.objects.filter(id=member.organization_id)
+    return dict(
+        organization.values(has_visits=Exists(visits), is_repricing=Exists(corrections)).get()
+    )
 
 
 def _list_daily_totals(sales_filter: SalesFilter) -> list[Row]:

@@ -65,6 +65,9 @@ class SalesSummarySerializer(SalesTotalsSerializer):
     has_visits = serializers.BooleanField(
         help_text="Whether the organization has completed a visit, regardless of the filters"
     )
+    is_repricing = serializers.BooleanField(
+        help_text="A price correction has not reached all sales yet, regardless of the filters"
+    )
     gross_profit = MoneyField(allow_null=True, help_text="Null if no sale has a cost")
     gross_margin_pct = serializers.IntegerField(allow_null=True)
     uncosted_revenue = MoneyField(help_text="The revenue that grossProfit leaves out")

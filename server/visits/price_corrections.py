@@ -15,12 +15,12 @@ from django.utils import timezone
 
 from accounts.models import Member
 from catalog.models import PriceRecord, Product
-from machines.models import Machine
+from machines.queries import lock_organization_machines
 from sync.versioning import publish_changes
 from visits.models import Correction, CorrectionKind, Visit, VisitLine
 from visits.queries import get_correctable_line
 from visits.repricing import reprice_lines
-from visits.tasks import queue_price_correction
+from visits.tasks import queue_repricing
 
 # A request reprices this many lines in about a second, while the organization's uploads wait.
 MAX_LINES_IN_REQUEST = 2000
@@ -46,7 +46,7 @@ class PricePeriod:
     """Consecutive records entered with one price. An edit of the cost alone repeats it."""
 
     records: list[PriceRecord]
-    # A line's unit_price differs from this while a correction is pending.
+    # A line's unit_price can differ from price while a correction is pending.
     price: Decimal
     is_current: bool
 
@@ -82,8 +82,7 @@ def correct_price(*, member: Member, visit: Visit, slot_id: UUID, price: Decimal
     Beyond MAX_LINES_IN_REQUEST, a worker reprices the lines of machines other than the visit's.
     """
     # An upload holds its machine's lock from reading a price until it commits the line.
-    machines = Machine.objects.filter(organization_id=member.organization_id).order_by("id")
-    list(machines.select_for_update(no_key=True).values_list("id"))
+    lock_organization_machines(member.organization_id)
     line = get_correctable_line(visit, slot_id)
     product = Product.objects.filter(id=line.sold_product_id)
     product.select_for_update(no_key=True).get()
@@ -93,32 +92,26 @@ def correct_price(*, member: Member, visit: Visit, slot_id: UUID, price: Decimal
 
     lines = VisitLine.objects.filter(price_record__in=period.records)
     is_pending = lines.count() > MAX_LINES_IN_REQUEST
-    for record in period.records:
-        _replace_record_price(member=member, record=record, price=price, is_pending=is_pending)
+    Correction.objects.bulk_create(
+        Correction(
+            organization_id=member.organization_id,
+            kind=CorrectionKind.PRICE,
+            corrected_by=member,
+            price_record=record,
+            original_price=record.price,
+            price=price,
+            heartbeat_at=timezone.now() if is_pending else None,
+        )
+        for record in period.records
+    )
+    PriceRecord.objects.filter(id__in=[record.id for record in period.records]).update(price=price)
     if period.is_current and line.price_record.machine_id is None:
         product.update(price=price)
     if is_pending:
         lines = lines.filter(machine=visit.machine_id)
-    reprice_lines(organization_id=member.organization_id, lines=lines, price=price)
+        transaction.on_commit(partial(queue_repricing, line.sold_product_id))
+    reprice_lines(organization_id=member.organization_id, lines=lines)
     publish_changes(member.organization_id, product)
-
-
-def _replace_record_price(
-    *, member: Member, record: PriceRecord, price: Decimal, is_pending: bool
-) -> None:
-    correction = Correction.objects.create(
-        organization_id=member.organization_id,
-        kind=CorrectionKind.PRICE,
-        corrected_by=member,
-        price_record=record,
-        original_price=record.price,
-        price=price,
-        heartbeat_at=timezone.now() if is_pending else None,
-    )
-    record.price = price
-    record.save(update_fields=["price"])
-    if is_pending:
-        transaction.on_commit(partial(queue_price_correction, correction.id))
 
 
 def _get_price_period(record: PriceRecord) -> PricePeriod:

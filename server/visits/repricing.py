@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Mapping
 from decimal import Decimal
-from typing import Any, cast
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
@@ -20,8 +20,9 @@ from visits.totals import DailyDelta, update_daily_sales
 MACHINES_PER_BATCH = 20
 
 
-def reprice_lines(*, organization_id: UUID, lines: QuerySet[VisitLine], price: Decimal) -> None:
-    """Give lines the unit price `price`. The caller locks their machines."""
+def reprice_lines(*, organization_id: UUID, lines: QuerySet[VisitLine]) -> None:
+    """Give each line the current price of its price record. The caller locks their machines."""
+    price = Subquery(PriceRecord.objects.filter(id=OuterRef("price_record")).values("price"))
     stale_lines = lines.exclude(unit_price=price)
     visit_rows = list(stale_lines.values_list("visit", "machine", "local_date").distinct())
     if not visit_rows:
@@ -39,30 +40,27 @@ def reprice_lines(*, organization_id: UUID, lines: QuerySet[VisitLine], price: D
     update_daily_sales(organization_id=organization_id, deltas=deltas)
 
 
-def finish_repricing(correction_id: UUID) -> None:
-    """Reprice the remaining lines of a pending correction. Safe to repeat or run concurrently."""
-    pending_correction = Correction.objects.filter(id=correction_id, heartbeat_at__isnull=False)
-    correction = pending_correction.first()
-    if correction is None:
+def apply_pending_corrections(product_id: UUID) -> None:
+    """Reprice the product's remaining lines. Safe to repeat and to run concurrently."""
+    all_pending = Correction.objects.filter(heartbeat_at__isnull=False)
+    corrections = list(all_pending.filter(price_record__product=product_id))
+    if not corrections:
         return
-    for machine_ids in list_machine_id_batches(correction.organization_id, MACHINES_PER_BATCH):
-        _reprice_batch(correction, machine_ids)
-        pending_correction.update(heartbeat_at=timezone.now())
-    with transaction.atomic():
-        pending_correction.update(heartbeat_at=None)
-        publish_changes(correction.organization_id)
-
-
-@transaction.atomic
-def _reprice_batch(correction: Correction, machine_ids: list[UUID]) -> None:
-    machines = lock_machines(machine_ids)
-    # Read under the locks, because a later correction may have replaced the price again.
-    record = PriceRecord.objects.get(id=cast(int, correction.price_record_id))
+    organization_id = corrections[0].organization_id
+    # A later correction also concerns the finished batches, so it is left to its own task.
+    own_pending = all_pending.filter(id__in=[correction.id for correction in corrections])
     lines = VisitLine.objects.filter(
-        machine__in=machines, sold_product=record.product_id, price_record=record
+        sold_product=product_id,
+        price_record__in=[correction.price_record_id for correction in corrections],
     )
-    price = cast(Decimal, record.price)
-    reprice_lines(organization_id=correction.organization_id, lines=lines, price=price)
+    for machine_ids in list_machine_id_batches(organization_id, MACHINES_PER_BATCH):
+        with transaction.atomic():
+            machines = lock_machines(machine_ids)
+            reprice_lines(organization_id=organization_id, lines=lines.filter(machine__in=machines))
+        own_pending.update(heartbeat_at=timezone.now())
+    with transaction.atomic():
+        own_pending.update(heartbeat_at=None)
+        publish_changes(organization_id)
 
 
 def _list_daily_deltas(lines: QuerySet[VisitLine], figures: Mapping[str, Any]) -> list[DailyDelta]:

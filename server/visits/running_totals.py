@@ -28,19 +28,22 @@ def update_running_totals(*, machine_ids: Iterable[UUID], since: date) -> None:
         .order_by("machine_id", "local_date", "completed_at", "id")
         .only(*SOURCE_FIELDS, *RUNNING_FIELDS)
     )
+    get_values = attrgetter(*RUNNING_FIELDS)
+    stored_values = {visit: get_values(visit) for visit in visits}
     for _, machine_visits in groupby(visits, attrgetter("machine_id")):
         # Stands for the zero totals before the machine's first visit.
         previous_visit = Visit()
         for visit in machine_visits:
             if visit.local_date >= since:
-                _append_visit(previous_visit, visit)
+                previous_visit.next_visit_date = visit.local_date
+                _set_running_totals(visit, previous_visit)
             previous_visit = visit
-    update_rows(Visit, visits, RUNNING_FIELDS)
+    changed_visits = [visit for visit in visits if get_values(visit) != stored_values[visit]]
+    update_rows(Visit, changed_visits, RUNNING_FIELDS)
 
 
-def _append_visit(previous_visit: Visit, visit: Visit) -> None:
+def _set_running_totals(visit: Visit, previous_visit: Visit) -> None:
     cash = None if visit.is_voided else visit.cash_collected
-    previous_visit.next_visit_date = visit.local_date
     visit.running_units_sold = previous_visit.running_units_sold + visit.units_sold
     visit.running_revenue = previous_visit.running_revenue + visit.revenue
     visit.running_cash_collected = previous_visit.running_cash_collected + (cash or Decimal(0))

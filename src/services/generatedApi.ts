@@ -1581,6 +1581,8 @@ export type SalesSummary = {
   previousPeriod: SalesTotals;
   /** Whether the organization has completed a visit, regardless of the filters */
   hasVisits: boolean;
+  /** A price correction has not reached all sales yet, regardless of the filters */
+  isRepricing: boolean;
   /** Null if no sale has a cost */
   grossProfit: string | null;
   grossMarginPct: number | null;

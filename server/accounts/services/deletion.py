@@ -8,6 +8,7 @@ from accounts.models import DeviceSession, Invite, Member, SignInLink, User
 from accounts.services.members import end_member_access, lock_member
 from core.errors import ConflictError
 from imports.models import ImportJob
+from machines.queries import lock_machines, lock_organization_machines
 from notifications.live import close_sockets
 from sync.versioning import publish_changes
 from visits.models import VisitLine, VisitPhoto
@@ -18,6 +19,7 @@ def delete_account(*, user: User) -> None:
     """Delete the user with their membership, sessions and links. Their visits lose the driver."""
     member = Member.objects.filter(user=user).first()
     if member:
+        lock_machines(member.visits.values_list("machine", flat=True))
         member = lock_member(member, is_losing_manager_access=True)
         end_member_access(member)
     SignInLink.objects.filter(email=user.email).delete()
@@ -34,6 +36,7 @@ def delete_organization(*, member: Member, name: str) -> None:
         raise ValidationError(
             {"name": "name differs from the organization's name."}, code="name_mismatch"
         )
+    lock_organization_machines(organization.id)
     # Deleting the invites first waits for a concurrent redemption and prevents a later one.
     Invite.objects.filter(organization=organization).delete()
     members = Member.objects.filter(organization=organization).order_by("id")

@@ -1,9 +1,12 @@
 import json
 
 import pytest
+from django.db import OperationalError
 
 from accounts.models import DeviceSession
+from accounts.services.deletion import delete_account
 from accounts.tests.links import request_link
+from core.tests.concurrency import run_while_locked
 from core.tests.database import dump_database
 from core.tests.factories import MachineFactory, RouteFactory, SlotFactory
 from core.tests.responses import get_errors
@@ -42,6 +45,12 @@ def test_account_deletion_keeps_visits_without_their_driver(driver_client, manag
     kept_visit = manager_client.get(f"/visits/{visit['id']}").json()
 
     assert (kept_visit["driverUid"], kept_visit["lines"][0]["revenue"]) == (None, "10.00")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_account_deletion_waits_for_the_machines_of_its_visits(driver, visit):
+    with pytest.raises(OperationalError, match="lock timeout"):
+        run_while_locked(Machine.objects.all(), lambda: delete_account(user=driver.user))
 
 
 def test_last_manager_cannot_delete_their_account(manager_client):

@@ -2,14 +2,18 @@
 
 from datetime import timedelta
 from decimal import Decimal
+from unittest.mock import DEFAULT, Mock
 
 import pytest
 from django.utils import timezone
+from kombu.exceptions import OperationalError
 
+from catalog.models import PriceRecord
 from core.tests.factories import MachineFactory
 from sales.tests.api import get_sales, record_sale
+from visits import repricing
 from visits.models import VisitLine
-from visits.tasks import resume_price_corrections
+from visits.tasks import reprice_product, resume_repricing
 
 
 @pytest.fixture
@@ -34,7 +38,7 @@ def correct_price(manager_client, visits):
 def resume_after(time_machine):
     def resume(*, minutes):
         time_machine.move_to(timezone.now() + timedelta(minutes=minutes))
-        resume_price_corrections()
+        resume_repricing()
 
     return resume
 
@@ -64,6 +68,63 @@ def test_lost_task_is_resumed(correct_price, resume_after, manager_client):
     resume_after(minutes=3)
 
     assert get_sales(manager_client)["revenue"] == "7.50"
+
+
+def test_task_that_died_after_a_batch_is_resumed(
+    correct_price, resume_after, manager_client, cola, monkeypatch
+):
+    correct_price("2.50")
+    failing_lock = Mock(wraps=repricing.lock_machines, side_effect=[DEFAULT, SystemExit])
+    with monkeypatch.context() as patch:
+        patch.setattr(repricing, "lock_machines", failing_lock)
+        with pytest.raises(SystemExit):
+            reprice_product(cola.id)
+
+    resume_after(minutes=3)
+
+    assert get_sales(manager_client)["revenue"] == "7.50"
+
+
+def test_correction_is_accepted_while_redis_is_down(
+    correct_price, monkeypatch, django_capture_on_commit_callbacks
+):
+    monkeypatch.setattr(reprice_product, "delay", Mock(side_effect=OperationalError))
+
+    with django_capture_on_commit_callbacks(execute=True):
+        visit = correct_price("2.50")
+
+    assert visit["revenue"] == "2.50"
+
+
+def test_task_reprices_sales_from_before_and_after_a_cost_edit(
+    correct_price, manager_client, machine, cola
+):
+    PriceRecord.objects.update(effective_at="2025-03-01T00:00Z")
+    PriceRecord.objects.create(product=cola, price="2.00", cost=1, effective_at="2025-03-06T00:00Z")
+    record_sale(manager_client, machine, cola, 1, "2025-03-07T15:00Z")
+    correct_price("2.50")
+
+    reprice_product(cola.id)
+
+    assert get_sales(manager_client)["revenue"] == "10.00"
+
+
+def test_sales_reports_repricing_until_the_task_ends(correct_price, manager_client, cola):
+    correct_price("2.50")
+    assert get_sales(manager_client)["isRepricing"] is True
+
+    reprice_product(cola.id)
+
+    assert get_sales(manager_client)["isRepricing"] is False
+
+
+def test_preview_starts_from_the_pending_price(correct_price, manager_client, visits):
+    correct_price("2.50")
+    query = {"slotId": visits[1]["lines"][0]["slotId"]}
+
+    preview = manager_client.get(f"/visits/{visits[1]['id']}/price-correction", query).json()
+
+    assert (preview["originalPrice"], preview["originalRevenue"]) == ("2.50", "7.50")
 
 
 def test_correction_with_a_recent_heartbeat_is_left_to_its_worker(

@@ -80,6 +80,12 @@ test('an organization without visits is told when sales appear', async () => {
   expect(screen.queryByRole('button', {name: 'All routes'})).not.toBeOnTheScreen();
 });
 
+test('says that the figures are not final while a price correction is applied', async () => {
+  await renderSales({isRepricing: true});
+
+  expect(screen.getByText(/^A corrected price is still being applied/)).toBeOnTheScreen();
+});
+
 test('Retry loads the figures after a failure', async () => {
   const backend = createSalesBackend();
   backend.setRoute('GET /sales', () => ({status: 503}));

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {Button} from '../../../components/Button';
+import {Notice} from '../../../components/Notice';
 import {useAppNavigation} from '../../../navigation/rootStack';
 import type {SalesSummary} from '../../../services/generatedApi';
 import {RevenueChart} from '../chart/RevenueChart';
@@ -20,6 +21,12 @@ export function SalesReport({summary, selection, onChange}: SalesReportProps): R
   const navigation = useAppNavigation();
   return (
     <>
+      {summary.isRepricing && (
+        <Notice
+          tone="warning"
+          message="A corrected price is still being applied. Figures and exports will be final in a few minutes."
+        />
+      )}
       {summary.unitsSold > 0 ? (
         <>
           <StatCards summary={summary} />

@@ -10,7 +10,11 @@ import {createOptionalMoneySchema} from '../../../domain/moneySchema';
 import {useMembership} from '../../../hooks/useMembership';
 import {useToast} from '../../../hooks/useToast';
 import {setFormErrors} from '../../../services/errorMessages';
-import {useCorrectPriceMutation, type VisitLine} from '../../../services/generatedApi';
+import {
+  useCorrectPriceMutation,
+  usePreviewPriceCorrectionQuery,
+  type VisitLine,
+} from '../../../services/generatedApi';
 import {formatMoney} from '../../../utils/formatNumbers';
 import {CORRECTION_ERROR_MESSAGES} from './errorMessages';
 import {PriceCorrectionEffect} from './PriceCorrectionEffect';
@@ -43,8 +47,11 @@ export function PriceCorrectionSheet({
   const {currency} = useMembership().organization;
   const showToast = useToast();
   const [correctPrice] = useCorrectPriceMutation();
+  const {data: preview} = usePreviewPriceCorrectionQuery({id: visitId, slotId: line.slotId});
+  // The two differ until a pending correction has reached this visit.
+  const currentPrice = preview?.originalPrice ?? line.unitPrice;
   const form = useForm({
-    resolver: zodResolver(createPriceSchema(line.unitPrice, currency)),
+    resolver: zodResolver(createPriceSchema(currentPrice, currency)),
     defaultValues: {price: ''},
   });
   const {errors, isDirty, isSubmitting} = form.formState;
@@ -67,7 +74,7 @@ export function PriceCorrectionSheet({
   return (
     <FormSheet
       title="Correct the price"
-      subtitle={`${soldProductName} · sold at ${formatMoney(line.unitPrice, currency)}`}
+      subtitle={`${soldProductName} · sold at ${formatMoney(currentPrice, currency)}`}
       isDirty={isDirty}
       error={errors.root?.message}
       submit={{label: 'Correct price', isLoading: isSubmitting, onPress: submitForm}}

@@ -108,6 +108,20 @@ test.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test('a price correction starts from the price of a pending correction', async () => {
+  const {backend} = await openLineSheet();
+  backend.setRoute('GET /visits/:id/price-correction', () =>
+    createJsonResponse({...PREVIEW, originalPrice: '2.50'}),
+  );
+  await pressButton(/Correct the price/);
+  await screen.findByText(/sold at \$2.50/);
+
+  await fillField('Right price', '2.5');
+  await pressButton('Correct price');
+
+  expect(await screen.findByText('This is the price already.')).toBeOnTheScreen();
+});
+
 test('a refused cash correction says why and keeps the input', async () => {
   const {backend} = await renderVisitDetail('manager');
   backend.setRoute('POST /visits/:id/cash-correction', () =>
