@@ -8,9 +8,10 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.db.models import F, Q
+from django.db.models import F, OuterRef, Q, Subquery
 
 from core.serializers import format_money
+from machines.models import Slot
 from sales.filters import SalesFilter
 from visits.models import VisitLine
 
@@ -57,12 +58,11 @@ def generate_csv_chunks(sales_filter: SalesFilter) -> Iterator[str]:
 
 def _generate_visit_batches(sales_filter: SalesFilter) -> Iterator[list[NamedRow]]:
     sort_key = ["local_date", "completed_at", "id"]
-    columns = [*sort_key, "machine_id", "machine_name", "driver_name", "kind", "cash_collected"]
     visits = (
         sales_filter.select_visits()
         .annotate(machine_name=F("machine__name"), driver_name=F("driver__display_name"))
         .order_by(*sort_key)
-        .values_list(*columns, named=True)
+        .values_list(*sort_key, "machine_name", "driver_name", "kind", "cash_collected", named=True)
     )
     remaining_visits = visits
     while batch := list(remaining_visits[:VISITS_PER_CHUNK]):
@@ -77,16 +77,17 @@ def _generate_visit_batches(sales_filter: SalesFilter) -> Iterator[list[NamedRow
 
 
 def _load_line_cells(sales_filter: SalesFilter, visits: list[NamedRow]) -> dict[UUID, list[Cells]]:
-    lines = VisitLine.objects.filter(
-        visit_id__in=[visit.id for visit in visits],
-        # Without this, the join would hash all slots of the fleet again in every chunk.
-        slot__machine_id__in={visit.machine_id for visit in visits},
-    )
+    visit_ids = [visit.id for visit in visits]
+    # For a join, PostgreSQL would hash all slots of the fleet again in every chunk.
+    slot_code = Subquery(Slot.objects.filter(id=OuterRef("slot_id")).values("code"))
+    lines = VisitLine.objects.filter(visit_id__in=visit_ids).annotate(code=slot_code)
     if sales_filter.product:
-        lines = lines.filter(sold_product=sales_filter.product)
+        # Without the dates, every chunk would read the product's whole index.
+        dates = (visits[0].local_date, visits[-1].local_date)
+        lines = lines.filter(sold_product=sales_filter.product, local_date__range=dates)
     # Tuples load several times faster than model instances.
     line_tuples = lines.order_by("id").values_list(
-        *["visit_id", "slot__code", "sold_product__name", "product__name", "is_swap"],
+        *["visit_id", "code", "sold_product__name", "product__name", "is_swap"],
         *["units_sold", "unit_price", "revenue", "unit_cost", "cost_of_sales"],
         *["counted", "removed", "filled", "removal_reason", "waste_units", "waste_cost"],
         named=True,
@@ -100,7 +101,7 @@ def _load_line_cells(sales_filter: SalesFilter, visits: list[NamedRow]) -> dict[
 def _build_line_cells(line: NamedRow) -> Cells:
     has_cost = line.unit_cost is not None
     return [
-        _escape_formula(line.slot__code),
+        _escape_formula(line.code),
         _escape_formula(line.sold_product__name),
         line.units_sold,
         format_money(line.unit_price),
