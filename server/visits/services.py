@@ -53,10 +53,12 @@ def record_visit(
 
 def _find_stored_upload(member: Member, visit_id: UUID, request_hash: str) -> Visit | None:
     """Return the visit with visit_id, if any. Raise a conflict if it is another upload."""
-    visit = Visit.objects.filter(id=visit_id).first()
-    if visit and (visit.driver_id, visit.request_hash) != (member.id, request_hash):
+    stored_keys = list(Visit.objects.filter(id=visit_id).values_list("driver_id", "request_hash"))
+    if not stored_keys:
+        return None
+    if stored_keys != [(member.id, request_hash)]:
         raise ConflictError(f"Visit {visit_id} is stored with other content.", "visit_conflict")
-    return visit
+    return Visit.objects.select_related("machine", "driver").get(id=visit_id)
 
 
 def _build_visit(
