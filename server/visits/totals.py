@@ -44,7 +44,5 @@ def update_daily_sales(*, organization_id: UUID, deltas: list[DailyDelta]) -> No
         for local_date, product_id, delta in deltas
         if any(delta.values())
     ]
-    # Otherwise the commit checks the deferred foreign keys of every line while it holds the locks.
-    connection.check_constraints()
     with connection.cursor() as cursor:
         cursor.execute(ADD_DELTAS_SQL, [organization_id, json.dumps(rows, default=str)])
