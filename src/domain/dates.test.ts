@@ -1,4 +1,4 @@
-import {addLocalDays, getDaysSince, getLocalDate, getWeekday} from './dates';
+import {addLocalDays, getDaysSince, getDaysSinceTimestamp, getLocalDate, getWeekday} from './dates';
 
 test.each([
   ['America/New_York', '2027-01-10'],
@@ -17,6 +17,18 @@ test('days since counts calendar days across a clock change', () => {
 
 test('days since a future date is 0', () => {
   expect(getDaysSince('2027-01-12', '2027-01-11')).toBe(0);
+});
+
+test.each([
+  ['2027-03-15T03:59:59Z', 1],
+  ['2027-03-15T04:00:00Z', 0],
+  ['2027-03-17T12:00:00Z', 0],
+])('days since the timestamp %s count from its local date', (timestamp, expected) => {
+  expect(getDaysSinceTimestamp(timestamp, 'America/New_York', '2027-03-15')).toBe(expected);
+});
+
+test('days since an invalid timestamp throws a RangeError', () => {
+  expect(() => getDaysSinceTimestamp('invalid', 'UTC', '2027-03-15')).toThrow(RangeError);
 });
 
 test('adding negative days crosses the start of a year', () => {

@@ -43,7 +43,11 @@ export function planKit(
   let stopCount = 0;
   const serviceList = routeMachines
     .filter(entry => needsService(entry) || addedIds.has(entry.machine.id))
-    .map(entry => ({...entry, stopNumber: excludedIds.has(entry.machine.id) ? null : ++stopCount}));
+    .map(({machine, status}) => ({
+      machine,
+      status,
+      stopNumber: excludedIds.has(machine.id) ? null : ++stopCount,
+    }));
 
   const selectedMachines = serviceList.filter(entry => entry.stopNumber !== null);
   const demandByProductId = getDemand(selectedMachines.map(entry => entry.status));

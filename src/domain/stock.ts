@@ -1,7 +1,6 @@
 /** These rules also run on the server, in machines/rules.py. rule-cases.json holds the two equal. */
 import type {Machine, Organization, ServiceReason, Slot} from '../services/generatedApi';
-import {clampNumber, sumBy} from '../utils/numbers';
-import {getDaysSince, getLocalDate, type LocalDate} from './dates';
+import {getDaysSinceTimestamp, type LocalDate} from './dates';
 
 // Estimated sales are rounded to 6 decimals, so floating-point error never costs a unit.
 const SALES_ROUNDING_SCALE = 1_000_000;
@@ -33,7 +32,8 @@ export function estimateLevel(
   dayCount: number,
 ): number {
   const scaledSales = Math.round(slot.avgDailyUnits * dayCount * SALES_ROUNDING_SCALE);
-  return clampNumber(Math.floor(slot.level - scaledSales / SALES_ROUNDING_SCALE), 0, slot.capacity);
+  const level = Math.floor(slot.level - scaledSales / SALES_ROUNDING_SCALE);
+  return Math.min(Math.max(level, 0), slot.capacity);
 }
 
 export function getStockState(level: number, capacity: number, thresholdPct: number): StockState {
@@ -71,7 +71,7 @@ function createDayCounter(timeZone: string, today: LocalDate): (timestamp: strin
   return timestamp => {
     let dayCount = dayCountByTimestamp.get(timestamp);
     if (dayCount === undefined) {
-      dayCount = getDaysSince(getLocalDate(timestamp, timeZone), today);
+      dayCount = getDaysSinceTimestamp(timestamp, timeZone, today);
       dayCountByTimestamp.set(timestamp, dayCount);
     }
     return dayCount;
@@ -97,16 +97,29 @@ export function getMachineStatus(
   today: LocalDate,
 ): MachineStatus {
   const countDaysSince = createDayCounter(timeZone, today);
-  const slots = machine.slots.map(slot =>
-    getSlotStatus(slot, countDaysSince(slot.levelAt), restockThresholdPct),
-  );
+  const slots: SlotStatus[] = [];
+  let totalLevel = 0;
+  let totalCapacity = 0;
+  let unitsToFill = 0;
+  let levelAt: string | undefined;
+  let dayCount = 0;
+  for (const slot of machine.slots) {
+    // Adjacent slots usually share `levelAt`, and a comparison costs less than a cache lookup.
+    if (slot.levelAt !== levelAt) {
+      levelAt = slot.levelAt;
+      dayCount = countDaysSince(levelAt);
+    }
+    const status = getSlotStatus(slot, dayCount, restockThresholdPct);
+    slots.push(status);
+    totalLevel += status.estimatedLevel;
+    totalCapacity += status.state === 'unused' ? 0 : slot.capacity;
+    unitsToFill += status.unitsToFill;
+  }
   const daysSinceVisit = machine.lastVisitAt === null ? null : countDaysSince(machine.lastVisitAt);
-  const totalLevel = sumBy(slots, ({estimatedLevel}) => estimatedLevel);
-  const totalCapacity = sumBy(slots, ({slot, state}) => (state === 'unused' ? 0 : slot.capacity));
   return {
     reasons: getServiceReasons(machine, slots, daysSinceVisit),
     fillPct: totalCapacity > 0 ? Math.round((100 * totalLevel) / totalCapacity) : null,
-    unitsToFill: sumBy(slots, ({unitsToFill}) => unitsToFill),
+    unitsToFill,
     slots,
   };
 }
