@@ -8,6 +8,7 @@ from uuid import UUID
 
 from django.db import connection
 
+from core.locks import ADVISORY_LOCK_SQL
 from sales.models import DailyProductSales
 from visits.models import FIGURE_FIELDS, SalesFigures
 
@@ -17,16 +18,17 @@ Figures: TypeAlias = dict[str, int | Decimal]
 DailyDelta: TypeAlias = tuple[date, UUID, Figures]
 
 DAILY_TABLE = DailyProductSales._meta.db_table
-# The ORM's upsert can replace a value but not add to it. ORDER BY makes concurrent transactions
-# lock their rows in the same order, which prevents deadlocks.
+# The ORM's upsert can replace a value but not add to it. The lock makes an organization's uploads
+# wait in one queue. Waiting for the rows instead, they would all wake at every commit, and keep
+# PostgreSQL from pruning those rows' old versions.
 ADD_DELTAS_SQL = f"""
+    {ADVISORY_LOCK_SQL};
     INSERT INTO {DAILY_TABLE} AS stored
         (organization_id, local_date, product_id, {", ".join(FIGURE_FIELDS)})
     SELECT %s, local_date, product_id,
         {", ".join(f"coalesce(sum({name}), 0)" for name in FIGURE_FIELDS)}
     FROM json_populate_recordset(NULL::{DAILY_TABLE}, %s)
     GROUP BY local_date, product_id
-    ORDER BY local_date, product_id
     ON CONFLICT (product_id, local_date) DO UPDATE
     SET {", ".join(f"{name} = stored.{name} + excluded.{name}" for name in FIGURE_FIELDS)}
 """
@@ -44,5 +46,6 @@ def update_daily_sales(*, organization_id: UUID, deltas: list[DailyDelta]) -> No
         for local_date, product_id, delta in deltas
         if any(delta.values())
     ]
+    lock_key = f"daily_sales:{organization_id}"
     with connection.cursor() as cursor:
-        cursor.execute(ADD_DELTAS_SQL, [organization_id, json.dumps(rows, default=str)])
+        cursor.execute(ADD_DELTAS_SQL, [lock_key, organization_id, json.dumps(rows, default=str)])
