@@ -1,8 +1,7 @@
 """Writes many model instances in one statement.
 
 bulk_create and bulk_update compile an expression for every value, which takes several times as
-long as the write. These functions pass the attributes to PostgreSQL unchanged, so they apply no
-auto_now and accept no expressions.
+long as the write. These functions apply no auto_now and accept no expressions.
 """
 
 import json
@@ -17,7 +16,7 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 
 def insert_rows(model: type[ModelT], rows: Iterable[ModelT]) -> None:
-    """Insert rows in their order. The instances stay unsaved objects, without a generated id."""
+    """Insert the rows' unconverted attributes, in order. The instances get no generated id."""
     fields = [field for field in model._meta.concrete_fields if field is not model._meta.auto_field]
     columns = ", ".join(f'"{field.column}"' for field in fields)
     records = list(map(attrgetter(*[field.attname for field in fields]), rows))
@@ -38,7 +37,8 @@ def update_rows(model: type[ModelT], rows: Iterable[ModelT], field_names: list[s
     field_by_name = {field.name: field for field in model._meta.concrete_fields}
     fields = [field_by_name[name] for name in field_names]
     records = [
-        {"id": row.pk} | {field.column: getattr(row, field.attname) for field in fields}
+        {"id": row.pk}
+        | {field.column: field.get_prep_value(getattr(row, field.attname)) for field in fields}
         for row in rows
     ]
     if not records:

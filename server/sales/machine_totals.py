@@ -2,12 +2,24 @@
 
 from datetime import date
 from decimal import Decimal
-from typing import Any
+from typing import Any, cast
 
-from django.db.models import Case, Expression, F, Max, Q, QuerySet, Sum, When
+from django.db.models import (
+    Case,
+    Expression,
+    ExpressionWrapper,
+    F,
+    Field,
+    Max,
+    Q,
+    QuerySet,
+    Sum,
+    When,
+)
 from django.db.models.lookups import GreaterThan
 
 from sales.filters import SalesFilter
+from visits.models import Visit
 
 
 def select_machine_totals(sales_filter: SalesFilter) -> QuerySet[Any, Any]:
@@ -40,4 +52,6 @@ def _build_difference(aggregate: type[Max | Sum], field: str, start_date: date) 
     # Every selected machine has a visit in the period, but may have none before it.
     end_total = aggregate(field, filter=Q(local_date__gte=start_date))
     start_total = aggregate(field, filter=Q(local_date__lt=start_date), default=0)
-    return end_total - start_total
+    return ExpressionWrapper(
+        end_total - start_total, cast("Field[Any, Any]", Visit._meta.get_field(field))
+    )

@@ -5,6 +5,7 @@ from django.utils.functional import cached_property
 
 from accounts.models import Member
 from catalog.models import PriceRecord, Product
+from core.fields import IntegerMoneyField
 from core.models import OrganizationModel, create_money_field
 from machines.models import Machine, Slot
 
@@ -75,8 +76,8 @@ class Visit(OrganizationModel, SalesFigures):
 
     # visits.running_totals writes these.
     running_units_sold = models.BigIntegerField(default=0)
-    running_revenue = create_money_field(max_digits=TOTAL_MAX_DIGITS, default=0)
-    running_cash_collected = create_money_field(max_digits=TOTAL_MAX_DIGITS, default=0)
+    running_revenue = IntegerMoneyField(default=0)
+    running_cash_collected = IntegerMoneyField(default=0)
     # Counts the visits that recorded cash, which tells an amount of zero from no amount.
     running_cash_count = models.IntegerField(default=0)
     next_visit_date = models.DateField(null=True)

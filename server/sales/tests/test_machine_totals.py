@@ -54,6 +54,16 @@ def test_machine_with_only_cash_is_listed(manager_client, library):
     assert list_machine_rows(manager_client) == [("Library", 0, "0.00", "5.00")]
 
 
+@pytest.mark.parametrize("cash", ["0.001", "999999999.999"])
+def test_amount_keeps_every_digit(manager_client, library, cash):
+    upload_visit(manager_client, library, completed_at=PREVIOUS_WEEK, cashCollected=cash)
+    upload_visit(manager_client, library, completed_at=MIDWEEK, cashCollected=cash)
+
+    sales = get_sales(manager_client)
+
+    assert (sales["cashCollected"], sales["machines"][0]["cashCollected"]) == (cash, cash)
+
+
 def test_voided_last_visit_leaves_the_earlier_sales(manager_client, library, cola):
     record_sale(manager_client, library, cola, 1)
     visit = record_sale(manager_client, library, cola, 2, "2025-03-07T15:30Z", cashCollected="5.00")

@@ -1,15 +1,15 @@
-from decimal import Decimal
-
 import django.contrib.postgres.fields.ranges
 import django.contrib.postgres.indexes
 import django.core.validators
 from django.db import migrations, models
 
+import core.fields
+
 FILL_RUNNING_TOTALS_SQL = """
     UPDATE visits_visit
     SET running_units_sold = totals.units_sold,
-        running_revenue = totals.revenue,
-        running_cash_collected = coalesce(totals.cash_collected, 0),
+        running_revenue = 1000 * totals.revenue,
+        running_cash_collected = 1000 * coalesce(totals.cash_collected, 0),
         running_cash_count = totals.cash_count,
         next_visit_date = totals.next_visit_date
     FROM (
@@ -46,12 +46,7 @@ class Migration(migrations.Migration):
         migrations.AddField(
             model_name="visit",
             name="running_cash_collected",
-            field=models.DecimalField(
-                decimal_places=3,
-                default=0,
-                max_digits=24,
-                validators=[django.core.validators.MinValueValidator(Decimal("0"))],
-            ),
+            field=core.fields.IntegerMoneyField(default=0),
         ),
         migrations.AddField(
             model_name="visit",
@@ -61,12 +56,7 @@ class Migration(migrations.Migration):
         migrations.AddField(
             model_name="visit",
             name="running_revenue",
-            field=models.DecimalField(
-                decimal_places=3,
-                default=0,
-                max_digits=24,
-                validators=[django.core.validators.MinValueValidator(Decimal("0"))],
-            ),
+            field=core.fields.IntegerMoneyField(default=0),
         ),
         migrations.AddField(
             model_name="visit",
