@@ -18,9 +18,9 @@ Figures: TypeAlias = dict[str, int | Decimal]
 DailyDelta: TypeAlias = tuple[date, UUID, Figures]
 
 DAILY_TABLE = DailyProductSales._meta.db_table
-# The ORM's upsert can replace a value but not add to it. The lock makes an organization's uploads
-# wait in one queue. Waiting for the rows instead, they would all wake at every commit, and keep
-# PostgreSQL from pruning those rows' old versions.
+# The ORM's upsert can replace a value but not add to it. The advisory lock serializes an
+# organization's writers. With row locks alone they could deadlock, would all wake at every commit,
+# and would keep PostgreSQL from pruning the rows' old versions.
 ADD_DELTAS_SQL = f"""
     {ADVISORY_LOCK_SQL};
     INSERT INTO {DAILY_TABLE} AS stored
